@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { emailSchema, idSchema } from "@/core/common/fields";
+import { defineProcedure } from "@/core/common/procedure";
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_TTL_MINUTES = 10;
+
+export const requestCodeProcedure = defineProcedure({
+  name: "auth.requestCode",
+  access: "public",
+  input: z.strictObject({ email: emailSchema }),
+  output: z.null(),
+});
+
+export const verifyCodeProcedure = defineProcedure({
+  name: "auth.verifyCode",
+  access: "public",
+  input: z.strictObject({ email: emailSchema, code: z.string().length(SIGN_IN_CODE_LENGTH) }),
+  output: z.object({ customToken: z.string() }),
+});
+
+/** Recomputes the caller's claims and account. A non-null `restaurantId` becomes the current restaurant. */
+export const syncAccountProcedure = defineProcedure({
+  name: "auth.syncAccount",
+  access: "signedIn",
+  input: z.strictObject({ restaurantId: idSchema.nullable() }),
+  output: z.null(),
+});

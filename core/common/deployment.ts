@@ -1,0 +1,2 @@
+/** Mumbai. */
+export const DEFAULT_FUNCTIONS_REGION = "asia-south1";

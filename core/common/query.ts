@@ -1,0 +1,77 @@
+import type { Collection, Entity } from "./collection";
+
+type Scalar = string | number | boolean | null;
+type FieldName<T> = keyof T & string;
+
+export type Filter<Field extends string = string> =
+  | readonly [Field, "==" | "<" | "<=" | ">" | ">=" | "array-contains", Scalar]
+  | readonly [Field, "in", readonly Scalar[]];
+
+interface QueryOptions<Field extends string> {
+  where?: readonly Filter<Field>[];
+  orderBy?: readonly [Field, "asc" | "desc"];
+  limit?: number;
+  /** Persists the latest result on the device under this key, replacing the key's previous result. */
+  storageKey?: string;
+}
+
+/** Plain data, shared by Firestore listeners, the optimistic view and the index test. */
+export interface Query<T extends Entity = Entity> extends QueryOptions<string> {
+  collection: Collection<T>;
+  /** Selects one document instead of filtering the collection. */
+  documentId?: string;
+}
+
+export function createQuery<T extends Entity>(
+  collection: Collection<T>,
+  options: QueryOptions<FieldName<T>> = {},
+): Query<T> {
+  return { collection, ...options };
+}
+
+export function createDocumentQuery<T extends Entity>(
+  collection: Collection<T>,
+  documentId: string,
+  storageKey?: string,
+): Query<T> {
+  return { collection, documentId, storageKey };
+}
+
+export function getQueryKey(query: Query): string {
+  return JSON.stringify([query.collection.name, query.documentId, query.where, query.orderBy, query.limit]);
+}
+
+function getField(document: Entity, field: string): unknown {
+  return Reflect.get(document, field);
+}
+
+/** Orders two values of one type, with `null` first, as Firestore does. */
+function compareValues(left: unknown, right: unknown): number {
+  if (left === right) return 0;
+  if (left === null || left === undefined) return -1;
+  if (right === null || right === undefined) return 1;
+  return left < right ? -1 : 1;
+}
+
+function matchesFilter(document: Entity, [field, operator, operand]: Filter): boolean {
+  const value = getField(document, field);
+  if (operator === "==") return value === operand;
+  if (operator === "in") return operand.some((candidate) => candidate === value);
+  if (operator === "array-contains") return Array.isArray(value) && value.includes(operand);
+  if (typeof value !== typeof operand) return false;
+  const order = compareValues(value, operand);
+  return { "<": order < 0, "<=": order <= 0, ">": order > 0, ">=": order >= 0 }[operator];
+}
+
+/** Applies the filters, order and limit of `query` to `documents` in memory. */
+export function evaluateQuery<T extends Entity>(query: Query<T>, documents: Iterable<T>): T[] {
+  const { documentId, where = [], orderBy: [field, direction] = ["id", "asc"] } = query;
+  const sign = direction === "asc" ? 1 : -1;
+  return [...documents]
+    .filter((document) => documentId === undefined || document.id === documentId)
+    .filter((document) => where.every((filter) => matchesFilter(document, filter)))
+    .sort(
+      (a, b) => sign * (compareValues(getField(a, field), getField(b, field)) || compareValues(a.id, b.id)),
+    )
+    .slice(0, query.limit);
+}

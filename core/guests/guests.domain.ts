@@ -1,0 +1,7 @@
+import type { Domain } from "@/core/common/domain";
+
+export const guestsDomain: Domain = {
+  collections: [],
+  commands: [],
+  sessionQueries: [],
+};

@@ -1,0 +1,3 @@
+export function getImageUrl(functionsUrl: string, restaurantId: string, imageId: string): string {
+  return `${functionsUrl}/images/${restaurantId}/${imageId}`;
+}

@@ -1,0 +1,38 @@
+import type { Transaction } from "@/core/common/transaction";
+import { menuItemCollection, type MenuItem } from "../models/menu-item.model";
+import { stockItemCollection, type StockItem } from "../models/stock-item.model";
+import { getLinkedMenuItemsQuery } from "../queries/stock.queries";
+
+export function isLowStock(stockItem: StockItem): boolean {
+  return stockItem.qtyMilli <= stockItem.thresholdMilli;
+}
+
+/** Returns `Infinity` for a dish that consumes no stock. */
+export function countRemainingPortions(item: MenuItem, stockItem: StockItem | null): number {
+  if (!stockItem || item.stockMilliPerUnit === 0) return Infinity;
+  return Math.floor(stockItem.qtyMilli / item.stockMilliPerUnit);
+}
+
+/** Returns `item` with its availability derived from stock. A dish disabled manually stays disabled. */
+export function applyStockAvailability(item: MenuItem, stockItem: StockItem | null): MenuItem {
+  const isManuallyDisabled = !item.available && !item.isOutOfStock;
+  const available = countRemainingPortions(item, stockItem) > 0;
+  if (isManuallyDisabled || available === item.available) return item;
+  return { ...item, available, isOutOfStock: !available };
+}
+
+/**
+ * Adds `deltaMilli` to a stock item, clamped at 0, and updates the availability of its linked dishes.
+ * Returns the delta that was applied, which is 0 if the stock item was deleted.
+ */
+export function changeStock(transaction: Transaction, stockItemId: string, deltaMilli: number): number {
+  const before = transaction.get(stockItemCollection, stockItemId);
+  if (!before) return 0;
+  const qtyMilli = Math.max(0, before.qtyMilli + deltaMilli);
+  const after = transaction.update(stockItemCollection, stockItemId, { qtyMilli });
+  for (const item of transaction.query(getLinkedMenuItemsQuery(stockItemId))) {
+    const updatedItem = applyStockAvailability(item, after);
+    if (updatedItem !== item) transaction.set(menuItemCollection, updatedItem);
+  }
+  return qtyMilli - before.qtyMilli;
+}

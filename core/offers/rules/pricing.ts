@@ -1,0 +1,29 @@
+import type { Dayjs } from "dayjs";
+import { sumBy } from "es-toolkit";
+import { calculatePercentage } from "@/core/common/money";
+import type { MenuItem } from "@/core/menu/models/menu-item.model";
+import type { LineModifier } from "@/core/menu/models/modifier.model";
+import type { PriceRule } from "../models/price-rule.model";
+import { findSpanStartDay } from "./weekly-span";
+
+export function getActiveRules(rules: readonly PriceRule[], localTime: Dayjs): PriceRule[] {
+  return rules.filter(({ days, start, end }) =>
+    days.some((weekday) => findSpanStartDay({ weekday, start, end }, localTime) !== null),
+  );
+}
+
+/** The lowest price among the active rules that target `item`. A fixed price may exceed the base price. */
+export function getEffectivePrice(item: MenuItem, activeRules: readonly PriceRule[]): number {
+  const rulePrices = activeRules
+    .filter(({ targetIds }) => targetIds.includes(item.id) || targetIds.includes(item.categoryId))
+    .map(({ kind, value }) => (kind === "fixed" ? value : calculatePercentage(item.basePrice, 100 - value)));
+  return rulePrices.length > 0 ? Math.min(...rulePrices) : item.basePrice;
+}
+
+export function calculateUnitPrice(
+  item: MenuItem,
+  modifiers: readonly LineModifier[],
+  activeRules: readonly PriceRule[],
+): number {
+  return Math.max(0, getEffectivePrice(item, activeRules) + sumBy(modifiers, ({ priceDelta }) => priceDelta));
+}

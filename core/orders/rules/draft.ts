@@ -1,0 +1,60 @@
+import { isEqual, pick } from "es-toolkit";
+import { LIMITS } from "@/core/common/limits";
+import { RejectionError } from "@/core/common/rejection";
+import { getLocalTime, MINUTE_MS } from "@/core/common/time";
+import type { MenuItem } from "@/core/menu/models/menu-item.model";
+import { resolveModifiers } from "@/core/menu/rules/modifiers";
+import type { PriceRule } from "@/core/offers/models/price-rule.model";
+import { calculateUnitPrice, getActiveRules } from "@/core/offers/rules/pricing";
+import type { LineRequest } from "../models/line-request.model";
+
+export const DRAFT_PRICE_TTL_MINUTES = 30;
+
+export interface DraftPricing {
+  itemsById: ReadonlyMap<string, MenuItem>;
+  rules: readonly PriceRule[];
+  timezone: string;
+}
+
+export function isDraftPriceExpired(line: LineRequest, now: number): boolean {
+  return now - line.addedAt > DRAFT_PRICE_TTL_MINUTES * MINUTE_MS;
+}
+
+/** An expired line is priced as if it had been added at `now`. */
+export function refreshDraftLine(line: LineRequest, now: number): LineRequest {
+  return isDraftPriceExpired(line, now) ? { ...line, addedAt: now } : line;
+}
+
+/** Returns 0 for a dish that has been deleted from the menu. */
+export function getDraftUnitPrice(
+  line: Pick<LineRequest, "itemId" | "selections" | "addedAt">,
+  { itemsById, rules, timezone }: DraftPricing,
+): number {
+  const item = itemsById.get(line.itemId);
+  if (!item) return 0;
+  const activeRules = getActiveRules(rules, getLocalTime(line.addedAt, timezone));
+  return calculateUnitPrice(item, resolveModifiers(item, line.selections), activeRules);
+}
+
+/** Adds `line` to an identical line at the same price, or appends it. */
+export function addDraftLine(
+  lines: readonly LineRequest[],
+  line: LineRequest,
+  pricing: DraftPricing,
+): LineRequest[] {
+  const getIdentity = (candidate: LineRequest): object =>
+    pick(candidate, ["itemId", "course", "selections", "note"]);
+  const match = lines.find(
+    (candidate) =>
+      isEqual(getIdentity(candidate), getIdentity(line)) &&
+      candidate.qty + line.qty <= LIMITS.lineQuantity &&
+      getDraftUnitPrice(candidate, pricing) === getDraftUnitPrice(line, pricing),
+  );
+  if (match)
+    return lines.map((candidate) =>
+      candidate === match ? { ...match, qty: match.qty + line.qty } : candidate,
+    );
+  if (lines.length >= LIMITS.linesPerSend)
+    throw new RejectionError("pos.draftFull", { limit: LIMITS.linesPerSend });
+  return [...lines, line];
+}

@@ -1,0 +1,65 @@
+import type { Dayjs } from "dayjs";
+import type { CommandContext } from "@/core/common/command";
+import { clampDeviceTime, getLocalTime } from "@/core/common/time";
+import type { Transaction } from "@/core/common/transaction";
+import { menuItemCollection } from "@/core/menu/models/menu-item.model";
+import { stockItemCollection } from "@/core/menu/models/stock-item.model";
+import { areSelectionsValid, resolveModifiers } from "@/core/menu/rules/modifiers";
+import { countRemainingPortions } from "@/core/menu/rules/stock";
+import { hoursQuery, priceRulesQuery } from "@/core/offers/queries/offer.queries";
+import { isOpenAt } from "@/core/offers/rules/opening-hours";
+import { calculateUnitPrice, getActiveRules } from "@/core/offers/rules/pricing";
+import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
+import type { LineRequest } from "../models/line-request.model";
+import type { ReturnedLine } from "../models/returned-line.model";
+import type { PricedLine } from "./add-line";
+
+function getAddedLocalTime(transaction: Transaction, request: LineRequest, context: CommandContext): Dayjs {
+  const { timezone } = transaction.getOrReject(restaurantCollection, context.restaurantId);
+  return getLocalTime(clampDeviceTime(request.addedAt, context.now), timezone);
+}
+
+export function isWithinOpeningHours(
+  transaction: Transaction,
+  request: LineRequest,
+  context: CommandContext,
+): boolean {
+  const [hours = null] = transaction.query(hoursQuery);
+  return isOpenAt(hours, getAddedLocalTime(transaction, request, context));
+}
+
+/** Returns why the kitchen cannot make `request`, or `null` if it can. */
+export function findReturnCause(
+  transaction: Transaction,
+  request: LineRequest,
+): ReturnedLine["cause"] | null {
+  const item = transaction.get(menuItemCollection, request.itemId);
+  if (!item) return "removedFromMenu";
+  const stockItem = item.stockItemId ? transaction.get(stockItemCollection, item.stockItemId) : null;
+  if (!item.available || countRemainingPortions(item, stockItem) < request.qty) return "soldOut";
+  return areSelectionsValid(item, request.selections) ? null : "optionsChanged";
+}
+
+/** Prices `request` with the rules that were active at `request.addedAt`. */
+export function priceLineRequest(
+  transaction: Transaction,
+  request: LineRequest,
+  context: CommandContext,
+): PricedLine {
+  const item = transaction.getOrReject(menuItemCollection, request.itemId);
+  const localTime = getAddedLocalTime(transaction, request, context);
+  const activeRules = getActiveRules(transaction.query(priceRulesQuery), localTime);
+  const modifiers = resolveModifiers(item, request.selections);
+  return {
+    id: request.id,
+    itemId: item.id,
+    nameSnapshot: item.name,
+    unitPrice: calculateUnitPrice(item, modifiers, activeRules),
+    modifiers,
+    note: request.note,
+    qty: request.qty,
+    course: request.course,
+    station: item.station,
+    reviewFlag: null,
+  };
+}

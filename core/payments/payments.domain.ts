@@ -1,0 +1,10 @@
+import type { Domain } from "@/core/common/domain";
+import { takePaymentCommand } from "./commands/take-payment.command";
+import { paymentCollection } from "./models/payment.model";
+import { refundCollection } from "./models/refund.model";
+
+export const paymentsDomain: Domain = {
+  collections: [paymentCollection, refundCollection],
+  commands: [takePaymentCommand],
+  sessionQueries: [],
+};

@@ -1,0 +1,191 @@
+import {
+  QueryClient,
+  QueryObserver,
+  notifyManager,
+  skipToken,
+  type QueryCacheNotifyEvent,
+  type SkipToken,
+} from "@tanstack/react-query";
+import { isEqual, throttle } from "es-toolkit";
+import { shallow } from "zustand/vanilla/shallow";
+import type { Entity } from "@/core/common/collection";
+import { createDocumentQuery, getQueryKey, type Query } from "@/core/common/query";
+import { senderCursorCollection, type SenderCursor } from "@/core/common/sender";
+import type { DocumentSource } from "@/core/common/transaction";
+import type { Backend, Unsubscribe } from "./backend";
+import { computeOptimisticView, type OptimisticView } from "./optimistic-view";
+import type { Outbox, OutboxEntry } from "./outbox";
+import { QuerySubscriptions } from "./query-subscriptions";
+import type { SavedQueries } from "./saved-queries";
+import { logBackgroundError } from "./sync-environment";
+
+/** How long a listener stays open after its last observer unmounts. */
+const LISTENER_RETENTION_MS = 30_000;
+const SAVE_INTERVAL_MS = 500;
+
+export interface LiveResult<T extends Entity = Entity> extends OptimisticView<T> {
+  /** While `loading` or `failed`, `documents` holds the matches that other queries have cached. */
+  status: "loading" | "ready" | "failed";
+}
+
+interface LiveQueryOptions<T extends Entity> {
+  queryKey: [string];
+  queryFn: SkipToken;
+  initialData: () => LiveResult<T>;
+  meta: { query: Query };
+}
+
+interface LiveQueriesDependencies {
+  backend: Backend;
+  outbox: Outbox;
+  savedQueries: SavedQueries;
+  restaurantId: string;
+  senderId: string;
+  onListenerError(): void;
+}
+
+/** Feeds the TanStack Query cache with confirmed documents plus optimistic writes. Observers open listeners. */
+export class LiveQueries implements DocumentSource {
+  readonly queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: LISTENER_RETENTION_MS, structuralSharing: false } },
+  });
+  private readonly subscriptions: QuerySubscriptions;
+  private readonly cursorQuery: Query<SenderCursor>;
+  private readonly changedCollectionNames = new Set<string>();
+  /** Every listener reflects this sender's commands up to this sequence. */
+  private confirmedSequence = 0;
+  private readonly scheduleSave = throttle(
+    () => this.saveResults().catch(logBackgroundError),
+    SAVE_INTERVAL_MS,
+    {
+      edges: ["trailing"],
+    },
+  );
+
+  constructor(private readonly dependencies: LiveQueriesDependencies) {
+    const { backend, restaurantId, savedQueries, senderId } = dependencies;
+    this.cursorQuery = createDocumentQuery(senderCursorCollection, senderId);
+    this.subscriptions = new QuerySubscriptions(backend, restaurantId, savedQueries, {
+      onSnapshot: (query) => this.changedCollectionNames.add(query.collection.name),
+      onError: (query) => {
+        this.publishResult(query);
+        dependencies.onListenerError();
+      },
+    });
+  }
+
+  startListening(sessionQueries: Query[]): Unsubscribe {
+    const unsubscribers = [
+      this.queryClient.getQueryCache().subscribe((event) => this.handleCacheEvent(event)),
+      this.dependencies.backend.subscribeToSnapshotsInSync(() => this.handleSnapshotsInSync()),
+      this.dependencies.outbox.store.subscribe(({ entries }, previous) => {
+        const [current, earlier] = [new Set(entries), new Set(previous.entries)];
+        this.markEntriesChanged(entries.filter((entry) => !earlier.has(entry)));
+        this.markEntriesChanged(previous.entries.filter((entry) => !current.has(entry)));
+        this.publishChanges();
+      }),
+      ...[this.cursorQuery, ...sessionQueries].map((query) => this.observeQuery(query, () => undefined)),
+    ];
+    return () => {
+      for (const unsubscribe of unsubscribers) unsubscribe();
+      for (const query of this.subscriptions.getQueries()) this.subscriptions.removeQuery(query);
+      this.scheduleSave.cancel();
+      this.queryClient.clear();
+    };
+  }
+
+  getQueryOptions<T extends Entity>(query: Query<T>): LiveQueryOptions<T> {
+    const initialData = (): LiveResult<T> => this.computeResult(query);
+    return { queryKey: [getQueryKey(query)], queryFn: skipToken, initialData, meta: { query } };
+  }
+
+  /** Observes `query` outside React. `listener` is called on each change, not for the current result. */
+  observeQuery<T extends Entity>(query: Query<T>, listener: (result: LiveResult<T>) => void): Unsubscribe {
+    return new QueryObserver<LiveResult<T>>(this.queryClient, this.getQueryOptions(query)).subscribe(
+      ({ data }) => {
+        if (data) listener(data);
+      },
+    );
+  }
+
+  /** Evaluates `query` over what the device holds now. It opens no listener. */
+  computeResult<T extends Entity>(query: Query<T>): LiveResult<T> {
+    const confirmedDocuments = this.subscriptions.getDocuments(query);
+    const { senderId } = this.dependencies;
+    const view = computeOptimisticView(query, confirmedDocuments, this.getOverlaidEntries(), senderId);
+    const isDocumentCached = query.documentId !== undefined && view.documents.length > 0;
+    const isReady = this.subscriptions.hasResult(query) || isDocumentCached;
+    const waitingStatus = this.subscriptions.hasFailed(query) ? "failed" : "loading";
+    return { ...(view as OptimisticView<T>), status: isReady ? "ready" : waitingStatus };
+  }
+
+  readQueries(queries: readonly Query[]): Entity[][] {
+    return queries.map((query) => this.computeResult(query).documents);
+  }
+
+  private getOverlaidEntries(): OutboxEntry[] {
+    const { outbox, restaurantId } = this.dependencies;
+    return outbox
+      .getEntries()
+      .filter((entry) => entry.restaurantId === restaurantId && entry.sequence > this.confirmedSequence)
+      .filter((entry) => entry.outcome?.status !== "rejected");
+  }
+
+  private handleCacheEvent(event: QueryCacheNotifyEvent): void {
+    const query = event.query.meta?.query as Query | undefined;
+    if (!query) return;
+    if (event.type === "observerAdded" && this.subscriptions.addQuery(query)) this.publishResult(query);
+    if (event.type === "removed") this.subscriptions.removeQuery(query);
+  }
+
+  private handleSnapshotsInSync(): void {
+    if (this.changedCollectionNames.size === 0) return;
+    const cursor = this.subscriptions.getDocuments(this.cursorQuery)[0]?.data as SenderCursor | undefined;
+    if (cursor && cursor.sequence > this.confirmedSequence && !this.subscriptions.hasStaleResult()) {
+      this.markEntriesChanged(this.getOverlaidEntries());
+      this.confirmedSequence = cursor.sequence;
+    }
+    this.publishChanges();
+  }
+
+  private markEntriesChanged(entries: readonly OutboxEntry[]): void {
+    for (const { collectionName } of entries.flatMap(({ optimisticWrites }) => optimisticWrites)) {
+      this.changedCollectionNames.add(collectionName);
+    }
+  }
+
+  private publishChanges(): void {
+    const queries = this.subscriptions
+      .getQueries()
+      .filter(({ collection }) => this.changedCollectionNames.has(collection.name));
+    this.changedCollectionNames.clear();
+    notifyManager.batch(() => queries.forEach((query) => this.publishResult(query)));
+    this.scheduleSave();
+  }
+
+  /** Keeps the identity of each unchanged part of the result, so that observers skip the render. */
+  private publishResult(query: Query): void {
+    const next = this.computeResult(query);
+    this.queryClient.setQueryData<LiveResult>([getQueryKey(query)], (previous) => {
+      if (!previous) return next;
+      const merged: LiveResult = {
+        status: next.status,
+        documents: shallow(previous.documents, next.documents) ? previous.documents : next.documents,
+        pendingIds: isEqual(previous.pendingIds, next.pendingIds) ? previous.pendingIds : next.pendingIds,
+      };
+      return shallow(previous, merged) ? undefined : merged;
+    });
+  }
+
+  /** Applied entries are deleted only after the save, so an offline restart still shows their writes. */
+  private async saveResults(): Promise<void> {
+    const { outbox, restaurantId, savedQueries } = this.dependencies;
+    const savedSequence = this.confirmedSequence;
+    await savedQueries.flushResults();
+    await outbox.deleteEntries(
+      (entry) =>
+        entry.outcome?.status === "applied" &&
+        (entry.restaurantId !== restaurantId || entry.sequence <= savedSequence),
+    );
+  }
+}

@@ -1,0 +1,65 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Unsubscribe } from "./backend";
+import { readStoredValue, writeStoredValue } from "./device-storage";
+import { ServerClock } from "./server-clock";
+import { logBackgroundError, type SyncEnvironment } from "./sync-environment";
+import { TaskQueue } from "./task-queue";
+import { UserSession } from "./user-session";
+
+const DEVICE_ID_KEY = "deviceId";
+const USER_ID_KEY = "signedInUserId";
+
+export interface SyncClientState {
+  /** `null` when signed out. */
+  session: UserSession | null;
+}
+
+/** The root of the sync layer. It keeps one `UserSession` for whoever is signed in. */
+export class SyncClient {
+  readonly store: StoreApi<SyncClientState> = createStore<SyncClientState>(() => ({ session: null }));
+  private readonly userChanges = new TaskQueue();
+  private unsubscribeFromUser: Unsubscribe | undefined;
+
+  private constructor(
+    readonly environment: SyncEnvironment,
+    readonly clock: ServerClock,
+    readonly deviceId: string,
+  ) {}
+
+  /** Restores the last session from storage. Firebase Auth confirms it later, since it waits for the network. */
+  static async startClient(environment: SyncEnvironment): Promise<SyncClient> {
+    const { backend, storage } = environment;
+    const clock = new ServerClock(environment);
+    const [savedDeviceId, savedUserId] = await Promise.all([
+      readStoredValue<string>(storage, "AppState", DEVICE_ID_KEY),
+      readStoredValue<string>(storage, "AppState", USER_ID_KEY),
+      clock.loadOffset(),
+    ]);
+    const deviceId = savedDeviceId ?? environment.createId();
+    if (!savedDeviceId) await writeStoredValue(storage, "AppState", DEVICE_ID_KEY, deviceId);
+
+    const client = new SyncClient(environment, clock, deviceId);
+    await client.switchUser(savedUserId);
+    client.unsubscribeFromUser = backend.subscribeToUserId((userId) => {
+      client.userChanges.runTask(() => client.switchUser(userId)).catch(logBackgroundError);
+    });
+    return client;
+  }
+
+  stopClient(): Promise<void> {
+    this.unsubscribeFromUser?.();
+    return this.userChanges.runTask(async () => this.store.getState().session?.stopSync());
+  }
+
+  private async switchUser(userId: string | null): Promise<void> {
+    const previousSession = this.store.getState().session;
+    if (userId === (previousSession?.userId ?? null)) return;
+    previousSession?.stopSync();
+
+    const session = userId ? new UserSession(this.environment, this.clock, this.deviceId, userId) : null;
+    await session?.startSync();
+    this.store.setState({ session });
+    writeStoredValue(this.environment.storage, "AppState", USER_ID_KEY, userId).catch(logBackgroundError);
+    await previousSession?.deleteSavedReads();
+  }
+}

@@ -1,0 +1,3 @@
+export interface SpeechRecognizer {
+  isAvailable(): boolean;
+}
