@@ -1,0 +1,3 @@
+export interface PurchaseVerifier {
+  readonly name: string;
+}

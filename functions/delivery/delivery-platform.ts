@@ -1,0 +1,3 @@
+export interface DeliveryPlatform {
+  readonly name: string;
+}

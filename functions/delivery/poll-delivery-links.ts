@@ -1,0 +1,3 @@
+import type { FunctionServices } from "../services";
+
+export async function pollDeliveryLinks(_services: FunctionServices): Promise<void> {}

@@ -1,0 +1,3 @@
+export interface DishSuggester {
+  readonly name: string;
+}

@@ -1,0 +1,3 @@
+export interface PushSender {
+  readonly name: string;
+}

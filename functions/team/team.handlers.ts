@@ -1,0 +1,3 @@
+import type { ProcedureHandler } from "../procedures/procedure-handler";
+
+export const teamHandlers: ProcedureHandler[] = [];

@@ -1,0 +1,3 @@
+export interface UpiProvider {
+  readonly name: string;
+}

@@ -1,0 +1,39 @@
+import { mkdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { context, type BuildContext } from "esbuild";
+import { pickBy } from "es-toolkit";
+import packageJson from "../package.json";
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
+
+/** Bundles `entryFile` into a deployable directory. The caller watches or disposes the returned context. */
+export async function bundleFunctions(entryFile: string, outputDirectory: string): Promise<BuildContext> {
+  await mkdir(outputDirectory, { recursive: true });
+  const buildContext = await context({
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints: [entryFile],
+    outfile: path.join(outputDirectory, "index.js"),
+    bundle: true,
+    platform: "node",
+    packages: "external",
+    format: "esm",
+    metafile: true,
+  });
+  const { metafile } = await buildContext.rebuild();
+  const importPaths = Object.values(metafile.outputs).flatMap(({ imports }) =>
+    imports.map((entry) => `${entry.path}/`),
+  );
+  const dependencies = pickBy(packageJson.dependencies, (_version, name) =>
+    importPaths.some((importPath) => importPath.startsWith(`${name}/`)),
+  );
+  const manifest = {
+    name: "parosa-functions",
+    private: true,
+    type: "module",
+    main: "index.js",
+    engines: { node: "22" },
+    dependencies,
+  };
+  await writeFile(path.join(outputDirectory, "package.json"), JSON.stringify(manifest, null, 2));
+  return buildContext;
+}
