@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { Screen } from "@/presentation/shared/components/screen";
+
+export default function EmptyRoute(): ReactElement {
+  return <Screen title="guest-qr">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { GuardedStackLayout } from "@/presentation/shell/layouts/guarded-stack.layout";
+
+export default function ServiceLayout(): ReactElement {
+  return <GuardedStackLayout permission="orders.take" />;
+}

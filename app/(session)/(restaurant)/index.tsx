@@ -1,0 +1,1 @@
+export { FirstTabRedirect as default } from "@/presentation/shell/components/first-tab-redirect";

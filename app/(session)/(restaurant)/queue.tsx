@@ -1,0 +1,1 @@
+export { QueueScreen as default } from "@/presentation/sync/screens/queue.screen";

@@ -1,0 +1,1 @@
+export { SessionLayout as default } from "@/presentation/shell/layouts/session.layout";

@@ -1,0 +1,42 @@
+import { initializeApp } from "firebase/app";
+import { initializeAuth } from "firebase/auth";
+import { getFirestore } from "firebase/firestore";
+import { getFunctions } from "firebase/functions";
+import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
+import type { Backend } from "@/core/sync/backend";
+import { createFirebaseBackend, type FirebaseClients } from "@/core/sync/firebase-backend";
+import { authPersistence } from "./auth-persistence";
+
+interface FirebaseSettings {
+  apiKey: string;
+  projectId: string;
+  region: string;
+}
+
+/** Expo inlines these variables at build time. `settings` is `null` if any name is missing. */
+export function readFirebaseSettings(): { settings: FirebaseSettings | null; missingNames: string[] } {
+  const apiKey = process.env.EXPO_PUBLIC_FIREBASE_API_KEY;
+  const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
+  const region = process.env.EXPO_PUBLIC_FUNCTIONS_REGION || DEFAULT_FUNCTIONS_REGION;
+  const missingNames = [
+    ...(apiKey ? [] : ["EXPO_PUBLIC_FIREBASE_API_KEY"]),
+    ...(projectId ? [] : ["EXPO_PUBLIC_FIREBASE_PROJECT_ID"]),
+  ];
+  return { settings: apiKey && projectId ? { apiKey, projectId, region } : null, missingNames };
+}
+
+export function createFirebaseClients({ apiKey, projectId, region }: FirebaseSettings): FirebaseClients {
+  const app = initializeApp({ apiKey, projectId });
+  return {
+    auth: initializeAuth(app, { persistence: authPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, region),
+  };
+}
+
+export function connectFirebase(settings: FirebaseSettings): { backend: Backend; functionsUrl: string } {
+  return {
+    backend: createFirebaseBackend(createFirebaseClients(settings)),
+    functionsUrl: `https://${settings.region}-${settings.projectId}.cloudfunctions.net`,
+  };
+}

@@ -1,0 +1,44 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { RejectionError } from "@/core/common/rejection";
+import { MAX_IMAGE_BASE64_LENGTH, type StoredImage } from "@/core/images/models/image.model";
+import { createId } from "./create-id";
+
+export interface ResizeOptions {
+  /** The length of the longer side, in pixels. */
+  maxSize: number;
+  contentType: StoredImage["contentType"];
+}
+
+const SHRINK_FACTORS = [1, 0.7, 0.5];
+
+/** Scales the image at `uri` down until it fits in a document. */
+export async function resizeImage(
+  uri: string,
+  { maxSize, contentType }: ResizeOptions,
+): Promise<StoredImage> {
+  const original = await ImageManipulator.manipulate(uri)
+    .renderAsync()
+    .catch(() => {
+      throw new RejectionError("common.unreadableImage");
+    });
+  const format = contentType === "image/png" ? SaveFormat.PNG : SaveFormat.JPEG;
+  const scale = Math.min(1, maxSize / Math.max(original.width, original.height));
+  for (const factor of SHRINK_FACTORS) {
+    const width = Math.max(1, Math.round(original.width * scale * factor));
+    const resized = await ImageManipulator.manipulate(uri).resize({ width }).renderAsync();
+    const { base64 } = await resized.saveAsync({ format, compress: 0.7, base64: true });
+    if (base64 && base64.length <= MAX_IMAGE_BASE64_LENGTH) return { id: createId(), contentType, base64 };
+  }
+  throw new RejectionError("common.payloadTooLarge");
+}
+
+/** Opens the system photo picker, which needs no permission. Resolves with `null` if the user cancels. */
+export async function pickImage(options: ResizeOptions): Promise<StoredImage | null> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: ["images"] });
+  return assets?.[0] ? resizeImage(assets[0].uri, options) : null;
+}
+
+export function getImageDataUri({ contentType, base64 }: StoredImage): string {
+  return `data:${contentType};base64,${base64}`;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function GuestRequests(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,96 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { MenuItem } from "@/core/menu/models/menu-item.model";
+import { DietMark } from "@/presentation/shared/components/diet-mark";
+import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { IconButton } from "@/presentation/theme/components/button";
+import { Touchable } from "@/presentation/theme/components/touchable";
+import { tw } from "@/presentation/theme/lib/tw";
+import { sumBy } from "es-toolkit";
+import { selectDraft, usePosState } from "../store/pos.store";
+
+interface DishCardProps {
+  item: MenuItem;
+  price: number;
+  /** `null` unless the dish's stock is low. */
+  remainingCount: number | null;
+  onOpen: (item: MenuItem) => void;
+  onAdd: (item: MenuItem) => void;
+}
+
+/** Subscribes to one dish's quantity, so that adding a dish renders this overlay and no card. */
+function DraftCountOverlay({ itemId }: { itemId: string }): ReactElement | null {
+  const count = usePosState((state) =>
+    sumBy(selectDraft(state), (line) => (line.itemId === itemId ? line.qty : 0)),
+  );
+  if (count === 0) return null;
+  return (
+    <View pointerEvents="none" style={tw`absolute inset-1.5 rounded-3xl border-2 border-primary`}>
+      <View
+        style={tw`absolute -right-1.5 -top-1.5 min-h-7 min-w-7 items-center justify-center rounded-full bg-primary px-1.5`}
+      >
+        <AppText testID="draft-count" variant="secondary" weight="bold" color="inverse">
+          {count}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export const DishCard = memo(function DishCard({
+  item,
+  price,
+  remainingCount,
+  onOpen,
+  onAdd,
+}: DishCardProps): ReactElement {
+  const { t } = useTranslation("pos");
+  const formatMoney = useFormatMoney();
+  const color = item.available ? "default" : "muted";
+  const lowStockLabel = remainingCount === null ? null : t("dish.remaining", { count: remainingCount });
+  const stockLabel = item.available ? lowStockLabel : t("dish.soldOut");
+  return (
+    <View testID="dish-card" style={tw`flex-1 p-1.5`}>
+      <Touchable
+        onPress={() => onOpen(item)}
+        style={[
+          tw`min-h-30 flex-1 rounded-3xl border border-outline p-3.5`,
+          !item.available && tw`bg-surface`,
+        ]}
+      >
+        <AppText weight="medium" color={color} numberOfLines={3} style={tw`grow pb-2 pr-5`}>
+          {item.name}
+        </AppText>
+        {stockLabel !== null && (
+          <AppText variant="small" weight="bold" color={item.available ? "warning" : "danger"}>
+            {stockLabel}
+          </AppText>
+        )}
+        {price < item.basePrice && (
+          <AppText variant="small" color="muted" style={tw`line-through`}>
+            {formatMoney(item.basePrice)}
+          </AppText>
+        )}
+        <AppText weight="bold" color={color} style={tw`pb-1 pr-10`}>
+          {formatMoney(price)}
+        </AppText>
+        {item.diet && (
+          <View style={tw`absolute right-3.5 top-4`}>
+            <DietMark diet={item.diet} />
+          </View>
+        )}
+      </Touchable>
+      <DraftCountOverlay itemId={item.id} />
+      {item.available && (
+        <IconButton
+          icon="add"
+          label={t("dish.add", { name: item.name })}
+          onPress={() => onAdd(item)}
+          style={tw`absolute bottom-3 right-3 h-12 w-12`}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,87 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import type { MenuItem } from "@/core/menu/models/menu-item.model";
+import { stockItemsQuery } from "@/core/menu/queries/stock.queries";
+import { countRemainingPortions, isLowStock } from "@/core/menu/rules/stock";
+import { getEffectivePrice } from "@/core/offers/rules/pricing";
+import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
+import { useColumnCount } from "@/presentation/theme/hooks/use-column-count";
+import { tw } from "@/presentation/theme/lib/tw";
+import { DEFAULT_LINE_OPTIONS, useAddToDraft } from "../hooks/use-add-to-draft";
+import { useActiveRules } from "../hooks/use-draft-pricing";
+import { DishCard } from "./dish-card";
+import { DishSheet } from "./dish-sheet";
+
+const MIN_CARD_WIDTH = 164;
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface DishGridProps {
+  items: readonly MenuItem[];
+  /** The grid scrolls to its top when this changes. */
+  filterKey: string;
+  reservedWidth: number;
+  emptyState: ReactElement;
+}
+
+export function DishGrid({ items, filterKey, reservedWidth, emptyState }: DishGridProps): ReactElement {
+  const listRef = useRef<FlashListRef<MenuItem>>(null);
+  const columnCount = useColumnCount(MIN_CARD_WIDTH, reservedWidth);
+  const activeRules = useActiveRules();
+  const stockItems = useDocuments(stockItemsQuery);
+  const lowStockById = useMemo(
+    () => new Map(stockItems.filter(isLowStock).map((stock) => [stock.id, stock])),
+    [stockItems],
+  );
+  const addToDraft = useAddToDraft();
+  const [openItem, setOpenItem] = useState<MenuItem | null>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+
+  const handleAdd = useCallback(
+    (item: MenuItem) => {
+      if (item.modifierGroups.some(({ required }) => required)) setOpenItem(item);
+      else addToDraft(item, DEFAULT_LINE_OPTIONS);
+    },
+    [addToDraft],
+  );
+  const renderItem = useCallback<ListRenderItem<MenuItem>>(
+    ({ item }) => {
+      const lowStock = lowStockById.get(item.stockItemId ?? "");
+      const remainingCount =
+        lowStock && item.stockMilliPerUnit > 0 ? countRemainingPortions(item, lowStock) : null;
+      return (
+        <DishCard
+          item={item}
+          price={getEffectivePrice(item, activeRules)}
+          remainingCount={remainingCount}
+          onOpen={setOpenItem}
+          onAdd={handleAdd}
+        />
+      );
+    },
+    [activeRules, handleAdd, lowStockById],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        numColumns={columnCount}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={tw`px-2.5 pb-2`}
+      />
+      {openItem && (
+        <DishSheet
+          item={openItem}
+          onSubmit={(options) => addToDraft(openItem, options)}
+          onClose={() => setOpenItem(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LIMITS } from "@/core/common/limits";
+import type { LineRequest } from "@/core/orders/models/line-request.model";
+import {
+  DRAFT_PRICE_TTL_MINUTES,
+  getDraftUnitPrice,
+  isDraftPriceExpired,
+  refreshDraftLine,
+  type DraftPricing,
+} from "@/core/orders/rules/draft";
+import { useNow } from "@/presentation/shared/hooks/use-now";
+import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { ListGroup } from "@/presentation/theme/components/list-row";
+import { StatusPill } from "@/presentation/theme/components/status-pill";
+import { Stepper } from "@/presentation/theme/components/stepper";
+import { Touchable } from "@/presentation/theme/components/touchable";
+import { tw } from "@/presentation/theme/lib/tw";
+import type { LineOptions } from "../hooks/use-add-to-draft";
+import { useDraftPricing } from "../hooks/use-draft-pricing";
+import { selectDraft, updateDraft, usePosState, usePosStore } from "../store/pos.store";
+import { DishSheet } from "./dish-sheet";
+
+function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPricing }): ReactElement {
+  const { t } = useTranslation(["pos", "common"]);
+  const store = usePosStore();
+  const formatMoney = useFormatMoney();
+  const now = useNow();
+  const [isEditing, setIsEditing] = useState(false);
+  const item = pricing.itemsById.get(line.itemId);
+  const details = [
+    ...line.selections.map(({ optionName }) => optionName),
+    line.course > 1 && t("common:course", { course: line.course }),
+    line.note,
+  ].filter(Boolean);
+  const updateLine = (options: Partial<LineOptions>): void =>
+    updateDraft(store, (lines) =>
+      lines
+        .map((candidate) => (candidate.id === line.id ? { ...candidate, ...options } : candidate))
+        .filter(({ qty }) => qty > 0),
+    );
+
+  return (
+    <View testID="draft-line" style={tw`flex-row items-center gap-2 py-3 pl-4 pr-3`}>
+      <Touchable disabled={!item} onPress={() => setIsEditing(true)} style={tw`min-h-11 flex-1 gap-0.5`}>
+        <AppText weight="medium">{line.name}</AppText>
+        {details.length > 0 && (
+          <AppText variant="secondary" color="muted">
+            {details.join(" · ")}
+          </AppText>
+        )}
+        <AppText variant="secondary" weight="bold">
+          {formatMoney(line.qty * getDraftUnitPrice(refreshDraftLine(line, now), pricing))}
+        </AppText>
+        {!item?.available && <StatusPill tone="danger" icon="ban-outline" label={t("dish.soldOut")} />}
+        {isDraftPriceExpired(line, now) && (
+          <StatusPill
+            tone="warning"
+            icon="time-outline"
+            label={t("draft.repriced", { minutes: DRAFT_PRICE_TTL_MINUTES })}
+          />
+        )}
+      </Touchable>
+      <Stepper
+        label={line.name}
+        value={line.qty}
+        min={0}
+        max={LIMITS.lineQuantity}
+        onChange={(qty) => updateLine({ qty })}
+      />
+      {isEditing && item && (
+        <DishSheet item={item} line={line} onSubmit={updateLine} onClose={() => setIsEditing(false)} />
+      )}
+    </View>
+  );
+}
+
+export function DraftLines(): ReactElement {
+  const { t } = useTranslation("pos");
+  const lines = usePosState(selectDraft);
+  const pricing = useDraftPricing();
+  if (lines.length === 0) {
+    return (
+      <AppText color="muted" style={tw`py-10 text-center`}>
+        {t("draft.empty")}
+      </AppText>
+    );
+  }
+  return (
+    <ListGroup>
+      {lines.map((line) => (
+        <DraftLineRow key={line.id} line={line} pricing={pricing} />
+      ))}
+    </ListGroup>
+  );
+}

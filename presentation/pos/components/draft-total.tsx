@@ -1,0 +1,31 @@
+import { sumBy } from "es-toolkit";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { getDraftUnitPrice, refreshDraftLine } from "@/core/orders/rules/draft";
+import { useNow } from "@/presentation/shared/hooks/use-now";
+import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { tw } from "@/presentation/theme/lib/tw";
+import { useDraftPricing } from "../hooks/use-draft-pricing";
+import { selectDraft, usePosState } from "../store/pos.store";
+
+export function DraftTotal(): ReactElement {
+  const { t } = useTranslation("pos");
+  const formatMoney = useFormatMoney();
+  const lines = usePosState(selectDraft);
+  const pricing = useDraftPricing();
+  const now = useNow();
+  return (
+    <View testID="draft-total" style={tw`flex-1`}>
+      <AppText variant="small" color="muted">
+        {t("draft.itemCount", { count: sumBy(lines, ({ qty }) => qty) })}
+      </AppText>
+      <AppText variant="heading" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+        {formatMoney(
+          sumBy(lines, (line) => line.qty * getDraftUnitPrice(refreshDraftLine(line, now), pricing)),
+        )}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { sortBy } from "es-toolkit";
+import { router } from "expo-router";
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { categoriesQuery, menuItemsQuery } from "@/core/menu/queries/menu.queries";
+import { createDishSearch } from "@/core/voice/rules/search-dishes";
+import { QueryFallback } from "@/presentation/shared/components/query-fallback";
+import { usePermission } from "@/presentation/shared/hooks/use-restaurant";
+import { useDocuments, useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import { Button } from "@/presentation/theme/components/button";
+import { EmptyState } from "@/presentation/theme/components/empty-state";
+import { usePosStore } from "../store/pos.store";
+import { CategoryBar } from "./category-bar";
+import { DishGrid } from "./dish-grid";
+import { MenuSearchBar } from "./menu-search-bar";
+
+const NO_FILTER: { searchText: string; categoryId: string | null } = { searchText: "", categoryId: null };
+
+function EmptyMenu(): ReactElement {
+  const { t } = useTranslation("pos");
+  const canEditMenu = usePermission("menu.manage");
+  return (
+    <EmptyState
+      icon="book-outline"
+      title={t("menu.emptyTitle")}
+      message={t(canEditMenu ? "menu.emptyForManager" : "menu.emptyForStaff")}
+    >
+      {canEditMenu && <Button icon="add" label={t("menu.addDishes")} onPress={() => router.push("/menu")} />}
+    </EmptyState>
+  );
+}
+
+/** Search, category tabs and the dish grid. A search covers every category. */
+export function MenuBrowser({ reservedWidth }: { reservedWidth: number }): ReactElement {
+  const { t } = useTranslation("pos");
+  const { documents: items, status } = useLiveQuery(menuItemsQuery);
+  const categories = useDocuments(categoriesQuery);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const selectCategory = useCallback(
+    (categoryId: string | null) => setFilter({ searchText: "", categoryId }),
+    [],
+  );
+  const store = usePosStore();
+  // The screen stays mounted, so each order must start from the whole menu.
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        if (state.sendCount !== previous.sendCount) setFilter(NO_FILTER);
+      }),
+    [store],
+  );
+
+  const sortedItems = useMemo(() => {
+    const sortIndexes = new Map(categories.map(({ id, sortIndex }) => [id, sortIndex]));
+    return sortBy(items, [({ categoryId }) => sortIndexes.get(categoryId) ?? Infinity]);
+  }, [categories, items]);
+  const searchDishes = useMemo(() => createDishSearch(sortedItems), [sortedItems]);
+  const visibleItems = useMemo(
+    () =>
+      filter.categoryId
+        ? sortedItems.filter(({ categoryId }) => categoryId === filter.categoryId)
+        : searchDishes(filter.searchText),
+    [filter, searchDishes, sortedItems],
+  );
+
+  if (status !== "ready") return <QueryFallback status={status} columnCount={2} itemHeight={120} />;
+  if (items.length === 0) return <EmptyMenu />;
+  return (
+    <>
+      <MenuSearchBar
+        value={filter.searchText}
+        onChange={(searchText) => setFilter({ searchText, categoryId: null })}
+      />
+      <CategoryBar categoryId={filter.categoryId} onChange={selectCategory} />
+      <DishGrid
+        items={visibleItems}
+        filterKey={filter.categoryId ?? filter.searchText}
+        reservedWidth={reservedWidth}
+        emptyState={
+          <EmptyState
+            icon="search-outline"
+            title={t("menu.noMatchTitle")}
+            message={t("menu.noMatchMessage")}
+          />
+        }
+      />
+    </>
+  );
+}

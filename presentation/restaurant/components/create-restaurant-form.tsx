@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { nameSchema } from "@/core/common/fields";
+import { restaurantDetailsSchema } from "@/core/restaurant/models/restaurant.model";
+import { createRestaurantProcedure } from "@/core/restaurant/procedures/restaurant.procedures";
+import { createId } from "@/helpers/adapters/create-id";
+import { ErrorNotice } from "@/presentation/shared/components/error-notice";
+import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
+import { createNumberTextSchema } from "@/presentation/shared/forms/text-schemas";
+import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
+import { useAsyncAction } from "@/presentation/shared/hooks/use-async-action";
+import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
+import { Button } from "@/presentation/theme/components/button";
+import { SelectField } from "@/presentation/theme/components/select-field";
+import { CURRENCY_OPTIONS, getDeviceTimezone, getTimezoneOptions } from "../lib/region-options";
+
+const formSchema = restaurantDetailsSchema.extend({
+  ownerName: nameSchema,
+  taxPct: createNumberTextSchema(3)
+    .transform((thousandths) => thousandths / 1000)
+    .pipe(restaurantDetailsSchema.shape.taxPct),
+});
+
+export function CreateRestaurantForm(): ReactElement {
+  const { t } = useTranslation("restaurant");
+  const [restaurantId] = useState(createId);
+  const [timezoneOptions] = useState(getTimezoneOptions);
+  const createRestaurant = useProcedure(createRestaurantProcedure);
+  const form = useZodForm(formSchema, {
+    name: "",
+    ownerName: "",
+    currency: "INR",
+    taxPct: "5",
+    timezone: getDeviceTimezone(),
+  });
+  const { runAction, isPending, error } = useAsyncAction(() =>
+    form.handleSubmit((values) => createRestaurant({ ...values, restaurantId }))(),
+  );
+  return (
+    <>
+      <FormTextField form={form} name="name" label={t("fields.name")} autoCapitalize="words" />
+      <FormTextField
+        form={form}
+        name="ownerName"
+        label={t("fields.ownerName")}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormField form={form} name="currency">
+        {(binding) => <SelectField {...binding} label={t("fields.currency")} options={CURRENCY_OPTIONS} />}
+      </FormField>
+      <FormTextField form={form} name="taxPct" label={t("fields.taxPct")} inputMode="decimal" />
+      <FormField form={form} name="timezone">
+        {(binding) => <SelectField {...binding} label={t("fields.timezone")} options={timezoneOptions} />}
+      </FormField>
+      <ErrorNotice error={error} />
+      <Button size="large" label={t("create.submit")} isLoading={isPending} onPress={() => runAction()} />
+    </>
+  );
+}

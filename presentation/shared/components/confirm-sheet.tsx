@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { Button } from "@/presentation/theme/components/button";
+import { Sheet } from "@/presentation/theme/components/sheet/sheet";
+import { tw } from "@/presentation/theme/lib/tw";
+import { useAsyncAction } from "../hooks/use-async-action";
+import { ErrorNotice } from "./error-notice";
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** The sheet closes when this resolves, and shows the error when it throws. */
+  onConfirm: () => unknown;
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactElement {
+  const { runAction, isPending, error } = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  const variant = isDestructive ? "destructive" : "primary";
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          size="large"
+          variant={variant}
+          label={confirmLabel}
+          isLoading={isPending}
+          onPress={() => runAction()}
+        />
+      }
+    >
+      <AppText color="muted" style={tw`text-center`}>
+        {message}
+      </AppText>
+      <ErrorNotice error={error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Tone } from "@/constants/theme";
+import type { Diet } from "@/core/menu/models/menu-item.model";
+import { Icon, type IconName } from "@/presentation/theme/components/icon";
+import { tw } from "@/presentation/theme/lib/tw";
+
+const MARKS: Record<Diet, { icon: IconName; tone: Tone }> = {
+  veg: { icon: "ellipse", tone: "success" },
+  nonVeg: { icon: "triangle", tone: "danger" },
+  egg: { icon: "egg", tone: "warning" },
+};
+
+export function DietMark({ diet }: { diet: Diet }): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone } = MARKS[diet];
+  return (
+    <View
+      role="img"
+      aria-label={t(`diet.${diet}`)}
+      style={tw`h-4 w-4 items-center justify-center rounded-sm border border-${tone}`}
+    >
+      <Icon name={icon} size={10} color={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { PortalProvider } from "@gorhom/portal";
+import { Slot } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Toaster } from "sonner-native";
+import { FONTS } from "@/constants/theme";
+import { tw } from "@/presentation/theme/lib/tw";
+
+const TOAST_OPTIONS = {
+  titleStyle: { fontFamily: FONTS.medium },
+  descriptionStyle: { fontFamily: FONTS.regular },
+};
+
+export function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView style={tw`flex-1 bg-canvas`}>
+      <StatusBar style="dark" />
+      <PortalProvider>
+        <Slot />
+      </PortalProvider>
+      <Toaster theme="light" position="top-center" duration={2500} toastOptions={TOAST_OPTIONS} />
+    </GestureHandlerRootView>
+  );
+}

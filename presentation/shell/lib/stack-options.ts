@@ -1,0 +1,3 @@
+import { COLORS } from "@/constants/theme";
+
+export const STACK_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: COLORS.canvas } };

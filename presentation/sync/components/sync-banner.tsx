@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import type { Tone } from "@/constants/theme";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { Icon, type IconName } from "@/presentation/theme/components/icon";
+import { Touchable } from "@/presentation/theme/components/touchable";
+import { tw } from "@/presentation/theme/lib/tw";
+import { useSession } from "../context/session-context";
+import { useIsOnline } from "../hooks/use-is-online";
+
+function BannerRow({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }): ReactElement {
+  return (
+    <Touchable
+      aria-live="polite"
+      onPress={() => router.navigate("/queue")}
+      style={tw`mx-4 mb-2 min-h-11 flex-row items-center gap-2 rounded-2xl bg-${tone}-fill px-4 py-2`}
+    >
+      <Icon name={icon} color={tone} />
+      <AppText variant="secondary" weight="bold" color={tone} style={tw`flex-1`}>
+        {label}
+      </AppText>
+      <Icon name="chevron-forward" size={16} color={tone} />
+    </Touchable>
+  );
+}
+
+export function SyncBanner(): ReactElement {
+  const { t } = useTranslation("sync");
+  const isOnline = useIsOnline();
+  const { store } = useSession().outbox;
+  const queuedCount = useStore(store, ({ entries }) =>
+    isOnline ? 0 : entries.filter(({ outcome }) => !outcome).length,
+  );
+  const rejectedCount = useStore(
+    store,
+    ({ entries }) => entries.filter(({ outcome }) => outcome?.status === "rejected").length,
+  );
+  return (
+    <>
+      {!isOnline && (
+        <BannerRow
+          tone="warning"
+          icon="cloud-offline-outline"
+          label={t("banner.offline", { count: queuedCount })}
+        />
+      )}
+      {rejectedCount > 0 && (
+        <BannerRow
+          tone="danger"
+          icon="alert-circle-outline"
+          label={t("banner.rejected", { count: rejectedCount })}
+        />
+      )}
+    </>
+  );
+}

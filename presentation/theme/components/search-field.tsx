@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LIMITS } from "@/core/common/limits";
+import { tw } from "../lib/tw";
+import { IconButton } from "./button";
+import { Icon } from "./icon";
+import { BaseInput } from "./text-field";
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={tw`justify-center`}>
+      <BaseInput
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={LIMITS.nameLength}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={tw`px-11`}
+      />
+      <View pointerEvents="none" style={tw`absolute left-4`}>
+        <Icon name="search-outline" color="muted" />
+      </View>
+      {value !== "" && (
+        <IconButton
+          icon="close-circle"
+          variant="text"
+          label={t("actions.clear")}
+          onPress={() => onChange("")}
+          style={tw`absolute right-1`}
+        />
+      )}
+    </View>
+  );
+}

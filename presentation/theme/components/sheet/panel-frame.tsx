@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { tw } from "../../lib/tw";
+import type { SheetFrameProps } from "./sheet-frame";
+
+export function PanelFrame({ header, footer, children }: SheetFrameProps): ReactElement {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      pointerEvents="box-none"
+      style={tw`flex-1 items-center justify-center`}
+    >
+      <View style={tw`my-12 w-130 shrink rounded-3xl bg-canvas py-4`}>
+        <View style={tw`px-4`}>{header}</View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={tw`grow-0`}
+          contentContainerStyle={tw`gap-4 px-6 py-3`}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={tw`gap-2 px-6 py-2`}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

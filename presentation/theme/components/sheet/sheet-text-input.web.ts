@@ -1,0 +1,2 @@
+// BottomSheetTextInput calls a native-only API on blur.
+export { TextInput as SheetTextInput } from "react-native";

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { tw } from "../lib/tw";
+
+export interface TouchableProps extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every tappable element. It dims while pressed or disabled. */
+export function Touchable({ style, disabled, role = "button", ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && tw`opacity-60`, disabled && tw`opacity-40`]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactElement } from "react";
+import { AppRoot, type AppRootProps } from "@/presentation/shell/components/app-root";
+
+const routeContext = require.context("./app");
+
+/** Both entry points call this. They differ only in the services that they pass. */
+export function startApp(services: AppRootProps["services"]): void {
+  void preventAutoHideAsync();
+  registerRootComponent(function App(): ReactElement {
+    return (
+      <AppRoot services={services}>
+        <ExpoRoot context={routeContext} />
+      </AppRoot>
+    );
+  });
+}
