@@ -1,0 +1,3 @@
+const { expo } = require("../app.json");
+
+module.exports = { ...expo, name: "Parosa Dev", experiments: {} };

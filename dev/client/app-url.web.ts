@@ -1,0 +1,3 @@
+export function getAppUrl(): URL {
+  return new URL(window.location.href);
+}

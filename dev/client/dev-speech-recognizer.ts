@@ -1,0 +1,1 @@
+export { createSpeechRecognizer as createDevSpeechRecognizer } from "@/helpers/adapters/speech/speech-recognizer";

@@ -1,0 +1,5 @@
+import type { PurchaseVerifier } from "@/functions/billing/purchase-verifier";
+
+export function createLocalPurchaseVerifier(): PurchaseVerifier {
+  return { name: "PurchaseVerifier" };
+}

@@ -1,0 +1,5 @@
+import type { PushSender } from "@/functions/push/push-sender";
+
+export function createLocalPushSender(): PushSender {
+  return { name: "PushSender" };
+}

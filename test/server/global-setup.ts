@@ -1,0 +1,1 @@
+export { ensureTestStack as setup } from "../support/ensure-test-stack";

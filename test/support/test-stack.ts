@@ -1,0 +1,24 @@
+import { once } from "es-toolkit";
+import { getFunctionsUrl, getStackPorts } from "@/dev/stack-address";
+import { createDevServices } from "@/dev/stack/dev-services";
+
+export const TEST_PORT_OFFSET = Number(process.env.PAROSA_PORT_OFFSET ?? 10_000);
+export const testPorts = getStackPorts(TEST_PORT_OFFSET);
+export const appUrl = `http://127.0.0.1:${testPorts.app}`;
+export const devServerUrl = `http://127.0.0.1:${testPorts.devServer}`;
+export const functionsUrl = getFunctionsUrl("127.0.0.1", testPorts);
+
+/** Admin access to the test emulators, with the same services that the emulated Functions use. */
+export const getTestServices = once(() => createDevServices(TEST_PORT_OFFSET));
+
+export async function readMail(address: string): Promise<{ to: string; subject: string; text: string }[]> {
+  const response = await fetch(`${devServerUrl}/api/mail?to=${encodeURIComponent(address)}`);
+  return response.json();
+}
+
+export async function readSignInCode(address: string) {
+  const [message] = await readMail(address);
+  const code = message?.text.match(/\d{6}/)?.[0];
+  if (!code) throw new Error(`The newest mail to ${address} has no sign-in code`);
+  return code;
+}

@@ -1,0 +1,39 @@
+import { execFile } from "node:child_process";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import path from "node:path";
+import { promisify } from "node:util";
+import { getRequestListener } from "@hono/node-server";
+import { serveStatic } from "@hono/node-server/serve-static";
+import { Hono } from "hono";
+import { ROOT_DIRECTORY } from "@/scripts/bundle-functions";
+
+/** Builds the minified web export of the Expo project in `projectDirectory`, and returns its directory. */
+export async function buildWebExport(projectDirectory = "dev") {
+  const outputDirectory = path.join(ROOT_DIRECTORY, projectDirectory, "dist");
+  if (process.env.PAROSA_REUSE_EXPORT) return outputDirectory;
+  const expoArguments = ["export", "--platform", "web", "--output-dir", outputDirectory, projectDirectory];
+  await promisify(execFile)(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
+  return outputDirectory;
+}
+
+/** Serves a single-page app. Resolves with the teardown function. */
+export async function serveWebExport(directory: string, port: number) {
+  const app = new Hono()
+    .use(async (context, next) => {
+      await next();
+      const hasHashedName = /^\/(_expo|assets)\//.test(context.req.path);
+      if (hasHashedName) context.header("Cache-Control", "public, max-age=31536000, immutable");
+    })
+    .use(serveStatic({ root: directory }))
+    .use(serveStatic({ root: directory, path: "index.html" }));
+  const server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false })).listen(
+    port,
+    "127.0.0.1",
+  );
+  await once(server, "listening");
+  return () => server.close().closeAllConnections();
+}
