@@ -1,7 +1,11 @@
 import type { Domain } from "@/core/common/domain";
+import { acknowledgeVoidsCommand } from "./commands/acknowledge-voids.command";
+import { fireCourseCommand } from "./commands/fire-course.command";
+import { recallLinesCommand } from "./commands/recall-lines.command";
+import { recordPrintCommand } from "./commands/record-print.command";
 
 export const kitchenDomain: Domain = {
   collections: [],
-  commands: [],
+  commands: [fireCourseCommand, recallLinesCommand, acknowledgeVoidsCommand, recordPrintCommand],
   sessionQueries: [],
 };
