@@ -13,6 +13,8 @@ const tenderSchema = z.discriminatedUnion("method", [
   z.strictObject({ method: z.literal("card"), providerRef: nameSchema }),
 ]);
 
+export type Tender = z.infer<typeof tenderSchema>;
+
 /** A repeated `paymentId` is a no-op, so a double tap that issues two commands records one payment. */
 export const takePaymentCommand = defineCommand({
   type: "payments.takePayment",

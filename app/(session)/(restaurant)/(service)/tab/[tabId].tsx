@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
+import { TabScreen } from "@/presentation/tab/screens/tab.screen";
 
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="[tabId]">{null}</Screen>;
+export default function TabRoute(): ReactElement {
+  const { tabId } = useLocalSearchParams<{ tabId: string }>();
+  return <TabScreen tabId={tabId} />;
 }

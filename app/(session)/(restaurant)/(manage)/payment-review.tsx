@@ -1,0 +1,1 @@
+export { PaymentReviewScreen as default } from "@/presentation/payments/screens/payment-review.screen";

@@ -1,0 +1,23 @@
+import { z } from "zod";
+import { defineCommand } from "@/core/common/command";
+import { idSchema } from "@/core/common/fields";
+import { createDocumentQuery } from "@/core/common/query";
+import { RejectionError } from "@/core/common/rejection";
+import { tabCollection } from "@/core/orders/models/tab.model";
+import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
+import { closeTab, resolveTab } from "@/core/orders/rules/update-tab";
+
+/** Ends a tab that owes nothing. It is a no-op for a tab that has already ended. */
+export const endTabCommand = defineCommand({
+  type: "payments.endTab",
+  schema: z.strictObject({ tabId: idSchema }),
+  permission: "payments.take",
+  canQueueOffline: true,
+  getPrefetchQueries: ({ tabId }) => [createDocumentQuery(tabCollection, tabId), getTabLinesQuery(tabId)],
+  execute(transaction, { tabId }, { issuedAt }): void {
+    const tab = resolveTab(transaction, tabId) ?? transaction.getOrReject(tabCollection, tabId);
+    if (tab.state !== "open") return;
+    if (tab.balance !== 0) throw new RejectionError("payments.balanceNotZero");
+    closeTab(transaction, tab.id, issuedAt);
+  },
+});

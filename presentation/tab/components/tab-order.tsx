@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Tab } from "@/core/orders/models/tab.model";
+import { TabLines } from "@/presentation/orders/components/tab-lines";
+import { ReturnedLineNotices } from "@/presentation/pos/components/returned-line-notices";
+import { usePosStore } from "@/presentation/pos/store/pos.store";
+import { Button } from "@/presentation/theme/components/button";
+
+/** Memoized so that opening a sheet does not render every line again. */
+export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElement {
+  const { t } = useTranslation("payments");
+  const posStore = usePosStore();
+  const openPos = (): void => {
+    posStore.setState({
+      target: tab.tableId ? { kind: "table", id: tab.tableId } : { kind: "tab", id: tab.id },
+    });
+    router.dismissTo("/pos");
+  };
+  return (
+    <>
+      <ReturnedLineNotices tabId={tab.id} />
+      <TabLines tab={tab} />
+      {tab.state === "open" && tab.type !== "delivery" && (
+        <Button variant="outline" icon="add" label={t("tab.addDishes")} onPress={openPos} />
+      )}
+    </>
+  );
+});
