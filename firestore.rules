@@ -33,7 +33,7 @@ service cloud.firestore {
         allow read: if collection in ['staff', 'senderCursors', 'orderLines'] && isStaff();
 
         allow read: if collection in [
-          'tables', 'categories', 'menuItems', 'stockItems', 'priceRules', 'hours',
+          'tables', 'categories', 'menuItems', 'tombstones', 'stockItems', 'priceRules', 'hours',
           'tabs', 'tabContacts', 'returnedLines', 'guestCalls', 'guestOrders',
           'payments', 'refunds', 'splits', 'billSettings', 'invoices', 'reservations'
         ] && isFloorStaff();

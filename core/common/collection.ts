@@ -18,6 +18,8 @@ export interface Collection<T extends Entity = Entity> {
   schema: z.ZodType<T>;
   /** `null` means that no client may read the collection. */
   readPermission: Permission | null;
+  /** A device that has saved the whole collection reads only later changes. Deletions leave tombstones. */
+  syncsIncrementally?: boolean;
 }
 
 export function canReadCollection(role: Role, { readPermission }: Collection): boolean {

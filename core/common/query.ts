@@ -20,6 +20,8 @@ export interface Query<T extends Entity = Entity> extends QueryOptions<string> {
   collection: Collection<T>;
   /** Selects one document instead of filtering the collection. */
   documentId?: string;
+  /** Limits a Firestore read to documents written after this time. */
+  updatedAfter?: number;
 }
 
 export function createQuery<T extends Entity>(
@@ -38,7 +40,14 @@ export function createDocumentQuery<T extends Entity>(
 }
 
 export function getQueryKey(query: Query): string {
-  return JSON.stringify([query.collection.name, query.documentId, query.where, query.orderBy, query.limit]);
+  return JSON.stringify([
+    query.collection.name,
+    query.documentId,
+    query.where,
+    query.orderBy,
+    query.limit,
+    query.updatedAfter,
+  ]);
 }
 
 function getField(document: Entity, field: string): unknown {

@@ -6,6 +6,7 @@ import type { Role } from "@/core/common/permissions";
 import type { Query } from "@/core/common/query";
 import { receiptCollection } from "@/core/common/receipt";
 import { senderCursorCollection } from "@/core/common/sender";
+import { tombstoneCollection } from "@/core/common/tombstone";
 import { deliveryDomain } from "@/core/delivery/delivery.domain";
 import { guestsDomain } from "@/core/guests/guests.domain";
 import { imageCollection } from "@/core/images/models/image.model";
@@ -42,6 +43,7 @@ const DOMAINS: Domain[] = [
 export const ALL_COLLECTIONS: Collection[] = [
   receiptCollection,
   senderCursorCollection,
+  tombstoneCollection,
   imageCollection,
   ...DOMAINS.flatMap(({ collections }) => collections),
 ];

@@ -1,5 +1,5 @@
 import type { Account } from "@/core/auth/models/account.model";
-import type { Entity } from "@/core/common/collection";
+import type { Collection, Entity } from "@/core/common/collection";
 import type { CommandRequest, CommandResponse, Outcome } from "@/core/common/command";
 import type { ProcedureRequest } from "@/core/common/procedure";
 import type { Query } from "@/core/common/query";
@@ -11,6 +11,7 @@ export type Unsubscribe = () => void;
 export interface ConfirmedDocument {
   data: Entity;
   appliedSequences: SenderSequence[];
+  updatedAt: number;
 }
 
 export interface QueryListener {
@@ -31,6 +32,12 @@ export interface Backend {
   /** Fires after all query listeners have received the snapshots of one consistent state. */
   subscribeToSnapshotsInSync(listener: () => void): Unsubscribe;
   restartListeners(): Promise<void>;
+  /** Writes a document that the signed-in user owns. Security rules refuse any other. */
+  writeOwnDocument<T extends Entity>(
+    restaurantId: string,
+    collection: Collection<T>,
+    document: T,
+  ): Promise<void>;
   sendCommands(request: CommandRequest): Promise<CommandResponse>;
   callProcedure(request: ProcedureRequest): Promise<Outcome>;
 }

@@ -9,6 +9,8 @@ import {
   onSnapshotsInSync,
   orderBy,
   query as createFirestoreQuery,
+  setDoc,
+  Timestamp,
   where,
   type DocumentData,
   type Firestore,
@@ -16,7 +18,7 @@ import {
 } from "firebase/firestore";
 import { httpsCallable, type Functions } from "firebase/functions";
 import { ACCOUNTS_COLLECTION_NAME, accountSchema } from "@/core/auth/models/account.model";
-import { getCollectionPath } from "@/core/common/collection";
+import { FORMAT_VERSION, getCollectionPath } from "@/core/common/collection";
 import type { CommandRequest, CommandResponse, Outcome } from "@/core/common/command";
 import type { ProcedureRequest } from "@/core/common/procedure";
 import type { Query } from "@/core/common/query";
@@ -33,7 +35,11 @@ export interface FirebaseClients {
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function parseDocument(query: Query, data: DocumentData): ConfirmedDocument {
-  return { data: query.collection.schema.parse(data), appliedSequences: getAppliedSequences(data) };
+  return {
+    data: query.collection.schema.parse(data),
+    appliedSequences: getAppliedSequences(data),
+    updatedAt: (data.updatedAt as Timestamp | undefined)?.toMillis() ?? 0,
+  };
 }
 
 function subscribeToDocument(
@@ -59,6 +65,8 @@ function subscribeToCollection(
   const constraints: QueryConstraint[] = (query.where ?? []).map(([field, operator, value]) =>
     where(field, operator, value),
   );
+  if (query.updatedAfter !== undefined)
+    constraints.push(where("updatedAt", ">", Timestamp.fromMillis(query.updatedAfter)));
   if (query.orderBy) constraints.push(orderBy(...query.orderBy));
   if (query.limit) constraints.push(limit(query.limit));
 
@@ -66,12 +74,14 @@ function subscribeToCollection(
   let hasServerResult = false;
   return onSnapshot(createFirestoreQuery(collection(firestore, path), ...constraints), LISTEN_OPTIONS, {
     next: (snapshot) => {
-      for (const change of snapshot.docChanges()) {
+      const changes = snapshot.docChanges();
+      for (const change of changes) {
         if (change.type === "removed") documents.delete(change.doc.id);
         else documents.set(change.doc.id, parseDocument(query, change.doc.data()));
       }
-      hasServerResult ||= !snapshot.metadata.fromCache;
-      if (hasServerResult) listener.onSnapshot([...documents.values()]);
+      const { fromCache } = snapshot.metadata;
+      hasServerResult ||= !fromCache;
+      if (!fromCache || (hasServerResult && changes.length > 0)) listener.onSnapshot([...documents.values()]);
     },
     error: listener.onError,
   });
@@ -106,6 +116,11 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
       await disableNetwork(firestore);
       await enableNetwork(firestore);
     },
+    writeOwnDocument: (restaurantId, { name }, document) =>
+      setDoc(doc(firestore, getCollectionPath(restaurantId, name), document.id), {
+        ...document,
+        formatVersion: FORMAT_VERSION,
+      }),
     sendCommands: async (request) => (await executeCommands(request)).data,
     callProcedure: async (request) => (await callProcedure(request)).data,
   };

@@ -1,6 +1,7 @@
 import { getQueryKey, type Query } from "@/core/common/query";
 import type { Backend, ConfirmedDocument, Unsubscribe } from "./backend";
-import type { SavedQueries } from "./saved-queries";
+import type { SavedQueries, SavedResult } from "./saved-queries";
+import { subscribeIncrementally } from "./subscribe-incrementally";
 
 const RESUBSCRIBE_DELAY_MS = 3000;
 
@@ -36,8 +37,8 @@ export class QuerySubscriptions {
   addQuery(query: Query): boolean {
     const queryKey = getQueryKey(query);
     if (this.subscriptions.has(queryKey)) return false;
-    const savedDocuments = this.savedQueries.getResult(query);
-    const documents = savedDocuments && indexDocuments(savedDocuments);
+    const savedResult = this.savedQueries.getResult(query);
+    const documents = savedResult && indexDocuments(savedResult.documents);
     const subscription: Subscription = {
       query,
       documents,
@@ -45,7 +46,7 @@ export class QuerySubscriptions {
       unsubscribe: () => undefined,
     };
     this.subscriptions.set(queryKey, subscription);
-    this.startListener(subscription);
+    this.startListener(subscription, savedResult);
     return true;
   }
 
@@ -85,9 +86,9 @@ export class QuerySubscriptions {
     });
   }
 
-  private startListener(subscription: Subscription): void {
+  private startListener(subscription: Subscription, savedResult: SavedResult | null): void {
     const { query } = subscription;
-    subscription.unsubscribe = this.backend.subscribeToQuery(this.restaurantId, query, {
+    const queryListener: QueryListener = {
       onSnapshot: (documents) => {
         subscription.documents = indexDocuments(documents);
         subscription.status = "live";
@@ -96,10 +97,18 @@ export class QuerySubscriptions {
       },
       onError: () => {
         subscription.status = "failed";
-        const retryTimer = setTimeout(() => this.startListener(subscription), RESUBSCRIBE_DELAY_MS);
+        const retryTimer = setTimeout(
+          () => this.startListener(subscription, savedResult),
+          RESUBSCRIBE_DELAY_MS,
+        );
         subscription.unsubscribe = () => clearTimeout(retryTimer);
         this.listener.onError(query);
       },
-    });
+    };
+    const isWholeCollection = !query.where && !query.limit && query.documentId === undefined;
+    subscription.unsubscribe =
+      savedResult && isWholeCollection && query.collection.syncsIncrementally
+        ? subscribeIncrementally(this.backend, this.restaurantId, query, savedResult, queryListener)
+        : this.backend.subscribeToQuery(this.restaurantId, query, queryListener);
   }
 }

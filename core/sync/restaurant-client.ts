@@ -38,7 +38,7 @@ export class RestaurantClient {
     const { environment, outbox, userId, deviceId, membership, onListenerError } = dependencies;
     this.restaurantId = membership.restaurantId;
     this.actor = { id: userId, name: membership.staffName, role: membership.role, active: true };
-    this.savedQueries = new SavedQueries(environment.storage, userId, this.restaurantId);
+    this.savedQueries = new SavedQueries(environment.storage, dependencies.clock, userId, this.restaurantId);
     this.liveQueries = new LiveQueries({
       backend: environment.backend,
       outbox,

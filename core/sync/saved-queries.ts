@@ -1,8 +1,10 @@
 import { getQueryKey, type Query } from "@/core/common/query";
+import type { Clock } from "@/core/common/time";
 import type { ConfirmedDocument } from "./backend";
 import { parseStoredValue, serializeStoredValue, type DeviceStorage } from "./device-storage";
 
-interface SavedResult {
+export interface SavedResult {
+  receivedAt: number;
   queryKey: string;
   documents: ConfirmedDocument[];
 }
@@ -28,6 +30,7 @@ export class SavedQueries {
 
   constructor(
     private readonly storage: DeviceStorage,
+    private readonly clock: Clock,
     userId: string,
     restaurantId: string,
   ) {
@@ -39,18 +42,26 @@ export class SavedQueries {
     for (const { key, value } of items) this.serializedResults.set(key, value);
   }
 
-  getResult(query: Query): ConfirmedDocument[] | null {
+  getResult(query: Query): SavedResult | null {
     const serialized = query.storageKey && this.serializedResults.get(this.keyPrefix + query.storageKey);
     if (!serialized) return null;
-    const { queryKey, documents } = parseStoredValue<SavedResult>(serialized);
-    if (queryKey !== getQueryKey(query)) return null;
-    return documents.map((document) => ({ ...document, data: query.collection.schema.parse(document.data) }));
+    const result = parseStoredValue<SavedResult>(serialized);
+    if (result.queryKey !== getQueryKey(query)) return null;
+    const { schema } = query.collection;
+    return {
+      ...result,
+      documents: result.documents.map((saved) => ({ ...saved, data: schema.parse(saved.data) })),
+    };
   }
 
   /** Buffers a result until `flushResults`. */
   setResult(query: Query, documents: ConfirmedDocument[]): void {
     if (!query.storageKey) return;
-    this.unsavedResults.set(this.keyPrefix + query.storageKey, { queryKey: getQueryKey(query), documents });
+    this.unsavedResults.set(this.keyPrefix + query.storageKey, {
+      queryKey: getQueryKey(query),
+      documents,
+      receivedAt: this.clock.getTime(),
+    });
   }
 
   async flushResults(): Promise<void> {

@@ -5,6 +5,7 @@ import { receiptCollection } from "@/core/common/receipt";
 import { RejectionError } from "@/core/common/rejection";
 import { senderCursorCollection, type SenderSequence } from "@/core/common/sender";
 import { MINUTE_MS } from "@/core/common/time";
+import { recordTombstones } from "@/core/common/tombstone";
 import { Transaction, type DocumentSource } from "@/core/common/transaction";
 import { applyLedger } from "@/core/ledger/rules/apply-ledger";
 import type { PlannedCommit } from "../store/commit-changes";
@@ -77,6 +78,7 @@ export function planCommand<Result>(
   };
   const result = body(transaction, context) ?? null;
   applyLedger(transaction, context);
+  recordTombstones(transaction, context.commandId);
   if (hasIdCollision) assertCreatedIdsAreUnused(source, transaction);
   for (const { collection, after } of transaction.getChanges()) {
     if (after) collection.schema.parse(after);

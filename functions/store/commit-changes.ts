@@ -1,5 +1,5 @@
 import { isEqual, pickBy } from "es-toolkit";
-import type { Firestore, WriteBatch } from "firebase-admin/firestore";
+import { FieldValue, type Firestore, type WriteBatch } from "firebase-admin/firestore";
 import { FORMAT_VERSION } from "@/core/common/collection";
 import { addAppliedSequence, getAppliedSequences, type SenderSequence } from "@/core/common/sender";
 import type { DocumentChange, DocumentSource } from "@/core/common/transaction";
@@ -35,6 +35,7 @@ function addWrite(
     formatVersion: FORMAT_VERSION,
     // Firestore keeps `updateTime` when a write changes nothing, and other commits would not see a conflict.
     revision: Number(storedData?.revision ?? 0) + 1,
+    updatedAt: FieldValue.serverTimestamp(),
     appliedSequences: sender ? addAppliedSequence(storedSequences, sender) : storedSequences,
   };
   if (!storedData) batch.create(reference, data);

@@ -92,6 +92,8 @@ export class FirestoreSource implements DocumentSource {
       getCollectionPath(this.restaurantId, query.collection.name),
     );
     for (const [field, operator, value] of query.where ?? []) request = request.where(field, operator, value);
+    if (query.updatedAfter !== undefined)
+      request = request.where("updatedAt", ">", new Date(query.updatedAfter));
     if (query.orderBy) request = request.orderBy(...query.orderBy);
     if (query.limit) request = request.limit(query.limit);
     const { docs } = await request.get();
