@@ -1,5 +1,5 @@
 import { getQueryKey, type Query } from "@/core/common/query";
-import type { Backend, ConfirmedDocument, Unsubscribe } from "./backend";
+import type { Backend, ConfirmedDocument, QueryListener, Unsubscribe } from "./backend";
 import type { SavedQueries, SavedResult } from "./saved-queries";
 import { subscribeIncrementally } from "./subscribe-incrementally";
 

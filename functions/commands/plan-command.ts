@@ -8,6 +8,7 @@ import { MINUTE_MS } from "@/core/common/time";
 import { recordTombstones } from "@/core/common/tombstone";
 import { Transaction, type DocumentSource } from "@/core/common/transaction";
 import { applyLedger } from "@/core/ledger/rules/apply-ledger";
+import { recordStockMovements } from "@/core/menu/rules/stock-movements";
 import type { PlannedCommit } from "../store/commit-changes";
 
 const LATE_THRESHOLD_MS = 2 * MINUTE_MS;
@@ -78,6 +79,7 @@ export function planCommand<Result>(
   };
   const result = body(transaction, context) ?? null;
   applyLedger(transaction, context);
+  recordStockMovements(transaction, context, metadata.type);
   recordTombstones(transaction, context.commandId);
   if (hasIdCollision) assertCreatedIdsAreUnused(source, transaction);
   for (const { collection, after } of transaction.getChanges()) {

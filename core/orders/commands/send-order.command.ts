@@ -49,7 +49,7 @@ function assertCanServeDestination(
 
 function getOrOpenTab(
   transaction: Transaction,
-  { tabId, destination }: SendOrder,
+  { tabId, destination, ticketNumber }: SendOrder,
   context: CommandContext,
 ): Tab {
   const tab = resolveLatestTab(transaction, tabId);
@@ -57,11 +57,13 @@ function getOrOpenTab(
 
   if (destination.type === "existingTab") return transaction.getOrReject(tabCollection, tabId);
   if (destination.type === "dineIn") {
-    const table = transaction.getOrReject(tableCollection, destination.tableId);
-    return openTableTab(
+    const fields = { id: tabId, covers: destination.covers, source: "pos" } as const;
+    const table = transaction.get(tableCollection, destination.tableId);
+    if (table) return openTableTab(transaction, table, fields, context);
+    // The table was removed while the send was queued.
+    return createTab(
       transaction,
-      table,
-      { id: tabId, covers: destination.covers, source: "pos" },
+      { ...fields, type: "dineIn", label: `#${ticketNumber}`, needsReview: true },
       context,
     );
   }

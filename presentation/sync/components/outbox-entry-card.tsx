@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { findCommand } from "@/core/registry/registry";
 import type { OutboxEntry } from "@/core/sync/outbox";
-import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
+import { RestoreDraftButton } from "@/presentation/pos/components/restore-draft-button";
+import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { getCommandLabel, getRejectionMessage } from "@/presentation/shared/lib/error-message";
 import { formatClockTime } from "@/presentation/shared/lib/format-time";
 import { showErrorToast } from "@/presentation/shared/lib/toast";
@@ -14,33 +16,51 @@ import { Notice } from "@/presentation/theme/components/notice";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useRestaurantClient } from "../context/restaurant-context";
 import { useSession } from "../context/session-context";
+import { describeEntry } from "../lib/describe-entry";
 import { PendingBadge } from "./pending-badge";
 
-export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
+function RejectionActions({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const client = useRestaurantClient();
   const { outbox } = useSession();
-  const { timezone } = useRestaurant();
+  const isEditableSend = entry.type === sendOrderCommand.type && entry.restaurantId === client.restaurantId;
   const dismissEntry = (): Promise<void> =>
     outbox.deleteEntries(({ sequence }) => sequence === entry.sequence);
   return (
-    <Card>
-      <View style={tw`flex-row items-center gap-3`}>
-        <AppText weight="medium" style={tw`flex-1`}>
-          {getCommandLabel(entry.type)} · {formatClockTime(entry.issuedAt, timezone)}
-        </AppText>
+    <>
+      {!findCommand(entry.type)?.recordsMoney && (
+        <Button
+          variant="text"
+          label={t("actions.dismiss")}
+          onPress={() => dismissEntry().catch(showErrorToast)}
+        />
+      )}
+      {isEditableSend && <RestoreDraftButton entry={entry} />}
+      <Button label={t("actions.retry")} onPress={() => client.retryEntry(entry).catch(showErrorToast)} />
+    </>
+  );
+}
+
+export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
+  const { timezone } = useRestaurant();
+  const formatMoney = useFormatMoney();
+  const { tabTitle, amount, dishes } = describeEntry(entry);
+  return (
+    <Card testID="outbox-entry">
+      <View style={tw`flex-row items-start gap-3`}>
+        <View style={tw`flex-1`}>
+          <AppText variant="heading">{getCommandLabel(entry.type)}</AppText>
+          <AppText variant="secondary" color="muted">
+            {[tabTitle, formatClockTime(entry.issuedAt, timezone)].filter(Boolean).join(" · ")}
+          </AppText>
+        </View>
         {entry.outcome === null && <PendingBadge />}
       </View>
+      {amount !== null && <AppText variant="title">{formatMoney(amount)}</AppText>}
+      {dishes !== "" && <AppText>{dishes}</AppText>}
       {entry.outcome?.status === "rejected" && (
         <Notice tone="danger" message={getRejectionMessage(entry.outcome.rejection)}>
-          {!findCommand(entry.type)?.recordsMoney && (
-            <Button
-              variant="outline"
-              label={t("actions.dismiss")}
-              onPress={() => dismissEntry().catch(showErrorToast)}
-            />
-          )}
-          <Button label={t("actions.retry")} onPress={() => client.retryEntry(entry).catch(showErrorToast)} />
+          <RejectionActions entry={entry} />
         </Notice>
       )}
     </Card>

@@ -3,12 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import type { Tone } from "@/constants/theme";
+import { useClockValue } from "@/presentation/shared/hooks/use-now";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Icon, type IconName } from "@/presentation/theme/components/icon";
 import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useSession } from "../context/session-context";
 import { useIsOnline } from "../hooks/use-is-online";
+
+const DELAY_THRESHOLD_MS = 8000;
 
 function BannerRow({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }): ReactElement {
   return (
@@ -37,8 +40,21 @@ export function SyncBanner(): ReactElement {
     store,
     ({ entries }) => entries.filter(({ outcome }) => outcome?.status === "rejected").length,
   );
+  const delayedCount = useClockValue(
+    (now) =>
+      store
+        .getState()
+        .entries.filter(({ outcome, issuedAt }) => !outcome && now - issuedAt > DELAY_THRESHOLD_MS).length,
+  );
   return (
     <>
+      {isOnline && delayedCount > 0 && (
+        <BannerRow
+          tone="warning"
+          icon="cloud-upload-outline"
+          label={t("banner.delayed", { count: delayedCount })}
+        />
+      )}
       {!isOnline && (
         <BannerRow
           tone="warning"
