@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
 import { timestampSchema } from "@/core/common/fields";
+import { tabSplitSchema } from "./tab-split.model";
 
 export const tabTypeSchema = z.enum(["dineIn", "takeaway", "delivery"]);
 export const orderSourceSchema = z.enum(["pos", "qr", "deliveryA", "deliveryB"]);
@@ -9,6 +10,8 @@ const tabSchema = z.object({
   id: z.string(),
   type: tabTypeSchema,
   source: orderSourceSchema,
+  /** True once a guest's QR order has joined the tab, whoever opened it. */
+  hasQrOrder: z.boolean().default(false),
   /** The table's label, the takeaway customer's name, or the delivery platform's name and order number. */
   label: z.string(),
   tableId: z.string().nullable().default(null),
@@ -33,14 +36,16 @@ const tabSchema = z.object({
   taxPct: z.number(),
   /** `total` is a multiple of this many minor units. */
   roundingUnit: z.int().default(1),
+  /** `value` is a percentage or an amount in minor units, according to `kind`. */
   discountRule: z
-    .object({ kind: z.enum(["percent", "amount"]), value: z.int(), reason: z.string() })
+    .object({ kind: z.enum(["percent", "amount"]), value: z.number(), reason: z.string() })
     .nullable()
     .default(null),
   /** The sum of the lines that are neither voided nor comped. */
   subtotal: z.int().default(0),
   paid: z.int().default(0),
   lastPaidAt: timestampSchema.nullable().default(null),
+  split: tabSplitSchema.nullable().default(null),
 
   // Derived by `calculateTabTotals`.
   discount: z.int().default(0),

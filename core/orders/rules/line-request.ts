@@ -14,7 +14,9 @@ import type { LineRequest } from "../models/line-request.model";
 import type { ReturnedLine } from "../models/returned-line.model";
 import type { PricedLine } from "./add-line";
 
-function getAddedLocalTime(transaction: Transaction, request: LineRequest, context: CommandContext): Dayjs {
+type PricingContext = Pick<CommandContext, "restaurantId" | "now">;
+
+function getAddedLocalTime(transaction: Transaction, request: LineRequest, context: PricingContext): Dayjs {
   const { timezone } = transaction.getOrReject(restaurantCollection, context.restaurantId);
   return getLocalTime(clampDeviceTime(request.addedAt, context.now), timezone);
 }
@@ -22,7 +24,7 @@ function getAddedLocalTime(transaction: Transaction, request: LineRequest, conte
 export function isWithinOpeningHours(
   transaction: Transaction,
   request: LineRequest,
-  context: CommandContext,
+  context: PricingContext,
 ): boolean {
   const [hours = null] = transaction.query(hoursQuery);
   return isOpenAt(hours, getAddedLocalTime(transaction, request, context));
@@ -44,7 +46,7 @@ export function findReturnCause(
 export function priceLineRequest(
   transaction: Transaction,
   request: LineRequest,
-  context: CommandContext,
+  context: PricingContext,
 ): PricedLine {
   const item = transaction.getOrReject(menuItemCollection, request.itemId);
   const localTime = getAddedLocalTime(transaction, request, context);

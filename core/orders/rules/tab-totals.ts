@@ -13,6 +13,11 @@ export function isLineBillable(line: OrderLine): boolean {
   return !line.voided && !line.comped;
 }
 
+/** What `line` adds to its tab's subtotal. */
+export function getBilledAmount(line: OrderLine): number {
+  return isLineBillable(line) ? getLineAmount(line) : 0;
+}
+
 function calculateDiscount({ subtotal, discountRule }: TotalsInput): number {
   if (!discountRule) return 0;
   const { kind, value } = discountRule;

@@ -3,7 +3,7 @@ import type { Transaction } from "@/core/common/transaction";
 import { changeStock } from "@/core/menu/rules/stock";
 import type { OrderLine } from "../models/order-line.model";
 import { tabCollection } from "../models/tab.model";
-import { getLineAmount, isLineBillable } from "./tab-totals";
+import { getBilledAmount } from "./tab-totals";
 import { updateLine } from "./update-line";
 import { updateTab } from "./update-tab";
 
@@ -15,10 +15,8 @@ export function voidLine(
   context: CommandContext,
 ): void {
   if (line.voided) return;
-  if (isLineBillable(line)) {
-    const tab = transaction.getOrReject(tabCollection, line.tabId);
-    updateTab(transaction, tab.id, { subtotal: tab.subtotal - getLineAmount(line) });
-  }
+  const tab = transaction.getOrReject(tabCollection, line.tabId);
+  updateTab(transaction, tab.id, { subtotal: tab.subtotal - getBilledAmount(line) });
   if (line.stockUsage) changeStock(transaction, line.stockUsage.stockItemId, line.stockUsage.qtyMilli);
   updateLine(transaction, line.id, {
     voided: true,

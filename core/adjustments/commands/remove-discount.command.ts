@@ -1,0 +1,17 @@
+import { z } from "zod";
+import { defineCommand } from "@/core/common/command";
+import { idSchema } from "@/core/common/fields";
+import { getOpenTabOrReject, updateTab } from "@/core/orders/rules/update-tab";
+
+export const removeDiscountCommand = defineCommand({
+  type: "orders.removeDiscount",
+  schema: z.strictObject({ tabId: idSchema }),
+  permission: "orders.adjust",
+  canQueueOffline: true,
+  execute(transaction, { tabId }, context): void {
+    const tab = getOpenTabOrReject(transaction, tabId);
+    if (!tab.discountRule) return;
+    updateTab(transaction, tab.id, { discountRule: null });
+    context.recordAudit({ subject: tab.label, reason: null, amount: tab.discount });
+  },
+});
