@@ -20,6 +20,8 @@ export const salesTotalsSchema = z.object({
   comps: counterSchema,
   refunds: counterSchema,
   writeOffs: counterSchema,
+  /** Cash returned for sales and for excess payments. `byMethod.cash` is already net of it. */
+  cashRefunds: counterSchema,
   /** Money received less money returned, by payment method. It includes excess payments. */
   byMethod: createBreakdownSchema(z.int()),
   /** Revenue by local hour, 0 to 23. */

@@ -1,4 +1,4 @@
-import { difference, groupBy, sumBy, union } from "es-toolkit";
+import { difference, groupBy, pick, sumBy, union } from "es-toolkit";
 import { SINGLETON_ID, type Collection } from "@/core/common/collection";
 import type { CommandContext } from "@/core/common/command";
 import { createDocumentQuery } from "@/core/common/query";
@@ -8,24 +8,23 @@ import { tabCollection } from "@/core/orders/models/tab.model";
 import { paymentCollection } from "@/core/payments/models/payment.model";
 import { refundCollection } from "@/core/payments/models/refund.model";
 import { restaurantCollection, type Restaurant } from "@/core/restaurant/models/restaurant.model";
-import { dayTotalsCollection, monthTotalsCollection, type PeriodTotals } from "../models/sales-totals.model";
+import {
+  dayTotalsCollection,
+  monthTotalsCollection,
+  type PeriodTotals,
+  type SalesTotals,
+} from "../models/sales-totals.model";
 import { serialCounterCollection } from "../models/serial-counter.model";
-import { currentShiftCollection, shiftCollection, type Shift } from "../models/shift.model";
+import { currentShiftCollection, shiftCollection } from "../models/shift.model";
+import { getOrCreateShift } from "./current-shift";
+import { getMonthId } from "./date-range";
 import { getLedgerEntries, type LedgerEntry } from "./ledger-entries";
+import { listTopDishes } from "./report-figures";
 import { allocateSerialNumber, getSeriesId } from "./serial-number";
 import { sumTotals, type TotalsDelta } from "./sum-totals";
 
-export function getMonthId(businessDate: string): string {
-  return businessDate.slice(0, "YYYY-MM".length);
-}
-
-/** Returns the open shift, or a new one that the caller must store. */
-export function getOrCreateShift(transaction: Transaction, { commandId, now }: CommandContext): Shift {
-  return (
-    transaction.get(currentShiftCollection, SINGLETON_ID) ??
-    currentShiftCollection.schema.parse({ id: SINGLETON_ID, shiftId: commandId, openedAt: now, totals: {} })
-  );
-}
+/** Free-text delivery lines have no bound, and a document over 1 MiB would fail every later payment. */
+const MAX_DISHES_PER_PERIOD = 2500;
 
 function prefetchLedger(transaction: Transaction, restaurant: Restaurant, issuedAt: number): void {
   const businessDate = getBusinessDate(issuedAt, restaurant);
@@ -40,10 +39,16 @@ function prefetchLedger(transaction: Transaction, restaurant: Restaurant, issued
   ]);
 }
 
+function truncateDishes(totals: SalesTotals): SalesTotals {
+  if (Object.keys(totals.byItem).length <= MAX_DISHES_PER_PERIOD) return totals;
+  const keptIds = listTopDishes(totals, MAX_DISHES_PER_PERIOD).map(({ id }) => id);
+  return { ...totals, byItem: pick(totals.byItem, keptIds) };
+}
+
 function addToPeriodTotals(transaction: Transaction, entries: LedgerEntry[], restaurant: Restaurant): void {
   const addDeltas = (collection: Collection<PeriodTotals>, id: string, deltas: TotalsDelta[]): void => {
     const storedTotals = transaction.get(collection, id)?.totals ?? {};
-    transaction.set(collection, { id, totals: sumTotals([storedTotals, ...deltas]) });
+    transaction.set(collection, { id, totals: truncateDishes(sumTotals([storedTotals, ...deltas])) });
   };
   const entriesByDate = groupBy(entries, ({ occurredAt }) => getBusinessDate(occurredAt, restaurant));
   for (const [businessDate, dateEntries] of Object.entries(entriesByDate)) {
@@ -103,28 +108,34 @@ function archiveClosedShift(transaction: Transaction): void {
   transaction.delete(currentShiftCollection, SINGLETON_ID);
 }
 
+function addToShift(transaction: Transaction, entries: LedgerEntry[], context: CommandContext): void {
+  const { openedIds, endedIds } = getOpenTabChanges(transaction);
+  const shiftEntries = entries.filter(
+    ({ onlyShiftId }) =>
+      !onlyShiftId || onlyShiftId === transaction.get(currentShiftCollection, SINGLETON_ID)?.shiftId,
+  );
+  if (shiftEntries.length === 0 && openedIds.length === 0 && endedIds.length === 0) return;
+
+  const shift = getOrCreateShift(transaction, context);
+  const totals = sumTotals([shift.totals, ...shiftEntries.flatMap(({ deltas }) => deltas)]);
+  transaction.set(currentShiftCollection, {
+    ...shift,
+    openTabIds: difference(union(shift.openTabIds, openedIds), endedIds),
+    totals: { ...totals, byItem: {} },
+  });
+  const restaurant = transaction.getOrReject(restaurantCollection, context.restaurantId);
+  assignLedgerFields(transaction, restaurant, shift.shiftId);
+}
+
 /** The server-only step of every command: it updates the shift, the period totals and the serial numbers. */
 export function applyLedger(transaction: Transaction, context: CommandContext): void {
   const entries = getLedgerEntries(transaction, context.issuedAt);
-  const { openedIds, endedIds } = getOpenTabChanges(transaction);
-
-  if (entries.length > 0 || openedIds.length > 0 || endedIds.length > 0) {
+  if (entries.length > 0) {
     const restaurant = transaction.getOrReject(restaurantCollection, context.restaurantId);
-    if (entries.length > 0) {
-      prefetchLedger(transaction, restaurant, context.issuedAt);
-      addToPeriodTotals(transaction, entries, restaurant);
-      if (!restaurant.hasSales) transaction.update(restaurantCollection, restaurant.id, { hasSales: true });
-    }
-    const shift = getOrCreateShift(transaction, context);
-    transaction.set(currentShiftCollection, {
-      ...shift,
-      openTabIds: difference(union(shift.openTabIds, openedIds), endedIds),
-      totals: sumTotals([
-        shift.totals,
-        ...entries.flatMap(({ deltas }) => deltas.filter(({ byItem }) => !byItem)),
-      ]),
-    });
-    assignLedgerFields(transaction, restaurant, shift.shiftId);
+    prefetchLedger(transaction, restaurant, context.issuedAt);
+    addToPeriodTotals(transaction, entries, restaurant);
+    if (!restaurant.hasSales) transaction.update(restaurantCollection, restaurant.id, { hasSales: true });
   }
+  addToShift(transaction, entries, context);
   archiveClosedShift(transaction);
 }

@@ -5,19 +5,22 @@ import { tabCollection, type Tab } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { getOrderChannel } from "@/core/orders/rules/order-channel";
 import { getLineAmount, isLineBillable } from "@/core/orders/rules/tab-totals";
-import { paymentCollection } from "@/core/payments/models/payment.model";
+import { paymentCollection, type Payment } from "@/core/payments/models/payment.model";
 import { refundCollection } from "@/core/payments/models/refund.model";
 import type { TotalsDelta } from "./sum-totals";
+import { getWriteOff } from "./write-off";
 
-/** `delta` counts for the business date and the hour of `occurredAt`. */
+/** `deltas` count for the business date and the hour of `occurredAt`. */
 export interface LedgerEntry {
   occurredAt: number;
   deltas: TotalsDelta[];
+  /** Set on a correction, which moves no money. Once that shift has closed, it changes only the period totals. */
+  onlyShiftId?: string | null;
 }
 
 /** `sign` is 1 to record the sale of `tab` and -1 to reverse it. An unpaid balance is a write-off. */
 function getSaleDeltas(tab: Tab, lines: OrderLine[], sign: 1 | -1): TotalsDelta[] {
-  const writeOff = Math.max(0, tab.balance);
+  const writeOff = getWriteOff(tab);
   const collected = tab.total - writeOff;
   const revenue = sign * collected;
   const tabDelta: TotalsDelta = {
@@ -67,29 +70,37 @@ function getAdjustmentEntries(transaction: Transaction, issuedAt: number): Ledge
 }
 
 function getPaymentEntries(transaction: Transaction): LedgerEntry[] {
-  return transaction.getChangesIn(paymentCollection).flatMap(({ before, after }) => {
-    if (after?.status !== "paid") return [];
-    const deltas: TotalsDelta[] = [{ byMethod: { [after.method]: after.amount } }];
-    if (before?.status === "paid") {
-      if (before.method === after.method) return [];
-      deltas.push({ byMethod: { [before.method]: -before.amount } });
-    }
-    return [{ occurredAt: after.paidAt ?? after.createdAt, deltas }];
+  const getPaidAmount = (payment: Payment): number => (payment.status === "paid" ? payment.amount : 0);
+  return transaction.getChangesIn(paymentCollection).flatMap(({ before, after }): LedgerEntry[] => {
+    if (!after) return [];
+    const occurredAt = after.paidAt ?? after.createdAt;
+    const credit = { byMethod: { [after.method]: getPaidAmount(after) } };
+    if (before?.status !== "paid") return after.status === "paid" ? [{ occurredAt, deltas: [credit] }] : [];
+
+    if (before.method === after.method && before.amount === getPaidAmount(after)) return [];
+    const reversal = { byMethod: { [before.method]: -before.amount } };
+    return [{ occurredAt, deltas: [reversal, credit], onlyShiftId: before.shiftId }];
   });
 }
 
 function getRefundEntries(transaction: Transaction): LedgerEntry[] {
   return transaction.getChangesIn(refundCollection).flatMap(({ before, after: refund }) => {
     if (before || !refund) return [];
-    const deltas: TotalsDelta[] = [{ byMethod: { [refund.method]: -refund.amount } }];
+    const deltas: TotalsDelta[] = [
+      {
+        byMethod: { [refund.method]: -refund.amount },
+        cashRefunds: refund.method === "cash" ? refund.amount : 0,
+      },
+    ];
     if (refund.kind === "sale") {
       const revenue = -refund.amount;
-      const channel = getOrderChannel(transaction.getOrReject(tabCollection, refund.tabId));
+      const tab = transaction.getOrReject(tabCollection, refund.tabId);
       deltas.push({
         revenue,
         tax: -refund.tax,
         refunds: refund.amount,
-        byChannel: { [channel]: { revenue } },
+        byChannel: { [getOrderChannel(tab)]: { revenue } },
+        byStaff: { [tab.waiterId]: { name: tab.waiterName, sales: revenue } },
       });
     }
     return [{ occurredAt: refund.createdAt, deltas }];

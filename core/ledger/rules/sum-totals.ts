@@ -1,4 +1,3 @@
-import { cloneDeep, mergeWith } from "es-toolkit";
 import { salesTotalsSchema, type SalesTotals } from "../models/sales-totals.model";
 
 /** A subset of `SalesTotals`. Missing counters are 0. */
@@ -8,13 +7,31 @@ export type TotalsDelta = {
     : number;
 };
 
-function addNumbers(left: unknown, right: unknown): number | undefined {
-  return typeof left === "number" && typeof right === "number" ? left + right : undefined;
+interface Counters {
+  [key: string]: Counters | number | string | undefined;
 }
 
-/** Adds counters at every depth. For names, the last value wins. */
+/** Keys are ids from devices, so the accumulator has no prototype for one such as `toString` to resolve to. */
+function createCounters(): Counters {
+  return Object.create(null);
+}
+
+/** Mutates and returns `sum`. It shares no object with `delta`. */
+function addCounters(sum: Counters, delta: Counters): Counters {
+  for (const [key, value] of Object.entries(delta)) {
+    const current = sum[key];
+    if (typeof value === "object") {
+      sum[key] = addCounters(typeof current === "object" ? current : createCounters(), value);
+    } else if (typeof value === "number") {
+      sum[key] = (typeof current === "number" ? current : 0) + value;
+    } else {
+      sum[key] = value ?? current;
+    }
+  }
+  return sum;
+}
+
+/** Adds counters at every depth, in time linear in the size of `deltas`. For names, the last value wins. */
 export function sumTotals(deltas: readonly TotalsDelta[]): SalesTotals {
-  const sum: TotalsDelta = {};
-  for (const delta of deltas) mergeWith(sum, cloneDeep(delta), addNumbers);
-  return salesTotalsSchema.parse(sum);
+  return salesTotalsSchema.parse(deltas.reduce<Counters>(addCounters, createCounters()));
 }
