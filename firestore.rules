@@ -35,7 +35,7 @@ service cloud.firestore {
         allow read: if collection in [
           'tables', 'categories', 'menuItems', 'tombstones', 'stockItems', 'priceRules', 'hours',
           'tabs', 'tabContacts', 'returnedLines', 'guestCalls', 'guestOrders',
-          'payments', 'refunds', 'splits', 'billSettings', 'invoices', 'reservations'
+          'payments', 'refunds', 'billSettings', 'invoices', 'reservations'
         ] && isFloorStaff();
 
         allow read: if collection in ['reservationContacts'] && isHost();

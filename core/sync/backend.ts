@@ -17,6 +17,8 @@ export interface ConfirmedDocument {
 export interface QueryListener {
   /** Receives the whole result. An unchanged document keeps its object identity. */
   onSnapshot(documents: ConfirmedDocument[]): void;
+  /** Firestore has lost its connection. The next snapshot means that it is back. */
+  onDisconnect(): void;
   /** The listener has ended. */
   onError(error: Error): void;
 }

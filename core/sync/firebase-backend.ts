@@ -82,6 +82,7 @@ function subscribeToCollection(
       const { fromCache } = snapshot.metadata;
       hasServerResult ||= !fromCache;
       if (!fromCache || (hasServerResult && changes.length > 0)) listener.onSnapshot([...documents.values()]);
+      if (fromCache && hasServerResult) listener.onDisconnect();
     },
     error: listener.onError,
   });

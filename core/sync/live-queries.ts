@@ -26,6 +26,8 @@ const SAVE_INTERVAL_MS = 500;
 export interface LiveResult<T extends Entity = Entity> extends OptimisticView<T> {
   /** While `loading` or `failed`, `documents` holds the matches that other queries have cached. */
   status: "loading" | "ready" | "failed";
+  /** True while the listener is connecting, disconnected or failed. */
+  isStale: boolean;
 }
 
 interface LiveQueryOptions<T extends Entity> {
@@ -116,7 +118,11 @@ export class LiveQueries implements DocumentSource {
     const isDocumentCached = query.documentId !== undefined && view.documents.length > 0;
     const isReady = this.subscriptions.hasResult(query) || isDocumentCached;
     const waitingStatus = this.subscriptions.hasFailed(query) ? "failed" : "loading";
-    return { ...(view as OptimisticView<T>), status: isReady ? "ready" : waitingStatus };
+    return {
+      ...(view as OptimisticView<T>),
+      status: isReady ? "ready" : waitingStatus,
+      isStale: !this.subscriptions.isLive(query),
+    };
   }
 
   readQueries(queries: readonly Query[]): Entity[][] {
@@ -170,6 +176,7 @@ export class LiveQueries implements DocumentSource {
       if (!previous) return next;
       const merged: LiveResult = {
         status: next.status,
+        isStale: next.isStale,
         documents: shallow(previous.documents, next.documents) ? previous.documents : next.documents,
         pendingIds: isEqual(previous.pendingIds, next.pendingIds) ? previous.pendingIds : next.pendingIds,
       };

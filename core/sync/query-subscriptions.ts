@@ -63,6 +63,10 @@ export class QuerySubscriptions {
     return Boolean(this.subscriptions.get(getQueryKey(query))?.documents);
   }
 
+  isLive(query: Query): boolean {
+    return this.subscriptions.get(getQueryKey(query))?.status === "live";
+  }
+
   hasFailed(query: Query): boolean {
     return this.subscriptions.get(getQueryKey(query))?.status === "failed";
   }
@@ -93,6 +97,10 @@ export class QuerySubscriptions {
         subscription.documents = indexDocuments(documents);
         subscription.status = "live";
         this.savedQueries.setResult(query, documents);
+        this.listener.onSnapshot(query);
+      },
+      onDisconnect: () => {
+        subscription.status = "connecting";
         this.listener.onSnapshot(query);
       },
       onError: () => {

@@ -40,6 +40,7 @@ export function subscribeIncrementally(
           results[part] = documents;
           emitMergedResult();
         },
+        onDisconnect: listener.onDisconnect,
         onError: (error) => {
           unsubscribeFromParts();
           listener.onError(error);
