@@ -2,12 +2,17 @@ import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
 import { localDateSchema, minuteOfDaySchema, weekdaySchema } from "@/core/common/fields";
 
-/** Includes `start` and excludes `end`. If `end <= start`, the span ends on the next day. */
-export const weeklySpanSchema = z.strictObject({
-  weekday: weekdaySchema,
-  start: minuteOfDaySchema,
-  end: minuteOfDaySchema,
-});
+export const MAX_WINDOWS_PER_DAY = 6;
+export const MAX_CLOSED_DATES = 400;
+
+export const weekdaysSchema = z.array(weekdaySchema).min(1).max(7);
+
+/** Includes `start` and excludes `end`. If `end <= start`, the window ends on the next day. */
+export const timeWindowSchema = z.strictObject({ start: minuteOfDaySchema, end: minuteOfDaySchema });
+export type TimeWindow = z.infer<typeof timeWindowSchema>;
+
+/** A time window that starts on `weekday`. */
+const weeklySpanSchema = timeWindowSchema.extend({ weekday: weekdaySchema });
 export type WeeklySpan = z.infer<typeof weeklySpanSchema>;
 
 const hoursSchema = z.object({

@@ -1,6 +1,18 @@
 import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
-import { minuteOfDaySchema, weekdaySchema } from "@/core/common/fields";
+import { idSchema, minuteOfDaySchema, nameSchema, weekdaySchema } from "@/core/common/fields";
+import { weekdaysSchema } from "./hours.model";
+
+export const MAX_PRICE_RULES = 100;
+const MAX_TARGETS_PER_RULE = 500;
+
+export const percentOffSchema = z.int().min(1).max(100);
+
+export const priceRuleDetailsSchema = z.strictObject({
+  name: nameSchema,
+  days: weekdaysSchema,
+  targetIds: z.array(idSchema).min(1).max(MAX_TARGETS_PER_RULE),
+});
 
 const priceRuleSchema = z.object({
   id: z.string(),

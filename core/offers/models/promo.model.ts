@@ -2,6 +2,8 @@ import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
 import { localDateSchema } from "@/core/common/fields";
 
+export const MAX_PROMOS = 20;
+
 const promoSchema = z.object({
   id: z.string(),
   /** Also the image's alternative text. */

@@ -12,11 +12,22 @@ export function getActiveRules(rules: readonly PriceRule[], localTime: Dayjs): P
   );
 }
 
+export function isItemTargeted(item: MenuItem, targetIds: readonly string[]): boolean {
+  return targetIds.includes(item.id) || targetIds.includes(item.categoryId);
+}
+
+export function calculateRulePrice(
+  item: MenuItem,
+  { kind, value }: Pick<PriceRule, "kind" | "value">,
+): number {
+  return kind === "fixed" ? value : calculatePercentage(item.basePrice, 100 - value);
+}
+
 /** The lowest price among the active rules that target `item`. A fixed price may exceed the base price. */
 export function getEffectivePrice(item: MenuItem, activeRules: readonly PriceRule[]): number {
   const rulePrices = activeRules
-    .filter(({ targetIds }) => targetIds.includes(item.id) || targetIds.includes(item.categoryId))
-    .map(({ kind, value }) => (kind === "fixed" ? value : calculatePercentage(item.basePrice, 100 - value)));
+    .filter(({ targetIds }) => isItemTargeted(item, targetIds))
+    .map((rule) => calculateRulePrice(item, rule));
   return rulePrices.length > 0 ? Math.min(...rulePrices) : item.basePrice;
 }
 

@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="offers">{null}</Screen>;
-}
+export { OffersScreen as default } from "@/presentation/offers/screens/offers.screen";

@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { defineCommand } from "@/core/common/command";
+import { amountSchema, idSchema } from "@/core/common/fields";
+import { RejectionError } from "@/core/common/rejection";
+import { timeWindowSchema } from "../models/hours.model";
+import {
+  MAX_PRICE_RULES,
+  percentOffSchema,
+  priceRuleCollection,
+  priceRuleDetailsSchema,
+} from "../models/price-rule.model";
+import { priceRulesQuery } from "../queries/offer.queries";
+
+const baseSchema = priceRuleDetailsSchema.extend({ id: idSchema, ...timeWindowSchema.shape });
+
+/** Creates or replaces a price rule. Lines that were already sent keep their prices. */
+export const savePriceRuleCommand = defineCommand({
+  type: "offers.savePriceRule",
+  schema: z.discriminatedUnion("kind", [
+    baseSchema.extend({ kind: z.literal("percent"), value: percentOffSchema }),
+    baseSchema.extend({ kind: z.literal("fixed"), value: amountSchema }),
+  ]),
+  permission: "offers.manage",
+  canQueueOffline: false,
+  execute(transaction, rule, context): void {
+    transaction.set(priceRuleCollection, rule);
+    if (transaction.query(priceRulesQuery).length > MAX_PRICE_RULES) {
+      throw new RejectionError("offers.tooManyPriceRules", { limit: MAX_PRICE_RULES });
+    }
+    context.recordAudit({ subject: rule.name, reason: null, amount: null });
+  },
+});
