@@ -6,6 +6,7 @@ import { RejectionError } from "@/core/common/rejection";
 import { tabCollection } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { closeTab, resolveTab } from "@/core/orders/rules/update-tab";
+import { releaseOverpayment } from "../rules/release-overpayment";
 
 /** Ends a tab that owes nothing. It is a no-op for a tab that has already ended. */
 export const endTabCommand = defineCommand({
@@ -17,7 +18,8 @@ export const endTabCommand = defineCommand({
   execute(transaction, { tabId }, { issuedAt }): void {
     const tab = resolveTab(transaction, tabId) ?? transaction.getOrReject(tabCollection, tabId);
     if (tab.state !== "open") return;
-    if (tab.balance !== 0) throw new RejectionError("payments.balanceNotZero");
+    if (tab.balance > 0) throw new RejectionError("payments.balanceNotZero");
+    if (tab.balance < 0) releaseOverpayment(transaction, tab);
     closeTab(transaction, tab.id, issuedAt);
   },
 });

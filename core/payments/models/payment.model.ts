@@ -6,6 +6,10 @@ import { timestampSchema } from "@/core/common/fields";
 export const paymentMethodSchema = z.enum(["cash", "card", "upi", "platform"]);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
+/** The methods that staff can record. */
+export const staffMethodSchema = paymentMethodSchema.exclude(["platform"]);
+export type StaffMethod = z.infer<typeof staffMethodSchema>;
+
 const paymentSchema = z.object({
   id: z.string(),
   tabId: z.string(),
@@ -18,10 +22,18 @@ const paymentSchema = z.object({
   excess: z.int().default(0),
   /** True while `excess` waits for a manager. */
   needsReview: z.boolean().default(false),
+  /** The part of `excess` that was returned. */
+  excessRefunded: z.int().default(0),
+  /** The part of the applied amount that was returned under a credit note. */
+  saleRefunded: z.int().default(0),
   /** Cash only. The change is `tendered - amount`. */
   tendered: z.int().nullable().default(null),
   splitIndex: z.int().nullable().default(null),
   providerRef: z.string().nullable().default(null),
+  /** Set only for a UPI provider's request: what it asked for. Once paid, `amount` is what arrived. */
+  requestedAmount: z.int().nullable().default(null),
+  /** Who confirmed a UPI payment that no provider verified. */
+  confirmedBy: z.object({ id: z.string(), name: z.string() }).nullable().default(null),
   takenBy: z.string(),
   takenByName: z.string(),
   createdAt: timestampSchema,

@@ -1,0 +1,23 @@
+import type { Payment } from "../models/payment.model";
+
+/** The part of `payment` that counts towards its tab. */
+export function getAppliedAmount(payment: Payment): number {
+  return payment.status === "paid" ? payment.amount - payment.excess : 0;
+}
+
+export function getRefundableAmount(payment: Payment): number {
+  return getAppliedAmount(payment) - payment.saleRefunded;
+}
+
+export function getUnrefundedExcess(payment: Payment): number {
+  return payment.excess - payment.excessRefunded;
+}
+
+export function getChangeAmount(payment: Payment): number {
+  return payment.tendered === null ? 0 : payment.tendered - payment.amount;
+}
+
+/** True if no part of `payment` was applied to a tab or refunded. */
+export function isPaymentHeld(payment: Payment): boolean {
+  return payment.needsReview && getUnrefundedExcess(payment) === payment.amount;
+}
