@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
 import { timestampSchema } from "@/core/common/fields";
 import { lineModifierSchema } from "@/core/menu/models/modifier.model";
-import { tabTypeSchema } from "./tab.model";
+import { orderSourceSchema, tabTypeSchema } from "./tab.model";
 
 export const LINE_STATUSES = ["pending", "preparing", "ready", "served"] as const;
 export const lineStatusSchema = z.enum(LINE_STATUSES);
@@ -47,6 +47,7 @@ const orderLineSchema = z.object({
   // Denormalized from the tab, which the kitchen role cannot read.
   tabLabel: z.string(),
   tabType: tabTypeSchema,
+  tabSource: orderSourceSchema.default("pos"),
   waiterId: z.string(),
   waiterName: z.string(),
   isTabOpen: z.boolean(),

@@ -4,7 +4,7 @@ import type { Tab } from "../models/tab.model";
 
 type LineTabFields = Pick<
   OrderLine,
-  "tabId" | "tabLabel" | "tabType" | "waiterId" | "waiterName" | "isTabOpen"
+  "tabId" | "tabLabel" | "tabType" | "tabSource" | "waiterId" | "waiterName" | "isTabOpen"
 >;
 
 /** The fields that a line denormalizes from its tab. */
@@ -13,6 +13,7 @@ export function getLineTabFields(tab: Tab): LineTabFields {
     tabId: tab.id,
     tabLabel: tab.label,
     tabType: tab.type,
+    tabSource: tab.source,
     waiterId: tab.waiterId,
     waiterName: tab.waiterName,
     isTabOpen: tab.state === "open",

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { debounce, sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +10,13 @@ import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { tw } from "@/presentation/theme/lib/tw";
 import { formatLineTitle } from "../lib/line-text";
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+// Serving reorders the inbox, so the second tap of a double tap would land on another order's button.
+const runUnlessDoubleTap = debounce((action: () => void) => action(), DOUBLE_TAP_INTERVAL_MS, {
+  edges: ["leading"],
+});
 
 /** Names the food that is ready and marks all of it served in one tap. */
 export function ServeReadyBar({ readyLines }: { readyLines: readonly OrderLine[] }): ReactElement {
@@ -26,7 +33,10 @@ export function ServeReadyBar({ readyLines }: { readyLines: readonly OrderLine[]
           {readyLines.map(formatLineTitle).join(", ")}
         </AppText>
       </View>
-      <Button label={t("lines.markAs.served")} onPress={() => advanceLines({ lineIds, status: "served" })} />
+      <Button
+        label={t("lines.markAs.served")}
+        onPress={() => runUnlessDoubleTap(() => advanceLines({ lineIds, status: "served" }))}
+      />
     </View>
   );
 }

@@ -1,9 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { LIMITS } from "@/core/common/limits";
+import { advanceLinesCommand } from "@/core/orders/commands/advance-lines.command";
+import { listNextStatuses } from "@/core/orders/rules/line-progress";
 import { PrintKotButton } from "@/presentation/printing/components/print-kot-button";
 import { useFormatMoney, usePermission } from "@/presentation/shared/hooks/use-restaurant";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
+import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
+import { Button } from "@/presentation/theme/components/button";
 import { ListGroup, ListRow } from "@/presentation/theme/components/list-row";
 import { Sheet } from "@/presentation/theme/components/sheet/sheet";
 import { useTabLines } from "../hooks/use-tab-lines";
@@ -33,6 +38,7 @@ export function TabActionsSheet({ tab, onClose }: TabSheetProps): ReactElement {
   const canAdjust = usePermission("orders.adjust");
   const { freeTables, otherTabs } = useTransferTargets(tab);
   const lines = useTabLines(tab.id).documents.filter(({ voided }) => !voided);
+  const advanceLines = useEnqueueCommand(advanceLinesCommand);
   const [actionName, setActionName] = useState<ActionName | null>(null);
 
   if (actionName) {
@@ -57,6 +63,11 @@ export function TabActionsSheet({ tab, onClose }: TabSheetProps): ReactElement {
     if (!isOnline) return renderRow(name, t("actions.needsConnection"), true);
     return targetCount === 0 ? renderRow(name, noTargetMessage, true) : renderRow(name);
   };
+  const unservedLineIds = lines.filter((line) => listNextStatuses(line).length > 0).map(({ id }) => id);
+  const serveAllLines = (): Promise<boolean> => {
+    onClose();
+    return advanceLines({ lineIds: unservedLineIds.slice(0, LIMITS.linesPerTab), status: "served" });
+  };
   const isDineIn = tab.type === "dineIn";
   const isInHouse = tab.type !== "delivery";
   const discountSummary = tab.discountRule
@@ -76,6 +87,14 @@ export function TabActionsSheet({ tab, onClose }: TabSheetProps): ReactElement {
           {isDineIn && renderRow("covers", t("floor:covers.count", { count: tab.covers }))}
           {renderRow("reassign", tab.waiterName)}
         </ListGroup>
+      )}
+      {unservedLineIds.length > 0 && (
+        <Button
+          variant="outline"
+          icon="checkmark-done-outline"
+          label={t("actions.serveAll")}
+          onPress={serveAllLines}
+        />
       )}
       {lines.length > 0 && <PrintKotButton lines={lines} />}
     </Sheet>

@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="activity">{null}</Screen>;
-}
+export { ActivityScreen as default } from "@/presentation/activity/screens/activity.screen";

@@ -1,10 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
+import { OrdersScreen } from "@/presentation/orders/screens/orders.screen";
 
-export default function EmptyRoute(): ReactElement {
-  return (
-    <Screen isTab title="orders">
-      {null}
-    </Screen>
-  );
+export default function OrdersRoute(): ReactElement {
+  const { view, unpaid } = useLocalSearchParams<{ view?: string; unpaid?: string }>();
+  return <OrdersScreen view={view === "history" ? "history" : "active"} isUnpaidOnly={unpaid === "1"} />;
 }
