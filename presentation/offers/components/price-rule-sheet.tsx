@@ -5,6 +5,7 @@ import { deletePriceRuleCommand } from "@/core/offers/commands/delete-price-rule
 import { savePriceRuleCommand } from "@/core/offers/commands/save-price-rule.command";
 import type { PriceRule } from "@/core/offers/models/price-rule.model";
 import { createId } from "@/helpers/adapters/create-id";
+import { DeleteButton } from "@/presentation/shared/components/delete-button";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
@@ -13,7 +14,6 @@ import { useRestaurantClient } from "@/presentation/sync/context/restaurant-cont
 import { Segments } from "@/presentation/theme/components/segments";
 import { SwitchRow } from "@/presentation/theme/components/switch-row";
 import { createPriceRuleFormSchema, getPriceRuleFormDefaults } from "../lib/price-rule-form";
-import { DeleteButton } from "./delete-button";
 import { PricePreview } from "./price-preview";
 import { TimeWindowField, WeekdaysField } from "./schedule-fields";
 import { TargetsField } from "./targets-field";

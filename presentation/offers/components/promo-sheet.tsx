@@ -10,13 +10,13 @@ import type { Promo } from "@/core/offers/models/promo.model";
 import { createId } from "@/helpers/adapters/create-id";
 import type { ResizeOptions } from "@/helpers/adapters/images";
 import { i18n } from "@/helpers/i18n";
+import { DeleteButton } from "@/presentation/shared/components/delete-button";
 import { ImageField } from "@/presentation/shared/components/image-field";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { useBusinessDate } from "@/presentation/shared/hooks/use-restaurant";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
-import { DeleteButton } from "./delete-button";
 import { DateRangeField, dateRangeFieldSchema } from "./schedule-fields";
 
 const RESIZE_OPTIONS: ResizeOptions = { maxSize: 1080, contentType: "image/jpeg" };

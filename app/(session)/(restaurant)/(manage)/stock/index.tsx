@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
+import { StockScreen } from "@/presentation/stock/screens/stock.screen";
 
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="index">{null}</Screen>;
+export default function StockRoute(): ReactElement {
+  const { filter } = useLocalSearchParams<{ filter?: string }>();
+  return <StockScreen initialFilter={filter === "low" ? "low" : "all"} />;
 }
