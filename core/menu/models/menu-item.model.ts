@@ -1,9 +1,16 @@
 import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
+import { timestampSchema } from "@/core/common/fields";
 import { modifierGroupSchema } from "./modifier.model";
 
 export const dietSchema = z.enum(["veg", "nonVeg", "egg"]);
 export type Diet = z.infer<typeof dietSchema>;
+
+const pastPriceSchema = z.object({
+  basePrice: z.int(),
+  modifierGroups: z.array(modifierGroupSchema),
+  replacedAt: timestampSchema,
+});
 
 const menuItemSchema = z.object({
   id: z.string(),
@@ -22,6 +29,8 @@ const menuItemSchema = z.object({
   stockItemId: z.string().nullable().default(null),
   /** Stock consumed per portion, in thousandths of the stock item's unit. */
   stockMilliPerUnit: z.int().default(0),
+  /** Recently replaced prices, oldest first. They price the lines that were added before the change. */
+  priceHistory: z.array(pastPriceSchema).default([]),
 });
 export type MenuItem = z.infer<typeof menuItemSchema>;
 
@@ -29,4 +38,12 @@ export const menuItemCollection: Collection<MenuItem> = {
   name: "menuItems",
   schema: menuItemSchema,
   readPermission: "orders.take",
+  syncsIncrementally: true,
+};
+
+/** Tombstones. They price a line that was consumed offline before its dish was deleted. */
+export const deletedMenuItemCollection: Collection<MenuItem> = {
+  name: "deletedMenuItems",
+  schema: menuItemSchema,
+  readPermission: null,
 };

@@ -2,9 +2,15 @@ import type { Dayjs } from "dayjs";
 import type { CommandContext } from "@/core/common/command";
 import { clampDeviceTime, getLocalTime } from "@/core/common/time";
 import type { Transaction } from "@/core/common/transaction";
-import { menuItemCollection } from "@/core/menu/models/menu-item.model";
+import {
+  deletedMenuItemCollection,
+  menuItemCollection,
+  type MenuItem,
+} from "@/core/menu/models/menu-item.model";
 import { stockItemCollection } from "@/core/menu/models/stock-item.model";
 import { areSelectionsValid, resolveModifiers } from "@/core/menu/rules/modifiers";
+import { getItemPricedAt } from "@/core/menu/rules/price-history";
+import { findStation, getDefaultStation } from "@/core/menu/rules/stations";
 import { countRemainingPortions } from "@/core/menu/rules/stock";
 import { hoursQuery, priceRulesQuery } from "@/core/offers/queries/offer.queries";
 import { isOpenAt } from "@/core/offers/rules/opening-hours";
@@ -42,13 +48,26 @@ export function findReturnCause(
   return areSelectionsValid(item, request.selections) ? null : "optionsChanged";
 }
 
-/** Prices `request` with the rules that were active at `request.addedAt`. */
+/** Falls back to the tombstone of a deleted dish, whose station may since have been renamed or removed. */
+function getOrderedItem(transaction: Transaction, itemId: string, context: PricingContext): MenuItem {
+  const item = transaction.get(menuItemCollection, itemId);
+  if (item) return item;
+  const tombstone = transaction.getOrReject(deletedMenuItemCollection, itemId);
+  const { stations } = transaction.getOrReject(restaurantCollection, context.restaurantId);
+  return { ...tombstone, station: findStation(stations, tombstone.station) ?? getDefaultStation(stations) };
+}
+
+/** Prices `request` with the menu prices and the rules that were in force at `request.addedAt`. */
 export function priceLineRequest(
   transaction: Transaction,
   request: LineRequest,
   context: PricingContext,
 ): PricedLine {
-  const item = transaction.getOrReject(menuItemCollection, request.itemId);
+  const item = getItemPricedAt(
+    getOrderedItem(transaction, request.itemId, context),
+    clampDeviceTime(request.addedAt, context.now),
+    request.selections,
+  );
   const localTime = getAddedLocalTime(transaction, request, context);
   const activeRules = getActiveRules(transaction.query(priceRulesQuery), localTime);
   const modifiers = resolveModifiers(item, request.selections);
