@@ -1,10 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return (
-    <Screen isTab title="reservations">
-      {null}
-    </Screen>
-  );
-}
+export { ReservationsScreen as default } from "@/presentation/reservations/screens/reservations.screen";
