@@ -1,5 +1,5 @@
-import { error as logError } from "firebase-functions/logger";
 import {
+  deleteAccountProcedure,
   requestCodeProcedure,
   SIGN_IN_CODE_TTL_MINUTES,
   syncAccountProcedure,
@@ -7,8 +7,10 @@ import {
 } from "@/core/auth/procedures/auth.procedures";
 import { RejectionError } from "@/core/common/rejection";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/core/common/time";
+import { trySendMail } from "../mail/try-send-mail";
 import { defineHandler, type ProcedureHandler } from "../procedures/procedure-handler";
 import { consumeRateLimit, type RateLimit } from "../security/rate-limit";
+import { deleteAccount } from "./delete-account";
 import { issueSignInCode, redeemSignInCode } from "./sign-in-code";
 import { syncAccount } from "./sync-account";
 import { getOrCreateUser } from "./user-directory";
@@ -22,18 +24,14 @@ const requestCodeHandler = defineHandler(requestCodeProcedure, async (services, 
   await consumeRateLimit(services, CODES_PER_EMAIL, email);
   await consumeRateLimit(services, DAILY_CODES_PER_EMAIL, email);
   const code = await issueSignInCode(services, email);
-  try {
-    await services.mailer.sendMail({
-      to: email,
-      subject: "Your Parosa sign-in code",
-      text:
-        `Your Parosa sign-in code is ${code}.\n\n` +
-        `It works once, for ${SIGN_IN_CODE_TTL_MINUTES} minutes. If you did not ask for it, you can ignore this message.`,
-    });
-  } catch (error) {
-    logError("Sending the sign-in mail failed", { smtpErrorCode: (error as { code?: string }).code });
-    throw new RejectionError("auth.mailFailed");
-  }
+  const isMailed = await trySendMail(services.mailer, {
+    to: email,
+    subject: "Your Parosa sign-in code",
+    text:
+      `Your Parosa sign-in code is ${code}.\n\n` +
+      `It works once, for ${SIGN_IN_CODE_TTL_MINUTES} minutes. If you did not ask for it, you can ignore this message.`,
+  });
+  if (!isMailed) throw new RejectionError("auth.mailFailed");
   return null;
 });
 
@@ -55,4 +53,14 @@ const syncAccountHandler = defineHandler(
   },
 );
 
-export const authHandlers: ProcedureHandler[] = [requestCodeHandler, verifyCodeHandler, syncAccountHandler];
+const deleteAccountHandler = defineHandler(deleteAccountProcedure, async (services, _input, { userId }) => {
+  await deleteAccount(services, userId);
+  return null;
+});
+
+export const authHandlers: ProcedureHandler[] = [
+  requestCodeHandler,
+  verifyCodeHandler,
+  syncAccountHandler,
+  deleteAccountHandler,
+];

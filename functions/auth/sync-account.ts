@@ -1,10 +1,11 @@
-import { isEqual } from "es-toolkit";
+import { FieldValue } from "firebase-admin/firestore";
 import {
   accountSchema,
   getCurrentMembership,
   type Account,
   type Membership,
 } from "@/core/auth/models/account.model";
+import { entitlementCollection, type PaidPlan } from "@/core/auth/models/entitlement.model";
 import { RejectionError } from "@/core/common/rejection";
 import { filterChanges } from "@/core/common/transaction";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
@@ -15,7 +16,7 @@ import type { Commit } from "../effects/commit-effect";
 import type { FunctionServices } from "../services";
 import { readQuery } from "../store/read-query";
 import { commitWithRetry } from "../store/retry-on-conflict";
-import { getAccountReference } from "./user-directory";
+import { getAccountReference, getEntitlementReference } from "./user-directory";
 
 /** The user's Staff records in all restaurants. */
 export async function listStaffRecords(services: FunctionServices, userId: string): Promise<Staff[]> {
@@ -39,6 +40,11 @@ async function loadMembership(
   }));
 }
 
+async function loadPaidPlan(services: FunctionServices, userId: string): Promise<PaidPlan | null> {
+  const snapshot = await getEntitlementReference(services, userId).get();
+  return snapshot.exists ? entitlementCollection.schema.parse(snapshot.data()).paidPlan : null;
+}
+
 /** With several memberships and no valid choice, it returns `null` and the user picks. */
 function selectRestaurantId(memberships: Membership[], preferredIds: (string | null)[]): string | null {
   const restaurantIds = memberships.map(({ restaurantId }) => restaurantId);
@@ -59,7 +65,10 @@ export function syncAccount(
     const snapshot = await getAccountReference(services, userId).get();
     if (!snapshot.exists) throw new RejectionError("common.signedOut");
     const storedAccount = accountSchema.parse(snapshot.data());
-    const staffRecords = await listStaffRecords(services, userId);
+    const [staffRecords, paidPlan] = await Promise.all([
+      listStaffRecords(services, userId),
+      loadPaidPlan(services, userId),
+    ]);
     const activeRecords = staffRecords.filter(({ active }) => active);
     const memberships = (
       await Promise.all(activeRecords.map((staff) => loadMembership(services, staff)))
@@ -72,16 +81,18 @@ export function syncAccount(
         storedAccount.currentRestaurantId,
       ]),
       hasInactiveMembership: activeRecords.length < staffRecords.length,
+      paidPlan,
     };
     const current = getCurrentMembership(account);
     await services.auth.setCustomUserClaims(
       userId,
       current && { restaurantId: current.restaurantId, role: current.role },
     );
-    if (isEqual(account, storedAccount)) return { batch: null, result: account };
+    // An unchanged account is rewritten too, so that a concurrent call that set older claims conflicts and retries.
+    const data = { ...account, revision: FieldValue.increment(1) };
     const batch = services.firestore
       .batch()
-      .update(snapshot.ref, account, { lastUpdateTime: snapshot.updateTime });
+      .update(snapshot.ref, data, { lastUpdateTime: snapshot.updateTime });
     return { batch, result: account };
   });
 }

@@ -1,12 +1,17 @@
 import { randomBytes } from "node:crypto";
 import type { DocumentReference } from "firebase-admin/firestore";
 import { ACCOUNTS_COLLECTION_NAME, accountSchema, type Account } from "@/core/auth/models/account.model";
+import { entitlementCollection } from "@/core/auth/models/entitlement.model";
 import { computeSha256 } from "../security/hash";
 import type { FunctionServices } from "../services";
 import { updateDocument } from "../store/update-document";
 
 export function getAccountReference(services: FunctionServices, userId: string): DocumentReference {
   return services.firestore.collection(ACCOUNTS_COLLECTION_NAME).doc(userId);
+}
+
+export function getEntitlementReference(services: FunctionServices, userId: string): DocumentReference {
+  return services.firestore.collection(entitlementCollection.name).doc(userId);
 }
 
 export function getEmailIndexReference(services: FunctionServices, email: string): DocumentReference {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { roleSchema } from "@/core/common/permissions";
+import { paidPlanSchema } from "./entitlement.model";
 
 export const ACCOUNTS_COLLECTION_NAME = "accounts";
 
@@ -11,13 +12,14 @@ const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-/** `accounts/{userId}`: the server derives it from the user's Staff records after it sets the claims. */
+/** `accounts/{userId}`: the server derives it from the user's Staff records and entitlement. */
 export const accountSchema = z.object({
   email: z.string(),
   currentRestaurantId: z.string().nullable().default(null),
   /** Active memberships only. */
   memberships: z.array(membershipSchema).default([]),
   hasInactiveMembership: z.boolean().default(false),
+  paidPlan: paidPlanSchema.nullable().default(null),
 });
 export type Account = z.infer<typeof accountSchema>;
 

@@ -26,3 +26,10 @@ export const syncAccountProcedure = defineProcedure({
   input: z.strictObject({ restaurantId: idSchema.nullable() }),
   output: z.null(),
 });
+
+export const deleteAccountProcedure = defineProcedure({
+  name: "auth.deleteAccount",
+  access: "signedIn",
+  input: z.strictObject({}),
+  output: z.null(),
+});

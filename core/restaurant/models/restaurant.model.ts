@@ -10,6 +10,10 @@ export const restaurantDetailsSchema = z.strictObject({
   timezone: nameSchema.refine(isValidTimezone),
 });
 
+/** A later hour would put most of a day's sales on the previous date. */
+export const MAX_DAY_END_HOUR = 12;
+export const dayEndHourSchema = z.int().min(0).max(MAX_DAY_END_HOUR);
+
 const restaurantSchema = z.object({
   id: z.string(),
   name: z.string(),

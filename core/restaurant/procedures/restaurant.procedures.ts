@@ -10,3 +10,10 @@ export const createRestaurantProcedure = defineProcedure({
   input: restaurantDetailsSchema.extend({ restaurantId: idSchema, ownerName: nameSchema }),
   output: z.null(),
 });
+
+export const deleteRestaurantProcedure = defineProcedure({
+  name: "restaurant.delete",
+  access: "restaurant.own",
+  input: z.strictObject({ confirmationName: nameSchema }),
+  output: z.null(),
+});

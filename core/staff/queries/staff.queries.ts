@@ -1,4 +1,6 @@
 import { createQuery } from "@/core/common/query";
-import { staffCollection } from "../models/staff.model";
+import { staffCollection, staffContactCollection } from "../models/staff.model";
 
 export const staffQuery = createQuery(staffCollection, { storageKey: "staff" });
+
+export const staffContactsQuery = createQuery(staffContactCollection);

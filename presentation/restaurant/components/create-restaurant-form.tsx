@@ -1,34 +1,36 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { nameSchema } from "@/core/common/fields";
-import { restaurantDetailsSchema } from "@/core/restaurant/models/restaurant.model";
 import { createRestaurantProcedure } from "@/core/restaurant/procedures/restaurant.procedures";
-import { createId } from "@/helpers/adapters/create-id";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
-import { createNumberTextSchema } from "@/presentation/shared/forms/text-schemas";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { useAsyncAction } from "@/presentation/shared/hooks/use-async-action";
 import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
 import { Button } from "@/presentation/theme/components/button";
 import { SelectField } from "@/presentation/theme/components/select-field";
+import { detailsFormSchema } from "../lib/details-form-schema";
 import { CURRENCY_OPTIONS, getDeviceTimezone, getTimezoneOptions } from "../lib/region-options";
 
-const formSchema = restaurantDetailsSchema.extend({
-  ownerName: nameSchema,
-  taxPct: createNumberTextSchema(3)
-    .transform((thousandths) => thousandths / 1000)
-    .pipe(restaurantDetailsSchema.shape.taxPct),
-});
+const formSchema = detailsFormSchema.extend({ ownerName: nameSchema });
 
-export function CreateRestaurantForm(): ReactElement {
+interface CreateRestaurantFormProps {
+  /** It must stay the same across retries. */
+  restaurantId: string;
+  defaultOwnerName?: string;
+}
+
+/** The new restaurant becomes the current one. */
+export function CreateRestaurantForm({
+  restaurantId,
+  defaultOwnerName = "",
+}: CreateRestaurantFormProps): ReactElement {
   const { t } = useTranslation("restaurant");
-  const [restaurantId] = useState(createId);
   const [timezoneOptions] = useState(getTimezoneOptions);
   const createRestaurant = useProcedure(createRestaurantProcedure);
   const form = useZodForm(formSchema, {
     name: "",
-    ownerName: "",
+    ownerName: defaultOwnerName,
     currency: "INR",
     taxPct: "5",
     timezone: getDeviceTimezone(),

@@ -1,28 +1,54 @@
-import { Redirect } from "expo-router";
-import type { ReactElement } from "react";
+import { Redirect, router } from "expo-router";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
+import { getCurrentMembership } from "@/core/auth/models/account.model";
+import { createId } from "@/helpers/adapters/create-id";
 import { AuthPage } from "@/presentation/auth/components/auth-page";
 import { SignOutButton } from "@/presentation/auth/components/sign-out-button";
 import { LoadingScreen } from "@/presentation/auth/screens/loading.screen";
-import { useSession } from "@/presentation/sync/context/session-context";
+import { useAccount } from "@/presentation/sync/context/session-context";
+import { Button } from "@/presentation/theme/components/button";
 import { Section } from "@/presentation/theme/components/section";
 import { CreateRestaurantForm } from "../components/create-restaurant-form";
+import { DeleteAccountButton } from "../components/delete-account-button";
+import { RestaurantPicker } from "../components/restaurant-picker";
 
+/** Shows while the user has no current restaurant. */
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation("restaurant");
-  const { account, restaurantClient } = useStore(useSession().store);
+  const account = useAccount();
+  const [restaurantId] = useState(createId);
   if (!account) return <LoadingScreen status="loading" />;
-  if (restaurantClient) return <Redirect href="/" />;
+  if (getCurrentMembership(account)) return <Redirect href="/" />;
+
+  const { email, memberships, hasInactiveMembership } = account;
+  if (memberships.length > 0) {
+    return (
+      <AuthPage title={t("welcome.pickTitle")} message={t("switcher.message")}>
+        <RestaurantPicker account={account} />
+        <SignOutButton />
+      </AuthPage>
+    );
+  }
   return (
     <AuthPage
       title={t("welcome.noAccessTitle")}
-      message={t("welcome.noAccessMessage", { email: account.email })}
+      message={t(hasInactiveMembership ? "welcome.deactivatedMessage" : "welcome.noAccessMessage", { email })}
     >
-      <Section title={t("create.title")}>
-        <CreateRestaurantForm />
-      </Section>
+      {hasInactiveMembership ? (
+        <Button
+          variant="secondary"
+          icon="storefront-outline"
+          label={t("create.title")}
+          onPress={() => router.navigate("/new-restaurant")}
+        />
+      ) : (
+        <Section title={t("create.title")}>
+          <CreateRestaurantForm restaurantId={restaurantId} />
+        </Section>
+      )}
       <SignOutButton />
+      <DeleteAccountButton />
     </AuthPage>
   );
 }

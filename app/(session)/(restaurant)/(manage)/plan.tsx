@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="plan">{null}</Screen>;
-}
+export { PlanScreen as default } from "@/presentation/plan/screens/plan.screen";

@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="restaurant">{null}</Screen>;
-}
+export { RestaurantScreen as default } from "@/presentation/restaurant/screens/restaurant.screen";

@@ -1,0 +1,1 @@
+export { TeamScreen as default } from "@/presentation/team/screens/team.screen";

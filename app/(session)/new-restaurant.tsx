@@ -1,0 +1,1 @@
+export { NewRestaurantScreen as default } from "@/presentation/restaurant/screens/new-restaurant.screen";

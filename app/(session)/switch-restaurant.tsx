@@ -1,0 +1,1 @@
+export { SwitchRestaurantScreen as default } from "@/presentation/restaurant/screens/switch-restaurant.screen";

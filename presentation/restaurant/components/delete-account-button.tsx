@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { deleteAccountProcedure } from "@/core/auth/procedures/auth.procedures";
+import { RejectionError } from "@/core/common/rejection";
+import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
+import { useServices } from "@/presentation/sync/context/app-context";
+import { useSession } from "@/presentation/sync/context/session-context";
+import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
+import { Button } from "@/presentation/theme/components/button";
+
+export function DeleteAccountButton(): ReactElement {
+  const { t } = useTranslation("restaurant");
+  const { backend } = useServices();
+  const { outbox } = useSession();
+  const callDeleteAccount = useProcedure(deleteAccountProcedure);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const deleteAccount = async (): Promise<void> => {
+    // Nobody could send these commands after the deletion.
+    if (outbox.getEntries().some(({ outcome }) => outcome === null))
+      throw new RejectionError("restaurant.unsentChanges");
+    await callDeleteAccount({});
+    await backend.signOut();
+  };
+  return (
+    <>
+      <Button variant="text" label={t("account.delete")} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t("account.deleteTitle")}
+          message={t("account.deleteMessage")}
+          confirmLabel={t("account.delete")}
+          onConfirm={deleteAccount}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
