@@ -11,7 +11,6 @@ export interface Entity {
   id: string;
 }
 
-/** A subcollection of `restaurants/{restaurantId}`. */
 export interface Collection<T extends Entity = Entity> {
   name: string;
   /** Parses stored data. A field added after release needs a `.default()`. */
@@ -28,9 +27,12 @@ export function canReadCollection(role: Role, { readPermission }: Collection): b
 
 export const RESTAURANTS_COLLECTION_NAME = "restaurants";
 
+/** Collections that span restaurants. Every other one is a subcollection of `restaurants/{restaurantId}`. */
+const TOP_LEVEL_COLLECTION_NAMES = [RESTAURANTS_COLLECTION_NAME, "entitlements", "restaurantDeletions"];
+
 export function getCollectionPath(restaurantId: string, collectionName: string): string {
-  return collectionName === RESTAURANTS_COLLECTION_NAME
-    ? RESTAURANTS_COLLECTION_NAME
+  return TOP_LEVEL_COLLECTION_NAMES.includes(collectionName)
+    ? collectionName
     : `${RESTAURANTS_COLLECTION_NAME}/${restaurantId}/${collectionName}`;
 }
 

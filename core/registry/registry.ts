@@ -11,6 +11,7 @@ import { deliveryDomain } from "@/core/delivery/delivery.domain";
 import { guestsDomain } from "@/core/guests/guests.domain";
 import { imageCollection } from "@/core/images/models/image.model";
 import { kitchenDomain } from "@/core/kitchen/kitchen.domain";
+import { stationsDomain } from "@/core/kitchen/stations.domain";
 import { ledgerDomain } from "@/core/ledger/ledger.domain";
 import { menuDomain } from "@/core/menu/menu.domain";
 import { stockDomain } from "@/core/menu/stock.domain";
@@ -32,6 +33,7 @@ const DOMAINS: Domain[] = [
   offersDomain,
   ordersDomain,
   kitchenDomain,
+  stationsDomain,
   paymentsDomain,
   adjustmentsDomain,
   reservationsDomain,

@@ -9,6 +9,7 @@ import { recordTombstones } from "@/core/common/tombstone";
 import { Transaction, type DocumentSource } from "@/core/common/transaction";
 import { applyLedger } from "@/core/ledger/rules/apply-ledger";
 import { recordStockMovements } from "@/core/menu/rules/stock-movements";
+import { issueInvoices } from "@/core/payments/rules/issue-invoices";
 import type { PlannedCommit } from "../store/commit-changes";
 
 const LATE_THRESHOLD_MS = 2 * MINUTE_MS;
@@ -79,6 +80,7 @@ export function planCommand<Result>(
   };
   const result = body(transaction, context) ?? null;
   applyLedger(transaction, context);
+  issueInvoices(transaction, context);
   recordStockMovements(transaction, context, metadata.type);
   recordTombstones(transaction, context.commandId);
   if (hasIdCollision) assertCreatedIdsAreUnused(source, transaction);

@@ -4,6 +4,7 @@ import { RejectionError } from "@/core/common/rejection";
 import { getLocalTime, MINUTE_MS } from "@/core/common/time";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import { resolveModifiers } from "@/core/menu/rules/modifiers";
+import { getItemPricedAt } from "@/core/menu/rules/price-history";
 import type { PriceRule } from "@/core/offers/models/price-rule.model";
 import { calculateUnitPrice, getActiveRules } from "@/core/offers/rules/pricing";
 import type { LineRequest } from "../models/line-request.model";
@@ -30,8 +31,9 @@ export function getDraftUnitPrice(
   line: Pick<LineRequest, "itemId" | "selections" | "addedAt">,
   { itemsById, rules, timezone }: DraftPricing,
 ): number {
-  const item = itemsById.get(line.itemId);
-  if (!item) return 0;
+  const currentItem = itemsById.get(line.itemId);
+  if (!currentItem) return 0;
+  const item = getItemPricedAt(currentItem, line.addedAt, line.selections);
   const activeRules = getActiveRules(rules, getLocalTime(line.addedAt, timezone));
   return calculateUnitPrice(item, resolveModifiers(item, line.selections), activeRules);
 }

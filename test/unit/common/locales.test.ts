@@ -11,7 +11,7 @@ test("Hindi has exactly the keys that English has", () => {
 
 test("each translation uses the placeholders of its English text", () => {
   const listPlaceholders = (text: string) =>
-    uniq(text.match(/{{\w+}}/g) ?? [])
+    uniq(String(text).match(/{{\w+}}/g) ?? [])
       .filter((name) => name !== "{{count}}")
       .sort();
   expect(mapValues(hindi, listPlaceholders)).toEqual(mapValues(english, listPlaceholders));
