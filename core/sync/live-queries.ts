@@ -129,6 +129,13 @@ export class LiveQueries implements DocumentSource {
     return queries.map((query) => this.computeResult(query).documents);
   }
 
+  /** True if a listener is disconnected, or has not shown a command that the server has applied. */
+  isBehindServer(): boolean {
+    return (
+      this.subscriptions.hasStaleResult() || this.getOverlaidEntries().some(({ outcome }) => outcome !== null)
+    );
+  }
+
   private getOverlaidEntries(): OutboxEntry[] {
     const { outbox, restaurantId } = this.dependencies;
     return outbox

@@ -8,6 +8,7 @@ import { Transaction } from "@/core/common/transaction";
 import { findCommand, getSessionQueries } from "@/core/registry/registry";
 import type { Unsubscribe } from "./backend";
 import type { Connection } from "./connection";
+import { startListenerWatchdog } from "./listener-watchdog";
 import { LiveQueries } from "./live-queries";
 import type { OptimisticWrite, Outbox, OutboxEntry } from "./outbox";
 import { SavedQueries } from "./saved-queries";
@@ -51,7 +52,18 @@ export class RestaurantClient {
 
   async startSync(): Promise<Unsubscribe> {
     await this.savedQueries.loadResults();
-    return this.liveQueries.startListening(getSessionQueries(this.restaurantId, this.actor.role));
+    const { connection, environment } = this.dependencies;
+    const stopListening = this.liveQueries.startListening(
+      getSessionQueries(this.restaurantId, this.actor.role),
+    );
+    const stopWatchdog = startListenerWatchdog(
+      environment.backend,
+      () => connection.isOnline() && this.liveQueries.isBehindServer(),
+    );
+    return () => {
+      stopWatchdog();
+      stopListening();
+    };
   }
 
   /**

@@ -1,5 +1,5 @@
 import { once } from "es-toolkit";
-import { getFunctionsUrl, getStackPorts } from "@/dev/stack-address";
+import { EMULATOR_PROJECT_ID, getFunctionsUrl, getStackPorts } from "@/dev/stack-address";
 import { createDevServices } from "@/dev/stack/dev-services";
 
 export const TEST_PORT_OFFSET = Number(process.env.PAROSA_PORT_OFFSET ?? 10_000);
@@ -10,6 +10,11 @@ export const functionsUrl = getFunctionsUrl("127.0.0.1", testPorts);
 
 /** Admin access to the test emulators, with the same services that the emulated Functions use. */
 export const getTestServices = once(() => createDevServices(TEST_PORT_OFFSET));
+
+export async function clearFirestore() {
+  const path = `emulator/v1/projects/${EMULATOR_PROJECT_ID}/databases/(default)/documents`;
+  await fetch(`http://127.0.0.1:${testPorts.firestore}/${path}`, { method: "DELETE" });
+}
 
 export async function readMail(address: string): Promise<{ to: string; subject: string; text: string }[]> {
   const response = await fetch(`${devServerUrl}/api/mail?to=${encodeURIComponent(address)}`);

@@ -1,0 +1,125 @@
+import { setAvailabilityCommand } from "@/core/menu/commands/set-availability.command";
+import { orderLineCollection } from "@/core/orders/models/order-line.model";
+import { paymentCollection } from "@/core/payments/models/payment.model";
+import { expect, test } from "./fixtures";
+import {
+  expectNoAccessibilityViolations,
+  filterActive,
+  getButton,
+  getSheet,
+  getText,
+  openNavigationTab,
+} from "./screens/common";
+import { getTable, seatTable } from "./screens/floor";
+import {
+  disconnectFromServer,
+  getOfflineBanner,
+  reconnectToServer,
+  waitForSavedQueries,
+} from "./screens/network";
+import { addDish, getDraftTotal, orderForTable, sendDraft } from "./screens/pos";
+import { expectTabPaid, openTableTab, payCash } from "./screens/tab";
+
+test("acceptance 9: an order sent in airplane mode is queued, and reaches the kitchen after reconnecting", async ({
+  restaurant,
+  openDevice,
+}) => {
+  const kitchen = await openDevice(restaurant.getEmail("kitchen"));
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await waitForSavedQueries(waiter);
+  await waiter.context().setOffline(true);
+
+  await orderForTable(waiter, "1", ["Paneer Tikka"]);
+  await expect(getTable(waiter, "1")).toContainText("Queued");
+  await getOfflineBanner(waiter, 1).click();
+  await expect(getText(waiter, "1 × Paneer Tikka")).toBeVisible();
+  await expectNoAccessibilityViolations(waiter);
+  expect(await restaurant.listDocuments(orderLineCollection)).toEqual([]);
+
+  await waiter.context().setOffline(false);
+  await expect(filterActive(kitchen.getByTestId("ticket-card"))).toContainText("Paneer Tikka");
+  await expect(getText(waiter, "Nothing is waiting")).toBeVisible();
+});
+
+test("a restart with the server out of reach keeps the session, floor, drafts and queued cash", async ({
+  restaurant,
+  openDevice,
+}) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await waitForSavedQueries(waiter);
+  await disconnectFromServer(waiter);
+  await orderForTable(waiter, "1", ["Dal Makhani", "Dal Makhani"]);
+  await seatTable(waiter, "2");
+  await addDish(waiter, "Sweet Lassi");
+  await openNavigationTab(waiter, "Floor");
+  await openTableTab(waiter, "1");
+  await payCash(waiter);
+  await expectTabPaid(waiter);
+
+  await waiter.goto("/floor");
+  await expect(getOfflineBanner(waiter, 4)).toBeVisible();
+  await expect(getTable(waiter, "1")).toContainText("Free");
+  await expect(getTable(waiter, "2")).toContainText("Not sent");
+
+  await reconnectToServer(waiter);
+  await expect
+    .poll(() => restaurant.listDocuments(paymentCollection))
+    .toMatchObject([{ amount: 52_500, excess: 0 }]);
+});
+
+test("two browser tabs replay one queue once", async ({ restaurant, openDevice }) => {
+  const firstTab = await openDevice(restaurant.getEmail("waiter"));
+  await waitForSavedQueries(firstTab);
+  await disconnectFromServer(firstTab);
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto("/floor");
+  await orderForTable(firstTab, "1", ["Cola"]);
+  await orderForTable(secondTab, "2", ["Butter Naan"]);
+  await expect(getOfflineBanner(firstTab, 4)).toBeVisible();
+
+  await reconnectToServer(firstTab);
+  for (const page of [firstTab, secondTab])
+    await expect(getText(page, /Queued|Sending|Offline.*/)).toHaveCount(0);
+  expect(await restaurant.listDocuments(orderLineCollection)).toHaveLength(2);
+});
+
+test("a refused send rolls back, shows its reason and can be edited", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await waitForSavedQueries(waiter);
+  await waiter.context().setOffline(true);
+  await orderForTable(waiter, "1", ["Paneer Tikka"]);
+  await restaurant.runCommand("manager", setAvailabilityCommand, { itemId: "tikka", available: false });
+
+  await waiter.context().setOffline(false);
+  await expect(getTable(waiter, "1")).toContainText("₹0.00");
+  await getButton(waiter, "1 change was refused").click();
+  await expect(getText(waiter, /Paneer Tikka is sold out/)).toBeVisible();
+  await getButton(waiter, "Edit").click();
+  await expect(getDraftTotal(waiter)).toContainText("1 item");
+});
+
+test("a send that the device cannot save says so and keeps the draft", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await seatTable(waiter, "1");
+  await addDish(waiter, "Cola");
+  await waiter.evaluate(() => {
+    IDBObjectStore.prototype.add = () => {
+      throw new DOMException("The disk is full", "QuotaExceededError");
+    };
+  });
+
+  await sendDraft(waiter);
+  await expect(waiter.getByText(/couldn’t save that/)).toBeVisible();
+  await expect(getDraftTotal(waiter)).toContainText("₹60.00");
+});
+
+test("signing out warns of queued work", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await waitForSavedQueries(waiter);
+  await waiter.context().setOffline(true);
+  await orderForTable(waiter, "1", ["Cola"]);
+
+  await getButton(waiter, "Settings").click();
+  await getButton(waiter, "Sign out").click();
+  await expect(getSheet(waiter)).toContainText("2 changes have not been saved");
+});

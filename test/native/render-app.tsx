@@ -1,0 +1,31 @@
+import { renderRouter } from "expo-router/testing-library";
+import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
+import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
+import { createSpeechRecognizer } from "@/helpers/adapters/speech/speech-recognizer";
+import { AppRoot } from "@/presentation/shell/components/app-root";
+import { MemoryBackend } from "../support/memory-backend";
+import { MemoryRestaurant } from "../support/memory-restaurant";
+import { buildCashPayment, buildLine, buildTableOrder, linkStock } from "../support/sample-data";
+
+/** A restaurant with a stock item, one paid tab, and the open tab `open-tab` on table 1. */
+export function createBusyRestaurant() {
+  const restaurant = new MemoryRestaurant();
+  restaurant.now = Date.now();
+  restaurant.writeDocuments((transaction) => linkStock(transaction, "tikka", 20));
+  restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("paid-tab", [buildLine("dal")]));
+  restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment("paid-tab", 26_250));
+  restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("open-tab", [buildLine("tikka")]));
+  return restaurant;
+}
+
+export function renderApp(restaurant: MemoryRestaurant, userId: string | null, initialUrl: string) {
+  const services = {
+    backend: new MemoryBackend(restaurant, userId),
+    functionsUrl: "http://127.0.0.1",
+    speechRecognizer: createSpeechRecognizer(),
+  };
+  return renderRouter("app", {
+    initialUrl,
+    wrapper: ({ children }) => <AppRoot services={services}>{children}</AppRoot>,
+  });
+}
