@@ -6,13 +6,19 @@ import packageJson from "../package.json";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 
+/** Browser assets, which the `guest` Function reads from its own directory and inlines into the page. */
+const GUEST_PAGE_ENTRY_POINTS = {
+  "guest-script": "functions/guests/browser/guest-page.web.ts",
+  "guest-styles": "functions/guests/browser/guest-page.css",
+};
+
 /** Bundles `entryFile` into a deployable directory. The caller watches or disposes the returned context. */
 export async function bundleFunctions(entryFile: string, outputDirectory: string): Promise<BuildContext> {
   await mkdir(outputDirectory, { recursive: true });
   const buildContext = await context({
     absWorkingDir: ROOT_DIRECTORY,
-    entryPoints: [entryFile],
-    outfile: path.join(outputDirectory, "index.js"),
+    entryPoints: { index: entryFile, ...GUEST_PAGE_ENTRY_POINTS },
+    outdir: outputDirectory,
     bundle: true,
     platform: "node",
     packages: "external",

@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="guest-qr">{null}</Screen>;
-}
+export { GuestQrScreen as default } from "@/presentation/guests/screens/guest-qr.screen";

@@ -1,0 +1,4 @@
+@import "./base.css";
+@import "./header.css";
+@import "./menu.css";
+@import "./sheet.css";

@@ -1,0 +1,43 @@
+import { sortBy } from "es-toolkit";
+import { html } from "hono/html";
+import { addDays, formatMinuteOfDay, parseLocalDate } from "@/core/common/time";
+import type { Hours } from "@/core/offers/models/hours.model";
+import type { GuestContext } from "../guest-context";
+import type { Markup } from "./elements";
+
+const LISTED_DAY_COUNT = 7;
+
+function describeDayHours({ t }: GuestContext, hours: Hours, localDate: string): string {
+  if (hours.closedDates.includes(localDate)) return t("page.hours.closed");
+  if (hours.spans.length === 0) return t("page.hours.allDay");
+  const spans = hours.spans.filter(({ weekday }) => weekday === parseLocalDate(localDate).day());
+  if (spans.length === 0) return t("page.hours.closed");
+  return sortBy(spans, ["start"])
+    .map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`)
+    .join(", ");
+}
+
+/** Today's hours, which expand to the next seven days with their closed dates. */
+export function renderOpeningHours(guest: GuestContext, hours: Hours): Markup {
+  const { menu, language, t } = guest;
+  const dateFormat = new Intl.DateTimeFormat(`${language}-IN`, {
+    weekday: "short",
+    day: "numeric",
+    month: "short",
+    timeZone: "UTC",
+  });
+  const rows = Array.from({ length: LISTED_DAY_COUNT }, (_, dayOffset) => {
+    const localDate = addDays(menu.localDate, dayOffset);
+    return html`<dt>${dateFormat.format(parseLocalDate(localDate).toDate())}</dt>
+      <dd>${describeDayHours(guest, hours, localDate)}</dd>`;
+  });
+  return html`<details>
+    <summary>
+      <span class="pill ${menu.isOpen ? "success" : "danger"}"
+        >${t(menu.isOpen ? "page.hours.openNow" : "page.hours.closedNow")}</span
+      >
+      ${t("page.hours.today", { hours: describeDayHours(guest, hours, menu.localDate) })}
+    </summary>
+    <dl>${rows}</dl>
+  </details>`;
+}
