@@ -9,6 +9,7 @@ import { tabCollection } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { updateLine } from "@/core/orders/rules/update-line";
 import { closeTab } from "@/core/orders/rules/update-tab";
+import { releaseOverpayment } from "@/core/payments/rules/release-overpayment";
 import { tableCollection } from "@/core/tables/models/table.model";
 import { currentShiftCollection, shiftIdSchema } from "../models/shift.model";
 import { currentShiftQuery, readyLinesOfEndedTabsQuery } from "../queries/shift.queries";
@@ -31,7 +32,10 @@ function forceCloseTabs(transaction: Transaction, tabIds: string[], closedAt: nu
     tableId ? [createDocumentQuery(tableCollection, tableId)] : [],
   );
   transaction.prefetch([...tabIds.map(getTabLinesQuery), ...tableQueries]);
-  for (const tabId of tabIds) closeTab(transaction, tabId, closedAt);
+  for (const tab of tabs) {
+    if (tab.balance < 0) releaseOverpayment(transaction, tab);
+    closeTab(transaction, tab.id, closedAt);
+  }
   return sumBy(tabs, getWriteOff);
 }
 

@@ -36,6 +36,8 @@ export const salesTotalsSchema = z.object({
 });
 export type SalesTotals = z.infer<typeof salesTotalsSchema>;
 
+export const EMPTY_TOTALS: SalesTotals = salesTotalsSchema.parse({});
+
 const periodTotalsSchema = z.object({ id: z.string(), totals: salesTotalsSchema });
 export type PeriodTotals = z.infer<typeof periodTotalsSchema>;
 

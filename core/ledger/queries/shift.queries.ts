@@ -1,4 +1,5 @@
 import { SINGLETON_ID } from "@/core/common/collection";
+import type { HistoryQuery } from "@/core/common/paging";
 import { createDocumentQuery, createQuery, type Query } from "@/core/common/query";
 import { addDays, type BusinessCalendar } from "@/core/common/time";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
@@ -7,6 +8,8 @@ import { getBusinessDayStart, type DateRange } from "../rules/date-range";
 
 /** Bounds the size of the batch that closes a shift. The next close serves any remaining lines. */
 const MAX_LINES_SERVED_ON_CLOSE = 3000;
+/** With at most 71 totals, the report of a year stays under 100 reads. */
+const SHIFTS_PER_PAGE = 10;
 
 export const currentShiftQuery = createDocumentQuery(currentShiftCollection, SINGLETON_ID, "currentShift");
 
@@ -25,17 +28,14 @@ export function getClosedShiftQuery(shiftId: string): Query<Shift> {
 }
 
 /** The shifts that closed within `range`, latest first. */
-export function getShiftHistoryQuery(
-  range: DateRange,
-  calendar: BusinessCalendar,
-  limit: number,
-): Query<Shift> {
-  return createQuery(shiftCollection, {
+export function getShiftHistoryQuery(range: DateRange, calendar: BusinessCalendar): HistoryQuery<Shift> {
+  return {
+    collection: shiftCollection,
     where: [
       ["closedAt", ">=", getBusinessDayStart(range.from, calendar)],
       ["closedAt", "<", getBusinessDayStart(addDays(range.to, 1), calendar)],
     ],
     orderBy: ["closedAt", "desc"],
-    limit,
-  });
+    limit: SHIFTS_PER_PAGE,
+  };
 }

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from "vitest";
+import { compLineCommand } from "@/core/adjustments/commands/comp-line.command";
 import { receiptCollection } from "@/core/common/receipt";
 import { HOUR_MS } from "@/core/common/time";
 import { closeShiftCommand } from "@/core/ledger/commands/close-shift.command";
@@ -7,6 +8,7 @@ import { advanceLinesCommand } from "@/core/orders/commands/advance-lines.comman
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
+import { paymentCollection } from "@/core/payments/models/payment.model";
 import { tableCollection } from "@/core/tables/models/table.model";
 import { buildCashPayment } from "../../support/sample-data";
 import { LedgerRestaurant } from "./ledger-restaurant";
@@ -53,6 +55,16 @@ test("a force-close logs its reason and the amount written off", () => {
     reason: "Walked out",
     amount: 10_500,
   });
+});
+
+test("a force-close keeps the overpayment of a tab as an excess for review", () => {
+  const { id } = restaurant.openTab(10_000);
+  restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment(id, 4000));
+  restaurant.runCommand("manager", compLineCommand, { lineId: id, qty: 1, reason: "Late" });
+
+  restaurant.forceCloseShift([id]);
+
+  expect(restaurant.listDocuments(paymentCollection)).toMatchObject([{ excess: 4000, needsReview: true }]);
 });
 
 test("a force-closed empty tab is not an order", () => {

@@ -1,6 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
+import { RANGE_PRESETS } from "@/core/ledger/rules/date-range";
+import { ReportsScreen } from "@/presentation/reports/screens/reports.screen";
 
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="reports">{null}</Screen>;
+export default function ReportsRoute(): ReactElement {
+  const { range } = useLocalSearchParams<{ range?: string }>();
+  return <ReportsScreen initialPreset={RANGE_PRESETS.find((preset) => preset === range) ?? "last7Days"} />;
 }

@@ -1,10 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return (
-    <Screen isTab title="home">
-      {null}
-    </Screen>
-  );
-}
+export { HomeScreen as default } from "@/presentation/home/screens/home.screen";

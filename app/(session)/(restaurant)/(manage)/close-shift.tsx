@@ -1,0 +1,1 @@
+export { CloseShiftScreen as default } from "@/presentation/shifts/screens/close-shift.screen";

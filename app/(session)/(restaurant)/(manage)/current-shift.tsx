@@ -1,0 +1,1 @@
+export { CurrentShiftScreen as default } from "@/presentation/shifts/screens/current-shift.screen";

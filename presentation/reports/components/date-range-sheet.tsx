@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { localDateSchema } from "@/core/common/fields";
+import { countDays, MAX_RANGE_DAYS, type DateRange } from "@/core/ledger/rules/date-range";
+import { i18n } from "@/helpers/i18n";
+import { FormField } from "@/presentation/shared/forms/form-field";
+import { FormSheet } from "@/presentation/shared/forms/form-sheet";
+import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
+import { DateField } from "@/presentation/theme/components/date-time/date-time-fields";
+
+const formSchema = z
+  .object({ from: localDateSchema, to: localDateSchema })
+  .refine(({ from, to }) => from <= to, { path: ["to"], error: () => i18n.t("reports:range.reversed") })
+  .refine((range) => !range.from || countDays(range) <= MAX_RANGE_DAYS, {
+    path: ["to"],
+    error: () => i18n.t("reports:range.tooLong"),
+  });
+
+interface DateRangeSheetProps {
+  range: DateRange;
+  onChange: (range: DateRange) => void;
+  onClose: () => void;
+}
+
+export function DateRangeSheet({ range, onChange, onClose }: DateRangeSheetProps): ReactElement {
+  const { t } = useTranslation("reports");
+  const form = useZodForm(formSchema, range);
+  return (
+    <FormSheet
+      form={form}
+      title={t("range.choose")}
+      submitLabel={t("range.apply")}
+      onSubmit={onChange}
+      onClose={onClose}
+    >
+      <FormField form={form} name="from">
+        {(binding) => <DateField {...binding} label={t("range.from")} />}
+      </FormField>
+      <FormField form={form} name="to">
+        {(binding) => <DateField {...binding} label={t("range.to")} />}
+      </FormField>
+    </FormSheet>
+  );
+}
