@@ -1,15 +1,15 @@
-import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
-import { idSchema, reasonSchema } from "@/core/common/fields";
+import { idSchema } from "@/core/common/fields";
 import { RejectionError } from "@/core/common/rejection";
-import { paymentCollection, staffMethodSchema } from "../models/payment.model";
+import { paymentCollection } from "../models/payment.model";
+import { refundDetailsSchema } from "../models/refund.model";
 import { getUnrefundedExcess } from "../rules/payment-amounts";
 import { recordRefund } from "../rules/record-refund";
 
 /** Returns the whole excess of a payment. It was never revenue, so there is no credit note. */
 export const refundExcessCommand = defineCommand({
   type: "payments.refundExcess",
-  schema: z.strictObject({ paymentId: idSchema, method: staffMethodSchema, reason: reasonSchema }),
+  schema: refundDetailsSchema.extend({ paymentId: idSchema }),
   permission: "payments.adjust",
   canQueueOffline: false,
   execute(transaction, { paymentId, method, reason }, context): void {

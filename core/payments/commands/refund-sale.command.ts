@@ -1,12 +1,11 @@
 import { sumBy } from "es-toolkit";
-import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
-import { amountSchema, idSchema, reasonSchema } from "@/core/common/fields";
+import { amountSchema, idSchema } from "@/core/common/fields";
 import { scaleAmount } from "@/core/common/money";
 import { RejectionError } from "@/core/common/rejection";
 import { tabCollection, type Tab } from "@/core/orders/models/tab.model";
-import { paymentCollection, staffMethodSchema } from "../models/payment.model";
-import { refundCollection, type Refund } from "../models/refund.model";
+import { paymentCollection } from "../models/payment.model";
+import { refundCollection, refundDetailsSchema, type Refund } from "../models/refund.model";
 import { getTabRefundsQuery } from "../queries/payment.queries";
 import { getRefundableAmount } from "../rules/payment-amounts";
 import { recordRefund } from "../rules/record-refund";
@@ -22,12 +21,10 @@ function calculateRefundTax(tab: Tab, earlierRefunds: Refund[], amount: number):
 /** Returns part or all of one payment of an invoiced tab. A repeated `refundId` is a no-op. */
 export const refundSaleCommand = defineCommand({
   type: "payments.refundSale",
-  schema: z.strictObject({
+  schema: refundDetailsSchema.extend({
     refundId: idSchema,
     paymentId: idSchema,
     amount: amountSchema.min(1),
-    method: staffMethodSchema,
-    reason: reasonSchema,
   }),
   permission: "payments.adjust",
   canQueueOffline: false,

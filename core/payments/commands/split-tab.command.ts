@@ -1,11 +1,10 @@
-import { sumBy } from "es-toolkit";
+import { isEqual, sumBy } from "es-toolkit";
 import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
 import { createDocumentQuery } from "@/core/common/query";
 import { RejectionError } from "@/core/common/rejection";
-import type { OrderLine } from "@/core/orders/models/order-line.model";
-import { tabCollection, type Tab } from "@/core/orders/models/tab.model";
+import { tabCollection } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { getOpenTabOrReject, updateTab } from "@/core/orders/rules/update-tab";
 import {
@@ -13,18 +12,8 @@ import {
   MAX_SPLIT_PARTS,
   MIN_SPLIT_PARTS,
   partRequestSchema,
-  type PartRequest,
 } from "../models/split.model";
-import { createSplitParts, listPaidParts, sumAssignedQuantities } from "../rules/split-parts";
-
-function assertLinesAreAvailable(tab: Tab, lines: OrderLine[], requests: PartRequest[]): void {
-  const lineQuantities = new Map(lines.map(({ id, qty }) => [id, qty]));
-  const paidQuantities = sumAssignedQuantities(listPaidParts(tab));
-  for (const [lineId, qty] of sumAssignedQuantities(requests)) {
-    const availableQty = (lineQuantities.get(lineId) ?? 0) - (paidQuantities.get(lineId) ?? 0);
-    if (qty > availableQty) throw new RejectionError("payments.splitLinesChanged");
-  }
-}
+import { createSplitParts, limitToAvailableLines } from "../rules/split-parts";
 
 /** Divides the balance among `parts`, which replace the unpaid parts. Parts with no lines make an equal split. */
 export const splitTabCommand = defineCommand({
@@ -43,7 +32,9 @@ export const splitTabCommand = defineCommand({
   execute(transaction, { tabId, parts: requests }): void {
     const tab = getOpenTabOrReject(transaction, tabId);
     const lines = transaction.query(getTabLinesQuery(tab.id));
-    assertLinesAreAvailable(tab, lines, requests);
+    if (!isEqual(limitToAvailableLines(tab, lines, requests), requests)) {
+      throw new RejectionError("payments.splitLinesChanged");
+    }
     const parts = createSplitParts(tab, lines, requests);
     if (parts.length < MIN_SPLIT_PARTS || parts.length > MAX_SPLIT_PARTS) {
       throw new RejectionError("payments.partCount", { min: MIN_SPLIT_PARTS, max: MAX_SPLIT_PARTS });

@@ -54,6 +54,6 @@ export const takePaymentCommand = defineCommand({
       createdAt: issuedAt,
     });
     if (isActorAllowed(actor, "payments.take")) settlePayment(transaction, payment, issuedAt);
-    else holdPayment(transaction, payment, issuedAt);
+    else holdPayment(transaction, payment, "accessLost", issuedAt);
   },
 });

@@ -3,7 +3,7 @@ import { SINGLETON_ID, type Collection } from "@/core/common/collection";
 import { noteSchema, optionalNameSchema } from "@/core/common/fields";
 
 /** In `manual` mode, the app shows a QR for `upiId` and staff confirm each payment. */
-const upiModeSchema = z.enum(["provider", "manual"]);
+export const upiModeSchema = z.enum(["provider", "manual"]);
 
 /** An empty string means that a field is not set. */
 export const billSettingsInputSchema = z

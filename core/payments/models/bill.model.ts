@@ -7,7 +7,7 @@ const billSchema = z.object({
   /** The tab's id. */
   id: z.string(),
   kind: z.enum(["plain", "taxInvoice", "billOfSupply"]),
-  /** `null` until the server has closed the tab, and always for a delivery order. */
+  /** `null` until the server has closed the tab. */
   invoiceNumber: z.string().nullable(),
   issuedAt: timestampSchema,
   timezone: z.string(),

@@ -22,6 +22,8 @@ const paymentSchema = z.object({
   excess: z.int().default(0),
   /** True while `excess` waits for a manager. */
   needsReview: z.boolean().default(false),
+  /** Why there is an `excess`. It has no meaning while `excess` is 0. */
+  reviewCause: z.enum(["overpaid", "alreadyPaid", "tabMissing", "accessLost"]).default("overpaid"),
   /** The part of `excess` that was returned. */
   excessRefunded: z.int().default(0),
   /** The part of the applied amount that was returned under a credit note. */

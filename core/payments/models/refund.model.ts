@@ -1,7 +1,9 @@
 import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
-import { timestampSchema } from "@/core/common/fields";
-import { paymentMethodSchema } from "./payment.model";
+import { reasonSchema, timestampSchema } from "@/core/common/fields";
+import { paymentMethodSchema, staffMethodSchema } from "./payment.model";
+
+export const refundDetailsSchema = z.strictObject({ method: staffMethodSchema, reason: reasonSchema });
 
 const refundSchema = z.object({
   id: z.string(),

@@ -16,7 +16,7 @@ interface BillSource {
 
 /** Tax that was charged is always shown, so a tab that has a tax rate never gets a bill of supply. */
 function getBillKind(settings: BillSettings, tab: Tab): Bill["kind"] {
-  if (!settings.gstin || tab.type === "delivery") return "plain";
+  if (!settings.gstin) return "plain";
   return settings.isComposition && tab.taxPct === 0 ? "billOfSupply" : "taxInvoice";
 }
 

@@ -13,10 +13,6 @@ export function getUnrefundedExcess(payment: Payment): number {
   return payment.excess - payment.excessRefunded;
 }
 
-export function getChangeAmount(payment: Payment): number {
-  return payment.tendered === null ? 0 : payment.tendered - payment.amount;
-}
-
 /** True if no part of `payment` was applied to a tab or refunded. */
 export function isPaymentHeld(payment: Payment): boolean {
   return payment.needsReview && getUnrefundedExcess(payment) === payment.amount;

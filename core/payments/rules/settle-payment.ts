@@ -36,9 +36,14 @@ function markPartPaid(tab: Tab, parts: SplitPart[], paidPart: SplitPart, amount:
 }
 
 /** Stores `payment` as paid without applying it to a tab. A manager reviews it. */
-export function holdPayment(transaction: Transaction, payment: Payment, paidAt: number): Payment {
+export function holdPayment(
+  transaction: Transaction,
+  payment: Payment,
+  reviewCause: Payment["reviewCause"],
+  paidAt: number,
+): Payment {
   const tab = resolveLatestTab(transaction, payment.tabId);
-  return storePaidPayment(transaction, attachToTab(payment, tab), payment.amount, paidAt);
+  return storePaidPayment(transaction, { ...attachToTab(payment, tab), reviewCause }, payment.amount, paidAt);
 }
 
 /**
@@ -47,12 +52,14 @@ export function holdPayment(transaction: Transaction, payment: Payment, paidAt: 
  */
 export function settlePayment(transaction: Transaction, payment: Payment, paidAt: number): Payment {
   const tab = resolveLatestTab(transaction, payment.tabId);
-  if (tab?.state !== "open" || tab.balance <= 0) return holdPayment(transaction, payment, paidAt);
+  if (!tab) return holdPayment(transaction, payment, "tabMissing", paidAt);
+  if (tab.state !== "open" || tab.balance <= 0)
+    return holdPayment(transaction, payment, "alreadyPaid", paidAt);
 
   const tabPayment = attachToTab(payment, tab);
   const parts = calculateSplitParts(tab, transaction.query(getTabLinesQuery(tab.id)));
   const part = parts.find(({ index }) => index === tabPayment.splitIndex);
-  if (part?.isPaid) return holdPayment(transaction, payment, paidAt);
+  if (part?.isPaid) return holdPayment(transaction, payment, "alreadyPaid", paidAt);
 
   const appliedAmount = Math.min(payment.amount, tab.balance);
   const { balance } = updateTab(transaction, tab.id, {
@@ -61,5 +68,6 @@ export function settlePayment(transaction: Transaction, payment: Payment, paidAt
     split: part ? markPartPaid(tab, parts, part, appliedAmount) : tab.split,
   });
   if (balance === 0) closeTab(transaction, tab.id, paidAt);
-  return storePaidPayment(transaction, tabPayment, payment.amount - appliedAmount, paidAt);
+  const excess = payment.amount - appliedAmount;
+  return storePaidPayment(transaction, { ...tabPayment, reviewCause: "overpaid" }, excess, paidAt);
 }

@@ -11,12 +11,9 @@ function scaleAmountDown(amount: number, numerator: number, denominator: number)
 
 /** Returns each part's share of the total for its assigned lines, so discount and tax are included. */
 function calculateLineShares(tab: Tab, lines: readonly OrderLine[], parts: readonly PartRequest[]): number[] {
-  const billableLines = new Map(lines.filter(isLineBillable).map((line) => [line.id, line]));
-  return parts.map((part) => {
-    const assignedSubtotal = sumBy(part.lines, ({ lineId, qty }) => {
-      const line = billableLines.get(lineId);
-      return line ? line.unitPrice * Math.min(qty, line.qty) : 0;
-    });
+  const unitPrices = new Map(lines.filter(isLineBillable).map(({ id, unitPrice }) => [id, unitPrice]));
+  return limitToAvailableLines(tab, lines, parts).map((part) => {
+    const assignedSubtotal = sumBy(part.lines, ({ lineId, qty }) => (unitPrices.get(lineId) ?? 0) * qty);
     return scaleAmountDown(tab.total, assignedSubtotal, tab.subtotal);
   });
 }
@@ -78,6 +75,23 @@ export function sumAssignedQuantities(parts: readonly PartRequest[]): Map<string
     quantities.set(lineId, (quantities.get(lineId) ?? 0) + qty);
   }
   return quantities;
+}
+
+/** Lowers the quantities in `requests` to what the tab's lines hold beyond the paid parts. */
+export function limitToAvailableLines(
+  tab: Tab,
+  lines: readonly OrderLine[],
+  requests: readonly PartRequest[],
+): PartRequest[] {
+  const paidQuantities = sumAssignedQuantities(listPaidParts(tab));
+  const availableQuantities = new Map(lines.map(({ id, qty }) => [id, qty - (paidQuantities.get(id) ?? 0)]));
+  return requests.map((request) => ({
+    lines: request.lines.flatMap(({ lineId, qty }) => {
+      const availableQty = availableQuantities.get(lineId) ?? 0;
+      availableQuantities.set(lineId, availableQty - qty);
+      return availableQty > 0 ? { lineId, qty: Math.min(qty, availableQty) } : [];
+    }),
+  }));
 }
 
 /** Returns what is still owed for the part `splitIndex`, or for the whole tab when it is `null`. */

@@ -1,72 +1,110 @@
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { formatDecimalAmount } from "@/core/common/money";
-import { parseMoney } from "@/core/common/parse-number";
+import type { Tab } from "@/core/orders/models/tab.model";
+import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
-import { listQuickAmounts } from "@/core/payments/rules/quick-amounts";
+import type { StaffMethod } from "@/core/payments/models/payment.model";
+import { getAmountDue } from "@/core/payments/rules/split-parts";
 import { createId } from "@/helpers/adapters/create-id";
-import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
-import { FormSheet } from "@/presentation/shared/forms/form-sheet";
-import { createMoneyTextSchema } from "@/presentation/shared/forms/text-schemas";
+import { useBillSettings } from "@/presentation/bill/hooks/use-bill-settings";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
-import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
-import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
-import { ChoiceField } from "@/presentation/theme/components/choice-field";
-import { ValueRow } from "@/presentation/theme/components/value-row";
+import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
+import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
+import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command";
+import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
+import { createPaymentFormSchema } from "../lib/payment-form";
+import { formatPartName } from "../lib/payment-text";
+import { AmountChangedNotice } from "./amount-changed-notice";
+import { CardFields } from "./card-fields";
+import { CashFields } from "./cash-fields";
+import { GuardedSheet } from "./guarded-sheet";
 import { HeroAmount } from "./hero-amount";
+import { ManualUpiFields } from "./manual-upi-fields";
+import { MethodPicker } from "./method-picker";
+import { PaymentSubmitButton } from "./payment-submit-button";
+import { ProviderUpiPanel } from "./provider-upi-panel";
 
-export function PaymentSheet({
-  tabId,
-  amountDue,
-  onClose,
-}: {
-  tabId: string;
-  amountDue: number;
+interface PaymentSheetProps {
+  tab: Tab;
+  /** `null` pays towards the whole balance. A part of a split is paid in full. */
+  splitIndex: number | null;
+  onPaid: (changeAmount: number) => void;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation("payments");
   const { currency } = useRestaurant();
-  const formatMoney = useFormatMoney();
-  const client = useRestaurantClient();
+  const settings = useBillSettings();
+  const takePayment = useEnqueueCommand(takePaymentCommand);
+  const currentAmountDue = getAmountDue(tab, useDocuments(getTabLinesQuery(tab.id)), splitIndex);
+  // The guest is paying the amount on screen, so a change from another device applies only when accepted.
+  const [amountDue, setAmountDue] = useState(currentAmountDue);
   const [paymentId] = useState(createId);
-  const form = useZodForm(z.object({ tendered: createMoneyTextSchema(currency) }), {
-    tendered: formatDecimalAmount(amountDue, currency),
+  const [method, setMethod] = useState<StaffMethod>("cash");
+  const [upiMode, setUpiMode] = useState(settings.upiMode);
+
+  const isPart = splitIndex !== null;
+  const form = useZodForm(createPaymentFormSchema(method, currency, isPart ? amountDue : 1, amountDue), {
+    amount: formatDecimalAmount(amountDue, currency),
+    reference: "",
   });
-  const typedAmount = parseMoney(useWatch({ control: form.control, name: "tendered" }), currency) ?? 0;
-  const options = [amountDue, ...listQuickAmounts(amountDue, currency)].map((amount) => ({
-    value: formatDecimalAmount(amount, currency),
-    label: formatMoney(amount),
-  }));
+  const hasReference = useWatch({ control: form.control, compute: ({ reference }) => reference !== "" });
+
+  const selectMethod = (nextMethod: StaffMethod): void => {
+    setMethod(nextMethod);
+    form.setValue("amount", formatDecimalAmount(amountDue, currency));
+    form.clearErrors();
+  };
+  const acceptCurrentAmount = (): void => {
+    setAmountDue(currentAmountDue);
+    form.setValue("amount", formatDecimalAmount(currentAmountDue, currency));
+  };
+  const submitPayment = form.handleSubmit(async ({ amount, tender }) => {
+    const isStored = await takePayment({ paymentId, tabId: tab.id, amount, tender, splitIndex });
+    if (isStored) onPaid(tender.method === "cash" ? tender.tendered - amount : 0);
+  });
+
+  const usesProvider = method === "upi" && upiMode === "provider";
   return (
-    <FormSheet
-      form={form}
-      title={t("commands.takePayment")}
-      submitLabel={t("cash.submit", { amount: formatMoney(Math.min(typedAmount, amountDue)) })}
-      onSubmit={({ tendered }) =>
-        client.enqueueCommand(takePaymentCommand, {
-          paymentId,
-          tabId,
-          amount: Math.min(tendered, amountDue),
-          tender: { method: "cash", tendered },
-        })
-      }
+    <GuardedSheet
+      title={isPart ? formatPartName(splitIndex) : formatTabTitle(tab.type, tab.label)}
+      hasUnsavedChanges={hasReference}
       onClose={onClose}
+      footer={
+        !usesProvider && (
+          <PaymentSubmitButton
+            form={form}
+            method={method}
+            amountDue={amountDue}
+            onPress={() => submitPayment()}
+          />
+        )
+      }
     >
       <HeroAmount label={t("tab.toPay")} amount={amountDue} />
-      <FormTextField form={form} name="tendered" label={t("cash.tendered")} inputMode="decimal" />
-      <FormField form={form} name="tendered">
-        {({ value, onChange }) => (
-          <ChoiceField label={t("cash.quickAmounts")} options={options} value={value} onChange={onChange} />
-        )}
-      </FormField>
-      <ValueRow
-        isEmphasized
-        testID="cash-change"
-        label={t("cash.change")}
-        value={formatMoney(Math.max(0, typedAmount - amountDue))}
-      />
-    </FormSheet>
+      {currentAmountDue !== amountDue && (
+        <AmountChangedNotice amountDue={currentAmountDue} onAccept={acceptCurrentAmount} />
+      )}
+      <MethodPicker label={t("sheet.method")} value={method} onChange={selectMethod} />
+      {method === "cash" && <CashFields form={form} amountDue={amountDue} />}
+      {method === "card" && <CardFields form={form} canEditAmount={!isPart} />}
+      {method === "upi" && !usesProvider && (
+        <ManualUpiFields key={amountDue} form={form} amount={amountDue} />
+      )}
+      {usesProvider && (
+        <ProviderUpiPanel
+          key={amountDue}
+          tabId={tab.id}
+          amount={amountDue}
+          splitIndex={splitIndex}
+          isSettled={currentAmountDue === 0}
+          onPaid={() => onPaid(0)}
+          onUseUpiId={settings.upiId ? () => setUpiMode("manual") : undefined}
+        />
+      )}
+    </GuardedSheet>
   );
 }

@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="bill-settings">{null}</Screen>;
-}
+export { BillSettingsScreen as default } from "@/presentation/bill/screens/bill-settings.screen";
