@@ -4,7 +4,7 @@ import { defineCommand, type CommandContext } from "@/core/common/command";
 import { createDocumentQuery } from "@/core/common/query";
 import type { Transaction } from "@/core/common/transaction";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
-import { importedDishSchema, type ImportedDish } from "../models/imported-dish.model";
+import { importedDishSchema, MAX_DISHES_PER_CHUNK, type ImportedDish } from "../models/imported-dish.model";
 import { menuItemCollection, type MenuItem } from "../models/menu-item.model";
 import { stockItemCollection } from "../models/stock-item.model";
 import { menuIndexQuery } from "../queries/menu.queries";
@@ -14,8 +14,6 @@ import { mergeImportedDish } from "../rules/merge-imported-dish";
 import { recordPriceChange } from "../rules/price-history";
 import { appendStations, getDefaultStation } from "../rules/stations";
 import { applyStockAvailability } from "../rules/stock";
-
-export const MAX_DISHES_PER_IMPORT_COMMAND = 200;
 
 /** An imported dish with the ids of the existing or new documents that it maps to. */
 type ResolvedDish = ImportedDish & Pick<MenuItem, "id" | "categoryId">;
@@ -80,7 +78,7 @@ function upsertDish(
 /** Adds or updates one chunk of an import. It matches dishes by category and name, so a repeat changes nothing. */
 export const importDishesCommand = defineCommand({
   type: "menu.importDishes",
-  schema: z.strictObject({ dishes: z.array(importedDishSchema).min(1).max(MAX_DISHES_PER_IMPORT_COMMAND) }),
+  schema: z.strictObject({ dishes: z.array(importedDishSchema).min(1).max(MAX_DISHES_PER_CHUNK) }),
   permission: "menu.manage",
   canQueueOffline: false,
   getPrefetchQueries: () => [menuIndexQuery],

@@ -4,6 +4,8 @@ import { descriptionSchema } from "./dish-details.model";
 import { dietSchema } from "./menu-item.model";
 import { modifierGroupsInputSchema } from "./modifier.model";
 
+export const MAX_DISHES_PER_CHUNK = 200;
+
 /** One dish of a spreadsheet. `null` means that the sheet gives no value, so an existing dish keeps its own. */
 export const importedDishSchema = z.strictObject({
   name: nameSchema,

@@ -25,7 +25,7 @@ function readMenuIndex(transaction: Transaction): Map<string, string> {
   return new Map(transaction.query(menuItemsQuery).map((item) => [getDishKey(item), item.id]));
 }
 
-/** Lets `editIndex` mutate the map from dish key to item id, and stores the result. */
+/** Lets `editIndex` mutate the map from dish key to item id, and stores it. Call it before writing any dish. */
 export function updateMenuIndex(
   transaction: Transaction,
   editIndex: (itemIdsByKey: Map<string, string>) => void,

@@ -1,3 +1,4 @@
+import { normalizeName } from "@/core/common/text";
 import type { MenuItem } from "../models/menu-item.model";
 import type { LineModifier, ModifierGroup, ModifierSelection } from "../models/modifier.model";
 
@@ -33,4 +34,18 @@ export function areSelectionsValid(item: MenuItem, selections: readonly Modifier
     resolveModifiers(item, selections).length === selections.length &&
     findInvalidGroups(item.modifierGroups, selections).length === 0
   );
+}
+
+/** An incoming group replaces the group of the same name but keeps its id, which unsent lines refer to. */
+export function mergeModifierGroups(
+  groups: readonly ModifierGroup[],
+  incomingGroups: readonly ModifierGroup[],
+  newIdPrefix: string,
+): ModifierGroup[] {
+  const groupsByName = new Map(groups.map((group) => [normalizeName(group.name), group]));
+  incomingGroups.forEach((group, index) => {
+    const id = groupsByName.get(normalizeName(group.name))?.id ?? `${newIdPrefix}-${index}`;
+    groupsByName.set(normalizeName(group.name), { ...group, id });
+  });
+  return [...groupsByName.values()];
 }

@@ -32,7 +32,6 @@ export function saveDish(
     imageId: replaceImage(transaction, before?.imageId ?? null, image),
   });
   const after = applyStockAvailability(editedItem, stockItem);
-  transaction.set(menuItemCollection, before ? recordPriceChange(before, after, context.now) : after);
 
   updateMenuIndex(transaction, (itemIdsByKey) => {
     if (before) itemIdsByKey.delete(getDishKey(before));
@@ -41,4 +40,5 @@ export function saveDish(
     }
     itemIdsByKey.set(getDishKey(after), after.id);
   });
+  transaction.set(menuItemCollection, before ? recordPriceChange(before, after, context.now) : after);
 }

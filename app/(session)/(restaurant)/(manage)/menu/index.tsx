@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="index">{null}</Screen>;
-}
+export { MenuScreen as default } from "@/presentation/menu/screens/menu.screen";

@@ -1,0 +1,1 @@
+export { ImportScreen as default } from "@/presentation/menu/screens/import.screen";

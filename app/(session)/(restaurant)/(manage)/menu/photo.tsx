@@ -1,0 +1,1 @@
+export { SuggestFromPhotoScreen as default } from "@/presentation/photo/screens/suggest-from-photo.screen";

@@ -1,0 +1,1 @@
+export { StationsScreen as default } from "@/presentation/menu/screens/stations.screen";
