@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="settings">{null}</Screen>;
-}
+export { SettingsScreen as default } from "@/presentation/settings/screens/settings.screen";

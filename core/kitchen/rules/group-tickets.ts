@@ -1,6 +1,9 @@
-import { groupBy, sortBy } from "es-toolkit";
+import { groupBy, pick, sortBy } from "es-toolkit";
 import { LINE_STATUSES, type OrderLine } from "@/core/orders/models/order-line.model";
-import type { Ticket, TicketStatus } from "../models/ticket.model";
+import { SHARED_LINE_FIELDS, type Ticket, type TicketStatus } from "../models/ticket.model";
+
+/** Keyed by a ticket's first line, so an entry is collected with that line. */
+const ticketCache = new WeakMap<OrderLine, Ticket>();
 
 export function getTicketId({ sendId, course, station }: OrderLine): string {
   return `${sendId}/${course}/${station}`;
@@ -11,33 +14,31 @@ function getTicketStatus(activeLines: readonly OrderLine[]): TicketStatus {
   return LINE_STATUSES.find((status) => activeLines.some((line) => line.status === status)) ?? "voided";
 }
 
-function createTicket(id: string, lines: OrderLine[]): Ticket {
+function createTicket(firstLine: OrderLine, lines: OrderLine[]): Ticket {
   const activeLines = lines.filter(({ voided }) => !voided);
-  const firstLine = activeLines[0] ?? lines[0];
-  if (!firstLine) throw new Error(`Ticket ${id} has no lines`);
-  const { ticketNumber, station, course, tabId, tabLabel, tabType, waiterName, createdAt, firedAt } =
-    firstLine;
-  const status = getTicketStatus(activeLines);
-  return {
-    id,
-    status,
-    lines,
-    ticketNumber,
-    station,
-    course,
-    tabId,
-    tabLabel,
-    tabType,
-    waiterName,
-    createdAt,
-    firedAt,
-  };
+  const sharedFields = pick(activeLines[0] ?? firstLine, SHARED_LINE_FIELDS);
+  return { ...sharedFields, id: getTicketId(firstLine), status: getTicketStatus(activeLines), lines };
 }
 
-/** Groups `lines` into tickets: fired ones by fire time, then held ones by the time of their send. */
+function getOrCreateTicket(lines: OrderLine[]): Ticket {
+  const [firstLine] = lines;
+  if (!firstLine) throw new Error("A ticket requires at least one line");
+  const cached = ticketCache.get(firstLine);
+  if (cached?.lines.length === lines.length && cached.lines.every((line, index) => line === lines[index])) {
+    return cached;
+  }
+  const ticket = createTicket(firstLine, lines);
+  ticketCache.set(firstLine, ticket);
+  return ticket;
+}
+
+/**
+ * Groups `lines` into tickets: fired ones by fire time, then held ones by the time of their send.
+ * A ticket keeps its object identity for as long as its lines keep theirs.
+ */
 export function groupTickets(lines: readonly OrderLine[]): Ticket[] {
-  const tickets = Object.entries(groupBy(lines, getTicketId)).map(([id, ticketLines]) =>
-    createTicket(id, sortBy(ticketLines, ["sortIndex"])),
+  const tickets = Object.values(groupBy(lines, getTicketId)).map((ticketLines) =>
+    getOrCreateTicket(sortBy(ticketLines, ["sortIndex"])),
   );
   return sortBy(tickets, [({ firedAt }) => firedAt ?? Infinity, "createdAt", "id"]);
 }

@@ -1,5 +1,6 @@
 import { html } from "hono/html";
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
+import { isTicketPrinted } from "@/core/kitchen/rules/display-tickets";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { i18n } from "@/helpers/i18n";
 import { formatDateTime } from "@/presentation/shared/lib/format-time";
@@ -46,9 +47,8 @@ function renderLine({ qty, nameSnapshot, modifiers, note, voided }: OrderLine): 
 }
 
 function renderTicket(ticket: Ticket, timezone: string): Markup {
-  const isReprint = ticket.lines.some(({ printCount }) => printCount > 0);
   return html`<section>
-    ${isReprint && renderBanner(i18n.t("kitchen:kot.reprint"))}
+    ${isTicketPrinted(ticket) && renderBanner(i18n.t("kitchen:kot.reprint"))}
     <div class="row large"><span>${ticket.station}</span><span>#${ticket.ticketNumber}</span></div>
     <h1>${formatTabTitle(ticket.tabType, ticket.tabLabel)}</h1>
     <div class="row">

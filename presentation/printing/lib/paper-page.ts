@@ -1,10 +1,10 @@
 import { html } from "hono/html";
+import type { PaperWidthMm } from "@/core/kitchen/models/printer.model";
 
 /** The result of hono's `html` tag, which escapes every interpolated string. */
 export type Markup = ReturnType<typeof html>;
 
-const PRINTABLE_WIDTHS_MM = { 58: 48, 80: 72 };
-export type PaperWidthMm = keyof typeof PRINTABLE_WIDTHS_MM;
+const PRINTABLE_WIDTHS_MM: Record<PaperWidthMm, number> = { 58: 48, 80: 72 };
 
 /** Wraps `body` in a page for roll paper. It provides the classes `row`, `center`, `large` and `small`. */
 export function renderPaperPage(body: Markup, paperWidthMm: PaperWidthMm): string {

@@ -1,12 +1,19 @@
 import { z } from "zod";
 import { create } from "zustand";
+import { ALERT_SOUNDS } from "@/core/kitchen/models/alert-sound";
+import { printerSchema } from "@/core/kitchen/models/printer.model";
+import { stationChoiceSchema } from "@/core/kitchen/rules/stations";
 import { parseStoredValue, writeStoredValue, type DeviceStorage } from "@/core/sync/device-storage";
 import { getDeviceLanguage, i18n } from "@/helpers/i18n";
 
 const deviceSettingsSchema = z.object({
   language: z.enum(["en", "hi"]).catch(getDeviceLanguage),
+  sound: z.enum(ALERT_SOUNDS).catch("bell"),
+  printer: printerSchema.nullable().catch(null),
+  printsNewTickets: z.boolean().catch(false),
+  stationChoice: stationChoiceSchema.nullable().catch(null),
 });
-type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 
 /** Mirrors the DeviceSetting table, which has one row per field. */
 export const useDeviceSettings = create<DeviceSettings>(() => deviceSettingsSchema.parse({}));

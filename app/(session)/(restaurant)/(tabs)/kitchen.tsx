@@ -1,10 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return (
-    <Screen isTab title="kitchen">
-      {null}
-    </Screen>
-  );
-}
+export { KitchenScreen as default } from "@/presentation/kitchen/screens/kitchen.screen";

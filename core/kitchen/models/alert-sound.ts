@@ -1,0 +1,3 @@
+export const ALERT_SOUNDS = ["bell", "chime", "marimba", "pager", "whistle", "silent"] as const;
+export type AlertSound = (typeof ALERT_SOUNDS)[number];
+export type AudibleSound = Exclude<AlertSound, "silent">;

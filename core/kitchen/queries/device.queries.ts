@@ -1,0 +1,9 @@
+import { createQuery } from "@/core/common/query";
+import { deviceCollection } from "../models/device.model";
+
+const MAX_ALERTED_DEVICES = 200;
+
+export const recentDevicesQuery = createQuery(deviceCollection, {
+  orderBy: ["updatedAt", "desc"],
+  limit: MAX_ALERTED_DEVICES,
+});

@@ -1,0 +1,53 @@
+import { orderBy, sortBy } from "es-toolkit";
+import { MINUTE_MS } from "@/core/common/time";
+import type { OrderLine } from "@/core/orders/models/order-line.model";
+import type { Ticket } from "../models/ticket.model";
+import { groupTickets } from "./group-tickets";
+
+const SLOW_AGE_MS = 10 * MINUTE_MS;
+const LATE_AGE_MS = 20 * MINUTE_MS;
+
+export type TicketUrgency = "onTime" | "slow" | "late";
+
+export interface DishTotal {
+  name: string;
+  qty: number;
+}
+
+export function isLineOnDisplay(line: OrderLine): boolean {
+  return line.voided ? line.isVoidUnacknowledged : line.status !== "served";
+}
+
+function getDisplayRank({ lines, status }: Ticket): number {
+  if (lines.some(({ voided }) => voided)) return 0;
+  return status === "ready" ? 2 : 1;
+}
+
+/** Tickets with an unacknowledged void, then fired tickets by fire time, then held ones, then ready ones. */
+export function listDisplayTickets(lines: readonly OrderLine[]): Ticket[] {
+  return sortBy(groupTickets(lines.filter(isLineOnDisplay)), [getDisplayRank]);
+}
+
+export function isTicketCooking({ status }: Ticket): boolean {
+  return status === "pending" || status === "preparing";
+}
+
+export function getTicketUrgency(ageMs: number): TicketUrgency {
+  if (ageMs >= LATE_AGE_MS) return "late";
+  return ageMs >= SLOW_AGE_MS ? "slow" : "onTime";
+}
+
+/** Sums the fired lines that are not ready by dish name, largest quantity first. */
+export function sumWaitingDishes(tickets: readonly Ticket[]): DishTotal[] {
+  const quantities = new Map<string, number>();
+  for (const line of tickets.filter(isTicketCooking).flatMap(({ lines }) => lines)) {
+    if (line.voided || line.status === "ready") continue;
+    quantities.set(line.nameSnapshot, (quantities.get(line.nameSnapshot) ?? 0) + line.qty);
+  }
+  const totals = [...quantities].map(([name, qty]) => ({ name, qty }));
+  return orderBy(totals, ["qty", "name"], ["desc", "asc"]);
+}
+
+export function isTicketPrinted({ lines }: Ticket): boolean {
+  return lines.some(({ printCount }) => printCount > 0);
+}

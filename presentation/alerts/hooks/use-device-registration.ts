@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import type { PushService } from "@/core/kitchen/models/push-service";
+import { logBackgroundError } from "@/core/sync/sync-environment";
+import { useDeviceSettings } from "@/presentation/settings/store/device-settings.store";
+import { useSyncClient } from "@/presentation/sync/context/app-context";
+import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
+import { saveRegistration } from "../lib/device-registration";
+
+/** Keeps `pushService` and the server's registration in step with this device's sound. It retries on reconnect. */
+export function useDeviceRegistration(pushService: PushService): void {
+  const syncClient = useSyncClient();
+  const isOnline = useIsOnline();
+  const sound = useDeviceSettings((settings) => settings.sound);
+
+  useEffect(() => {
+    pushService.setSound(sound);
+    if (!isOnline) return;
+    pushService
+      .registerDevice()
+      .then((pushToken) => saveRegistration(syncClient, { pushToken, sound }))
+      .catch(logBackgroundError);
+  }, [isOnline, pushService, sound, syncClient]);
+}

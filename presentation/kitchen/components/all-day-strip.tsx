@@ -1,0 +1,47 @@
+import { isEqual } from "es-toolkit";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+import type { DishTotal } from "@/core/kitchen/rules/display-tickets";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { tw } from "@/presentation/theme/lib/tw";
+
+const DishTotalLabel = memo(function DishTotalLabel({ name, qty }: DishTotal): ReactElement {
+  return (
+    <View style={tw`mr-2 rounded-xl bg-surface px-3 py-1.5`}>
+      <AppText variant="heading" weight="regular">
+        {name}{" "}
+        <AppText variant="heading" weight="bold">
+          {qty}
+        </AppText>
+      </AppText>
+    </View>
+  );
+});
+
+/** It keeps its height when empty, so that the cards beneath it do not move. */
+export const AllDayStrip = memo(function AllDayStrip({ totals }: { totals: DishTotal[] }): ReactElement {
+  const { t } = useTranslation("kitchen");
+  return (
+    <View testID="all-day-strip" style={tw`min-h-12 flex-row items-center gap-3 pl-5`}>
+      <AppText variant="secondary" weight="bold" color="muted">
+        {t("allDay.title")}
+      </AppText>
+      {totals.length === 0 ? (
+        <AppText variant="secondary" color="muted">
+          {t("allDay.empty")}
+        </AppText>
+      ) : (
+        <FlatList
+          horizontal
+          data={totals}
+          keyExtractor={({ name }) => name}
+          renderItem={({ item }) => <DishTotalLabel {...item} />}
+          windowSize={3}
+          showsHorizontalScrollIndicator={false}
+          tabIndex={0}
+        />
+      )}
+    </View>
+  );
+}, isEqual);

@@ -1,0 +1,60 @@
+import { compact } from "es-toolkit";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Ticket } from "@/core/kitchen/models/ticket.model";
+import { isTicketCooking, isTicketPrinted } from "@/core/kitchen/rules/display-tickets";
+import { liveLinesQuery } from "@/core/orders/queries/order.queries";
+import { STATUS_APPEARANCE } from "@/presentation/shared/components/status-badge";
+import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
+import { PendingBadge } from "@/presentation/sync/components/pending-badge";
+import { useLiveValue } from "@/presentation/sync/hooks/use-live-query";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { Icon } from "@/presentation/theme/components/icon";
+import { tw } from "@/presentation/theme/lib/tw";
+import { TicketTimer } from "./ticket-timer";
+
+function TicketSyncBadge({ ticket }: { ticket: Ticket }): ReactElement | null {
+  const isPending = useLiveValue(liveLinesQuery, ({ pendingIds }) =>
+    ticket.lines.some(({ id }) => pendingIds.has(id)),
+  );
+  return isPending ? <PendingBadge /> : null;
+}
+
+export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
+  const { t } = useTranslation(["kitchen", "common"]);
+  const { icon, tone } = STATUS_APPEARANCE[ticket.status];
+  const details = compact([
+    `#${ticket.ticketNumber}`,
+    ticket.station,
+    ticket.course > 1 && t("common:course", { course: ticket.course }),
+    ticket.waiterName,
+    isTicketPrinted(ticket) && t("print.sent"),
+  ]);
+  return (
+    <View style={tw`gap-1 bg-${tone}-fill py-3 pl-4 pr-3`}>
+      <View style={tw`flex-row items-start gap-2`}>
+        <View style={tw`flex-1`}>
+          <AppText variant="title" weight="bold" role="heading" numberOfLines={3}>
+            {formatTabTitle(ticket.tabType, ticket.tabLabel)}
+          </AppText>
+          <View style={tw`min-h-7 flex-row flex-wrap items-center gap-x-1`}>
+            <Icon name={icon} size={16} color={tone} />
+            <AppText weight="bold" color={tone}>
+              {t(`common:status.${ticket.status}`)}
+            </AppText>
+          </View>
+        </View>
+        {ticket.firedAt !== null && (
+          <TicketTimer firedAt={ticket.firedAt} isCooking={isTicketCooking(ticket)} />
+        )}
+      </View>
+      <View style={tw`min-h-7 flex-row items-center gap-2`}>
+        <AppText variant="secondary" weight="medium" color="muted" style={tw`flex-1`}>
+          {details.join(" · ")}
+        </AppText>
+        <TicketSyncBadge ticket={ticket} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type GestureResponderEvent } from "react-native";
+import type { OrderLine } from "@/core/orders/models/order-line.model";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { Icon } from "@/presentation/theme/components/icon";
+import { Touchable } from "@/presentation/theme/components/touchable";
+import type { ContentColor } from "@/presentation/theme/lib/content-color";
+import { tw } from "@/presentation/theme/lib/tw";
+
+interface TicketLineProps {
+  line: OrderLine;
+  onToggle: (event: GestureResponderEvent) => void;
+}
+
+/** A line that must not be cooked now has one colour throughout. */
+function getInactiveColor({ voided, held, status }: OrderLine): ContentColor | null {
+  if (voided) return "danger";
+  return held || status === "ready" ? "muted" : null;
+}
+
+export function TicketLine({ line, onToggle }: TicketLineProps): ReactElement {
+  const { t } = useTranslation("kitchen");
+  const isReady = line.status === "ready";
+  const inactiveColor = getInactiveColor(line);
+  const strikeStyle = line.voided && tw`line-through`;
+  return (
+    <View testID="ticket-line" style={[tw`flex-row gap-2 pl-4 pr-2`, line.voided && tw`bg-danger-fill`]}>
+      <AppText
+        variant="display"
+        weight="bold"
+        color={inactiveColor ?? "default"}
+        style={[tw`min-w-7 pt-0.5`, strikeStyle]}
+      >
+        {line.qty}
+      </AppText>
+      <View style={tw`flex-1 items-start gap-0.5 py-2`}>
+        <AppText variant="title" color={inactiveColor ?? "default"} style={[tw`max-w-full`, strikeStyle]}>
+          {line.nameSnapshot}
+        </AppText>
+        {line.modifiers.length > 0 && (
+          <AppText
+            variant="heading"
+            weight="bold"
+            color={inactiveColor ?? "info"}
+            style={[tw`max-w-full`, strikeStyle]}
+          >
+            {line.modifiers.map(({ name }) => name).join(" · ")}
+          </AppText>
+        )}
+        {line.note !== "" && (
+          <View
+            style={[
+              tw`max-w-full rounded-xl px-2 py-0.5`,
+              inactiveColor ? tw`bg-neutral-fill` : tw`bg-warning-fill`,
+            ]}
+          >
+            <AppText variant="heading" weight="bold" color={inactiveColor ?? "warning"} style={strikeStyle}>
+              {line.note}
+            </AppText>
+          </View>
+        )}
+        {line.voided && (
+          <AppText weight="bold" color="danger" style={tw`max-w-full`}>
+            {t("ticket.voidReason", { reason: line.reason })}
+          </AppText>
+        )}
+      </View>
+      {!line.voided && !line.held && (
+        <Touchable
+          role="checkbox"
+          aria-checked={isReady}
+          aria-label={t("ticket.lineReady", { name: line.nameSnapshot })}
+          onPress={onToggle}
+          style={tw`min-h-12 w-12 items-center pt-2`}
+        >
+          <Icon
+            name={isReady ? "checkmark-circle" : "ellipse-outline"}
+            size={32}
+            color={isReady ? "success" : "muted"}
+          />
+        </Touchable>
+      )}
+    </View>
+  );
+}
