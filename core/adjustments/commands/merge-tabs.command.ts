@@ -4,12 +4,14 @@ import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
 import { LIMITS } from "@/core/common/limits";
 import { createDocumentQuery } from "@/core/common/query";
+import type { Transaction } from "@/core/common/transaction";
 import { tabCollection, type Tab } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { getEditableTabOrReject } from "@/core/orders/rules/tab-access";
 import { releaseTable, updateTab } from "@/core/orders/rules/update-tab";
 import { paymentCollection } from "@/core/payments/models/payment.model";
-import { getTabPaymentsQuery } from "@/core/payments/queries/payment.queries";
+import { refundCollection } from "@/core/payments/models/refund.model";
+import { getTabPaymentsQuery, getTabRefundsQuery } from "@/core/payments/queries/payment.queries";
 import { transferLines } from "../rules/transfer-lines";
 
 function getDiscountPercent({ discountRule }: Tab): number | null {
@@ -26,6 +28,17 @@ function mergeDiscountRules(source: Tab, target: Tab): Tab["discountRule"] {
   return { kind: "amount", value, reason: reasons.join("; ").slice(0, LIMITS.noteLength) };
 }
 
+/** A merge drops both splits, so the target's own payments lose their `splitIndex` too. */
+function transferPayments(transaction: Transaction, source: Tab, target: Tab): void {
+  const payments = [source, target].flatMap(({ id }) => transaction.query(getTabPaymentsQuery(id)));
+  for (const { id } of payments) {
+    transaction.update(paymentCollection, id, { tabId: target.id, tabLabel: target.label, splitIndex: null });
+  }
+  for (const { id } of transaction.query(getTabRefundsQuery(source.id))) {
+    transaction.update(refundCollection, id, { tabId: target.id });
+  }
+}
+
 /** Moves everything on the source tab to the target. The source becomes a pointer and its table is freed. */
 export const mergeTabsCommand = defineCommand({
   type: "orders.mergeTabs",
@@ -38,6 +51,7 @@ export const mergeTabsCommand = defineCommand({
     getTabLinesQuery(sourceTabId),
     getTabPaymentsQuery(sourceTabId),
     getTabPaymentsQuery(targetTabId),
+    getTabRefundsQuery(sourceTabId),
   ],
   execute(transaction, { sourceTabId, targetTabId }, context): void {
     const source = getEditableTabOrReject(transaction, sourceTabId, context.actor);
@@ -46,14 +60,7 @@ export const mergeTabsCommand = defineCommand({
 
     const lines = transaction.query(getTabLinesQuery(source.id));
     transferLines(transaction, { sourceTabId: source.id, targetTabId: target.id, lines });
-    const payments = [source, target].flatMap(({ id }) => transaction.query(getTabPaymentsQuery(id)));
-    for (const { id } of payments) {
-      transaction.update(paymentCollection, id, {
-        tabId: target.id,
-        tabLabel: target.label,
-        splitIndex: null,
-      });
-    }
+    transferPayments(transaction, source, target);
     updateTab(transaction, target.id, {
       covers: Math.min(LIMITS.covers, source.covers + target.covers),
       discountRule: mergeDiscountRules(source, target),

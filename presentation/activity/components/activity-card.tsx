@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Receipt } from "@/core/common/receipt";
+import { paymentMethodSchema } from "@/core/payments/models/payment.model";
+import { i18n } from "@/helpers/i18n";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { getCommandLabel } from "@/presentation/shared/lib/error-message";
 import { formatDateTime, formatDuration } from "@/presentation/shared/lib/format-time";
@@ -13,11 +15,16 @@ import { StatusPill } from "@/presentation/theme/components/status-pill";
 import { tw } from "@/presentation/theme/lib/tw";
 import { findActivityCategory } from "../lib/activity-categories";
 
-/** A subject is stored with no translatable words, so `4 → 7` is shown as `Table 4 → Table 7`. */
+function formatSubjectPart(part: string): string {
+  const method = paymentMethodSchema.safeParse(part).data;
+  return method ? i18n.t(`payments:methods.${method}`) : formatTableTitle(part);
+}
+
+/** A subject is stored untranslated, so `4 → 7` is shown as `Table 4 → Table 7`. */
 function formatSubject(subject: string): string {
   return subject
     .split(/( [·→] )/)
-    .map(formatTableTitle)
+    .map(formatSubjectPart)
     .join("");
 }
 
@@ -31,8 +38,8 @@ export function ActivityCard({ receipt }: { receipt: Receipt }): ReactElement {
     <Card accessible testID="activity-entry" style={tw`flex-row`}>
       <IconTile icon={category?.icon ?? "document-text-outline"} tone={category?.tone} />
       <View style={tw`flex-1 gap-1`}>
-        <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-          <AppText variant="heading" style={tw`shrink`}>
+        <View style={tw`flex-row flex-wrap gap-x-3`}>
+          <AppText variant="heading" style={tw`min-w-28 flex-1`}>
             {type === "pos.sendOrder" ? t("activity.hoursOverride") : getCommandLabel(type)}
           </AppText>
           {audit && audit.amount !== null && (

@@ -1,3 +1,4 @@
+import { without } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +11,7 @@ import { StatusBadge } from "@/presentation/shared/components/status-badge";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatDateTime, formatDuration } from "@/presentation/shared/lib/format-time";
-import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
+import { formatTableTitle } from "@/presentation/shared/lib/tab-title";
 import { PendingBadge } from "@/presentation/sync/components/pending-badge";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Card } from "@/presentation/theme/components/card";
@@ -18,7 +19,7 @@ import type { IconName } from "@/presentation/theme/components/icon";
 import { IconTile } from "@/presentation/theme/components/icon-tile";
 import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
-import { formatLineTitle } from "../lib/line-text";
+import { formatLineList } from "../lib/line-text";
 import { ServeReadyBar } from "./serve-ready-bar";
 
 const CHANNEL_ICONS: Record<OrderChannel, IconName> = {
@@ -34,32 +35,6 @@ interface OrderCardProps {
   isPending: boolean;
 }
 
-function OrderHeading({ order }: { order: InboxOrder }): ReactElement {
-  const { t } = useTranslation("orders");
-  const formatMoney = useFormatMoney();
-  const channelNames = listOrderChannels(order).map((channel) => t(`channels.${channel}`));
-  return (
-    <View style={tw`flex-row items-center gap-3`}>
-      <IconTile icon={CHANNEL_ICONS[getOrderChannel(order)]} />
-      <View style={tw`flex-1`}>
-        <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-          <AppText variant="heading" numberOfLines={2} style={tw`shrink`}>
-            {formatTabTitle(order.type, order.label)}
-          </AppText>
-          {order.tab && (
-            <AppText variant="heading" weight="bold">
-              {formatMoney(order.tab.total)}
-            </AppText>
-          )}
-        </View>
-        <AppText variant="secondary" color="muted" numberOfLines={2}>
-          {[...channelNames, order.waiterName].join(" · ")}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
 /** The age of an active order, or when an order in the history ended. */
 function OrderTime({ order: { tab, lines, openedAt } }: { order: InboxOrder }): ReactElement {
   const { timezone } = useRestaurant();
@@ -69,9 +44,38 @@ function OrderTime({ order: { tab, lines, openedAt } }: { order: InboxOrder }): 
       : formatDuration(now - openedAt),
   );
   return (
-    <AppText variant="secondary" color="muted" style={tw`ml-auto`}>
+    <AppText variant="secondary" color="muted">
       {label}
     </AppText>
+  );
+}
+
+function OrderHeading({ order }: { order: InboxOrder }): ReactElement {
+  const { t } = useTranslation("orders");
+  const formatMoney = useFormatMoney();
+  const channelNames = listOrderChannels(order).map((channel) => t(`channels.${channel}`));
+  return (
+    <View style={tw`flex-row items-center gap-3`}>
+      <IconTile icon={CHANNEL_ICONS[getOrderChannel(order)]} />
+      <View style={tw`flex-1`}>
+        <View style={tw`flex-row flex-wrap gap-x-3`}>
+          <AppText variant="heading" numberOfLines={2} style={tw`min-w-28 flex-1`}>
+            {order.type === "dineIn" ? formatTableTitle(order.label) : order.label}
+          </AppText>
+          {order.tab && (
+            <AppText variant="heading" weight="bold">
+              {formatMoney(order.tab.total)}
+            </AppText>
+          )}
+        </View>
+        <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+          <AppText variant="secondary" color="muted" numberOfLines={2} style={tw`shrink`}>
+            {[...channelNames, order.waiterName].join(" · ")}
+          </AppText>
+          <OrderTime order={order} />
+        </View>
+      </View>
+    </View>
   );
 }
 
@@ -79,8 +83,10 @@ export function OrderCard({ order, isPending }: OrderCardProps): ReactElement {
   const { t } = useTranslation("orders");
   const { id, tab, lines } = order;
   const readyLines = lines.filter(isLineReady);
+  // Held lines have a badge of their own, and ready lines have the bar.
+  const badgeStatuses = without(listOrderStatuses(lines.filter(({ held }) => !held)), "ready");
   const invoiceLabel = tab?.invoiceNumber ? t("inbox.invoice", { number: tab.invoiceNumber }) : "";
-  const summary = lines.length > 0 ? lines.map(formatLineTitle).join(", ") : invoiceLabel;
+  const summary = lines.length > 0 ? formatLineList(lines) : invoiceLabel;
   return (
     <Card testID="order-card" style={tw`gap-0 p-0`}>
       <Touchable onPress={() => router.push(`/tab/${id}`)} style={tw`gap-3 p-4`}>
@@ -91,14 +97,13 @@ export function OrderCard({ order, isPending }: OrderCardProps): ReactElement {
           </AppText>
         )}
         <View style={tw`flex-row flex-wrap items-center gap-1.5`}>
-          {listOrderStatuses(lines.filter(({ held }) => !held)).map((status) => (
+          {badgeStatuses.map((status) => (
             <StatusBadge key={status} status={status} />
           ))}
           {lines.some(isLineHeld) && <StatusBadge status="held" />}
           <StatusBadge status={tab ? getTabStatus(tab) : "paid"} />
           {needsManagerReview(tab, lines) && <StatusBadge status="needsReview" />}
           {isPending && <PendingBadge />}
-          <OrderTime order={order} />
         </View>
       </Touchable>
       {readyLines.length > 0 && (

@@ -9,7 +9,7 @@ import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { tw } from "@/presentation/theme/lib/tw";
-import { formatLineTitle } from "../lib/line-text";
+import { formatLineList } from "../lib/line-text";
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -30,7 +30,7 @@ export function ServeReadyBar({ readyLines }: { readyLines: readonly OrderLine[]
           {t("lines.readyCount", { count: sumBy(readyLines, ({ qty }) => qty) })}
         </AppText>
         <AppText variant="secondary" numberOfLines={3}>
-          {readyLines.map(formatLineTitle).join(", ")}
+          {formatLineList(readyLines)}
         </AppText>
       </View>
       <Button

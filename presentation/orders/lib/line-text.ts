@@ -5,6 +5,11 @@ export function formatLineTitle({ qty, nameSnapshot }: OrderLine): string {
   return `${qty} × ${nameSnapshot}`;
 }
 
+/** No-break spaces keep each quantity on the same row as its dish. */
+export function formatLineList(lines: readonly OrderLine[]): string {
+  return lines.map(({ qty, nameSnapshot }) => `${qty}\u00A0×\u00A0${nameSnapshot}`).join(", ");
+}
+
 export function formatLineModifiers({ modifiers }: OrderLine): string {
   return modifiers.map(({ name }) => name).join(" · ");
 }
