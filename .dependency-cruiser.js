@@ -62,7 +62,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: "node_modules" },
-    exclude: { path: "^(dev/|test/bench/baseline/|)(dist|\\.cache|\\.expo)/" },
+    exclude: { path: "^(dev/|test/bench/baseline/|)(dist|tmp|\\.cache|\\.expo)/" },
     tsConfig: { fileName: "tsconfig.json" },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {

@@ -12,7 +12,7 @@ const BROWSER_GLOBALS = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ["**/dist/", "**/.expo/", ".cache/", "expo-env.d.ts"] },
+  { ignores: ["**/dist/", "**/.expo/", ".cache/", "tmp/", "expo-env.d.ts"] },
   expoConfig,
   {
     // TypeScript checks these, and the plugin would parse every imported package to repeat it.

@@ -31,7 +31,7 @@ async function runDev(): Promise<void> {
   const { ports, services, stopStack } = await startStack({
     portOffset: Number(process.env.PAROSA_PORT_OFFSET ?? 0),
     host: values.lan ? "0.0.0.0" : "127.0.0.1",
-    dataDirectory: path.join(ROOT_DIRECTORY, ".cache/dev-data"),
+    dataDirectory: path.join(ROOT_DIRECTORY, ".dev-data"),
     watchesFunctions: true,
   });
   try {

@@ -48,7 +48,8 @@ export async function startStack({
   assertPrerequisites();
   await assertPortsAreFree(host, ports);
 
-  const stackDirectory = path.join(ROOT_DIRECTORY, ".cache", `stack-${ports.app}`);
+  // The emulator does not reload Functions whose path contains a dot directory.
+  const stackDirectory = path.join(ROOT_DIRECTORY, "tmp", `stack-${ports.app}`);
   const services = createDevServices(portOffset);
   services.clock.setTime(null);
   const cleanups: (() => unknown)[] = [() => services.firestore.terminate()];
