@@ -5,7 +5,7 @@ import { SHARED_LINE_FIELDS, type Ticket, type TicketStatus } from "../models/ti
 /** Keyed by a ticket's first line, so an entry is collected with that line. */
 const ticketCache = new WeakMap<OrderLine, Ticket>();
 
-export function getTicketId({ sendId, course, station }: OrderLine): string {
+function getTicketId({ sendId, course, station }: OrderLine): string {
   return `${sendId}/${course}/${station}`;
 }
 

@@ -8,12 +8,12 @@ import { tw } from "@/presentation/theme/lib/tw";
 
 const DishTotalLabel = memo(function DishTotalLabel({ name, qty }: DishTotal): ReactElement {
   return (
-    <View style={tw`mr-2 rounded-xl bg-surface px-3 py-1.5`}>
-      <AppText variant="heading" weight="regular">
+    <View style={tw`mr-2 max-w-64 flex-row gap-1.5 rounded-xl bg-surface px-3 py-1.5`}>
+      <AppText variant="heading" weight="regular" numberOfLines={1} style={tw`shrink`}>
         {name}{" "}
-        <AppText variant="heading" weight="bold">
-          {qty}
-        </AppText>
+      </AppText>
+      <AppText variant="heading" weight="bold" style={tw`shrink-0`}>
+        {qty}
       </AppText>
     </View>
   );
@@ -40,6 +40,7 @@ export const AllDayStrip = memo(function AllDayStrip({ totals }: { totals: DishT
           windowSize={3}
           showsHorizontalScrollIndicator={false}
           tabIndex={0}
+          style={tw`flex-1`}
         />
       )}
     </View>

@@ -14,6 +14,9 @@ import { Icon } from "@/presentation/theme/components/icon";
 import { tw } from "@/presentation/theme/lib/tw";
 import { TicketTimer } from "./ticket-timer";
 
+/** A longer title is set smaller, so that it fits beside the timer. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 function TicketSyncBadge({ ticket }: { ticket: Ticket }): ReactElement | null {
   const isPending = useLiveValue(liveLinesQuery, ({ pendingIds }) =>
     ticket.lines.some(({ id }) => pendingIds.has(id)),
@@ -24,6 +27,8 @@ function TicketSyncBadge({ ticket }: { ticket: Ticket }): ReactElement | null {
 export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useTranslation(["kitchen", "common"]);
   const { icon, tone } = STATUS_APPEARANCE[ticket.status];
+  const title = formatTabTitle(ticket.tabType, ticket.tabLabel);
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title";
   const details = compact([
     `#${ticket.ticketNumber}`,
     ticket.station,
@@ -32,11 +37,11 @@ export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
     isTicketPrinted(ticket) && t("print.sent"),
   ]);
   return (
-    <View style={tw`gap-1 bg-${tone}-fill py-3 pl-4 pr-3`}>
+    <View style={tw`bg-${tone}-fill pb-2 pl-4 pr-3 pt-3`}>
       <View style={tw`flex-row items-start gap-2`}>
         <View style={tw`flex-1`}>
-          <AppText variant="title" weight="bold" role="heading" numberOfLines={3}>
-            {formatTabTitle(ticket.tabType, ticket.tabLabel)}
+          <AppText variant={titleVariant} weight="bold" role="heading" numberOfLines={3}>
+            {title}
           </AppText>
           <View style={tw`min-h-7 flex-row flex-wrap items-center gap-x-1`}>
             <Icon name={icon} size={16} color={tone} />

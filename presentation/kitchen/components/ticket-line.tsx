@@ -30,7 +30,7 @@ export function TicketLine({ line, onToggle }: TicketLineProps): ReactElement {
         variant="display"
         weight="bold"
         color={inactiveColor ?? "default"}
-        style={[tw`min-w-7 pt-0.5`, strikeStyle]}
+        style={[tw`min-w-10 pt-0.5`, strikeStyle]}
       >
         {line.qty}
       </AppText>
