@@ -51,3 +51,11 @@ export function sumWaitingDishes(tickets: readonly Ticket[]): DishTotal[] {
 export function isTicketPrinted({ lines }: Ticket): boolean {
   return lines.some(({ printCount }) => printCount > 0);
 }
+
+/** The tickets that the kitchen has neither started nor got on paper. If there are none, all unserved tickets. */
+export function selectTicketsToPrint(tickets: readonly Ticket[]): Ticket[] {
+  const newTickets = tickets.filter(
+    (ticket) => (ticket.status === "pending" || ticket.status === "held") && !isTicketPrinted(ticket),
+  );
+  return newTickets.length > 0 ? newTickets : tickets.filter(({ status }) => status !== "served");
+}

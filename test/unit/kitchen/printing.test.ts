@@ -1,6 +1,7 @@
 import { delay } from "es-toolkit";
 import { printAsync } from "expo-print";
 import { beforeEach, describe, expect, test, vi } from "vitest";
+import { selectTicketsToPrint } from "@/core/kitchen/rules/display-tickets";
 import { groupTickets } from "@/core/kitchen/rules/group-tickets";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { printHtml } from "@/helpers/adapters/print/print-html";
@@ -52,6 +53,23 @@ describe("KOT", () => {
   ])("it says %s only for a line with %o", (expectedText, fields) => {
     expect(renderLines(buildOrderLine(fields))).toContain(expectedText);
     expect(renderLines(buildOrderLine())).not.toContain(expectedText);
+  });
+});
+
+describe("printing from a tab", () => {
+  const earlierLines = [
+    buildOrderLine({ ticketNumber: "A1", sendId: "served", status: "served" }),
+    buildOrderLine({ ticketNumber: "A2", sendId: "printed", printCount: 1 }),
+  ];
+
+  test("only the new ticket is printed", () => {
+    const tickets = groupTickets([...earlierLines, buildOrderLine({ ticketNumber: "A3" })]);
+
+    expect(selectTicketsToPrint(tickets)).toMatchObject([{ ticketNumber: "A3" }]);
+  });
+
+  test("with no new ticket, the unserved ones are printed again", () => {
+    expect(selectTicketsToPrint(groupTickets(earlierLines))).toMatchObject([{ ticketNumber: "A2" }]);
   });
 });
 
