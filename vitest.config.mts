@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     projects: [
       { extends: true, test: { name: "unit", include: ["test/unit/**/*.test.ts"], testTimeout: 60_000 } },
+      { extends: true, test: { name: "bundles", include: ["test/native/*.test.ts"], testTimeout: 60_000 } },
       {
         extends: true,
         test: {

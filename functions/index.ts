@@ -1,7 +1,7 @@
 import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
-import { defineInt, defineSecret, defineString } from "firebase-functions/params";
+import { defineInt, defineJsonSecret, defineString } from "firebase-functions/params";
 import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
 import { systemClock } from "@/core/common/time";
 import { createFunctions } from "./create-functions";
@@ -12,8 +12,11 @@ import type { FunctionServices } from "./services";
 import { parseSettings } from "./settings";
 import { createHttpUpiProvider } from "./upi/http-upi-provider";
 
+// One JSON secret, because a deployment requires every declared secret and most credentials are optional.
+const credentials = defineJsonSecret<Record<string, string>>("PAROSA_SECRETS");
+
 function createProductionServices(): FunctionServices {
-  const settings = parseSettings(process.env);
+  const settings = parseSettings({ ...process.env, ...credentials.value() });
   const { UPI_URL, UPI_API_KEY, DELIVERY_A_URL, DELIVERY_B_URL, VISION_URL } = settings;
   const app = initializeApp();
   return {
@@ -41,6 +44,6 @@ export const { executeCommands, callProcedure, images, guest, scheduledJobs } = 
   {
     region: defineString("PAROSA_REGION", { default: DEFAULT_FUNCTIONS_REGION }),
     minInstances: defineInt("PAROSA_MIN_INSTANCES", { default: 0 }),
-    secrets: [defineSecret("SMTP_URL")],
+    secrets: [credentials],
   },
 );

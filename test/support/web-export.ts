@@ -8,15 +8,18 @@ import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 import { ROOT_DIRECTORY } from "@/scripts/bundle-functions";
 
+export async function runExpoExport(exportArguments: string[]) {
+  await promisify(execFile)("npx", ["expo", "export", ...exportArguments], {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
+}
+
 /** Builds the minified web export of the Expo project in `projectDirectory`, and returns its directory. */
 export async function buildWebExport(projectDirectory = "dev") {
   const outputDirectory = path.join(ROOT_DIRECTORY, projectDirectory, "dist");
   if (process.env.PAROSA_REUSE_EXPORT) return outputDirectory;
-  const expoArguments = ["export", "--platform", "web", "--output-dir", outputDirectory, projectDirectory];
-  await promisify(execFile)(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
-    cwd: ROOT_DIRECTORY,
-    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-  });
+  await runExpoExport(["--platform", "web", "--output-dir", outputDirectory, projectDirectory]);
   return outputDirectory;
 }
 
