@@ -16,5 +16,7 @@ export const importedDishSchema = z.strictObject({
   diet: dietSchema.nullable(),
   available: z.boolean().nullable(),
   modifierGroups: modifierGroupsInputSchema,
+  /** The sheet prices portions, so its prices replace any portion group of an existing dish. */
+  definesPortions: z.boolean(),
 });
 export type ImportedDish = z.infer<typeof importedDishSchema>;

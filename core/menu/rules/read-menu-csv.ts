@@ -13,7 +13,6 @@ export const MAX_CSV_MEGABYTES = 5;
 export const MAX_CSV_SIZE = MAX_CSV_MEGABYTES * 1_000_000;
 /** Leaves room for headings and for one row per portion. */
 const MAX_ROW_COUNT = 5 * LIMITS.menuItems;
-const DITTO_MARK = /^("|”|''|,,|〃|-do-|ditto)$/i;
 
 export interface MenuCsv {
   /** `category` is empty for a dish that the sheet puts in none. */
@@ -36,7 +35,7 @@ function fillDownLabels(rows: readonly BodyRow[]): { row: BodyRow; name: string;
   let [name, category] = ["", ""];
   return rows.flatMap((row) => {
     const { indexes } = row.columns;
-    const categoryCell = row.hasBrokenQuotes ? "" : getCell(row, indexes.category).replace(DITTO_MARK, "");
+    const categoryCell = row.hasBrokenQuotes ? "" : getCell(row, indexes.category);
     category = headings.get(row.number) ?? (categoryCell || category);
     const continuesDish = getCell(row, indexes.portion) !== "";
     name = getCell(row, indexes.name) || (continuesDish ? name : "");

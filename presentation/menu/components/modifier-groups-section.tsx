@@ -42,6 +42,7 @@ function CopyGroupsButton({ onCopy }: { onCopy: (groups: ModifierGroup[]) => voi
         icon="copy-outline"
         label={t("modifiers.copy")}
         onPress={() => setIsOpen(true)}
+        style={tw`grow`}
       />
       {isOpen && (
         <OptionSheet
@@ -92,6 +93,7 @@ export function ModifierGroupsSection({
           label={t("modifiers.add")}
           disabled={groups.length >= MAX_GROUPS_PER_DISH}
           onPress={() => setEditor({ group: null })}
+          style={tw`grow`}
         />
         <CopyGroupsButton
           onCopy={(copiedGroups) => onChange(mergeModifierGroups(groups, copiedGroups, createId()))}

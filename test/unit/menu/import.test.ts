@@ -126,6 +126,14 @@ describe("importing", () => {
     ]);
   });
 
+  test("a dish that now has only a Full price loses its portion group", () => {
+    importCsv("Item,Half,Full\nChicken Biryani,,350");
+    expect(restaurant.getDocument(menuItemCollection, "biryani")).toMatchObject({
+      basePrice: 35_000,
+      modifierGroups: [],
+    });
+  });
+
   test("an unknown station is added once", () => {
     importCsv("Item,Price,Station\nRoti,20,Tandoor\nKulcha,60,TANDOOR\nSoda,30,bar");
     expect(readMenu().stations).toEqual(["Kitchen", "Grill", "Bar", "Tandoor"]);

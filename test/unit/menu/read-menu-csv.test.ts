@@ -34,6 +34,8 @@ describe("layouts of one dish", () => {
     ["item codes", "Item,Description,Category,Price\nS01,Tikka,Starters,1250"],
     ["a Type column of categories", "Type,Item,Price\nStarters,Tikka,1250"],
     ["a Category column of diets", "Category,Section,Item,Price\nVeg,Starters,Tikka,1250"],
+    ["an unlabeled category column", ",Item,Price\nStarters,Tikka,1250"],
+    ["a misspelled label", "Food Catagory,Item,Cost\nStarters,Tikka,1250"],
     ["a total row", "Category,Item,Price\nStarters,Tikka,1250\n,Total,1250"],
     [
       "a repeated page header",
@@ -56,6 +58,8 @@ describe("categories", () => {
       "No,Item,Price\n-- Starters --\n1,Tikka,250\n2,Samosa,40\n-- Breads --\n3,Naan,50",
     ],
     ["above repeated headers", "Starters\nItem,Price\nTikka,250\nSamosa,40\n\nBreads\nRate,Item\n50,Naan"],
+    ["with ditto marks", "Category,Item,Price\nStarters,Tikka,250\n-do-,Samosa,40\nBreads,Naan,50"],
+    ["in a numbered list with no header", "Starters\n1,Tikka,250\n2,Samosa,40\nBreads\n3,Naan,50"],
     ["in a list with no header", "Starters\nTikka\t250\nSamosa\t40\nBreads\nNaan\t50"],
   ])("%s", (_, text) => {
     expect(summarizeCsv(text)).toEqual(EXPECTED_DISHES);

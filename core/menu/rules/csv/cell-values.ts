@@ -6,9 +6,9 @@ const DIET_PATTERNS: [Diet, RegExp][] = [
   ["nonVeg", /^(nv|nveg|nonveg(etarian)?|मांसाहारी|माँसाहारी|नॉनवेज)$/],
   ["egg", /^(e|(contains)?eggs?|eggetarian|अंडा|अण्डा|एग)$/],
 ];
-const TRUE_PATTERN = /^(y|yes|true|1|on|available|active|enabled|instock|हाँ|हां|उपलब्ध|✓|✔)$/;
+const TRUE_PATTERN = /^(y|yes|t|true|1|on|available|active|enabled|instock|हाँ|हां|उपलब्ध|✓|✔)$/;
 const FALSE_PATTERN =
-  /^(n|no|false|0|off|86|(un|not)available|inactive|disabled|discontinued|soldout|outofstock|नहीं|खत्म|अनुपलब्ध)$/;
+  /^(n|no|f|false|0|off|86|(un|not)available|inactive|disabled|discontinued|soldout|outofstock|नहीं|खत्म|अनुपलब्ध)$/;
 
 export function parseDiet(cell: string): Diet | null {
   const text = splitWords(cell).join("");

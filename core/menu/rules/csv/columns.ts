@@ -1,4 +1,4 @@
-import { compact, sortBy } from "es-toolkit";
+import { compact, difference, range, sortBy } from "es-toolkit";
 import { normalizeName } from "@/core/common/text";
 import { parseDiet } from "./cell-values";
 import {
@@ -8,7 +8,7 @@ import {
   type Field,
   type HeaderMatch,
 } from "./header-labels";
-import { getCell, type SheetRow } from "./sheet";
+import { getCell, getFilledCells, type SheetRow } from "./sheet";
 
 export interface PortionColumn {
   index: number;
@@ -33,13 +33,23 @@ interface Column {
 type Candidate = Column & HeaderMatch;
 
 const ITEM_CODE = /^[A-Z]{0,4}[-_]?\d+\.?$/;
+const UNLABELED_GROUP_MATCH: HeaderMatch = { field: "type", rank: WEAK_RANK };
+
+function isPriceLabel(label: string): boolean {
+  return matchHeaderLabel(label)?.field === "price" || parsePortionNames(label).length > 0;
+}
+
+function isText(cell: string): boolean {
+  return cell.length > 2 && !ITEM_CODE.test(cell);
+}
 
 /** Corrects a label's match where the cells show that the column holds something else. */
-function matchColumn({ label, samples }: Column): HeaderMatch[] {
-  const match = matchHeaderLabel(label);
-  if (!match) return [];
+function matchColumn({ index, label, samples }: Column): HeaderMatch[] {
   const isMostly = (predicate: (cell: string) => unknown): boolean =>
     samples.filter(predicate).length > samples.length / 2;
+  const isUnlabeledGroupColumn = index === 0 && label === "" && isMostly(isText);
+  const match = isUnlabeledGroupColumn ? UNLABELED_GROUP_MATCH : matchHeaderLabel(label);
+  if (!match) return [];
   const weakDiet: HeaderMatch = { field: "diet", rank: WEAK_RANK };
   if (match.field === "type")
     return [isMostly(parseDiet) ? weakDiet : { field: "category", rank: WEAK_RANK }];
@@ -88,15 +98,28 @@ function findAmbiguousLabels(candidates: readonly Candidate[]): string[] {
   return rivalGroups.flatMap((rivals) => (rivals.length > 1 ? rivals.map(({ label }) => label) : []));
 }
 
+/** Accounting exports label the name "Description". It then precedes the price and any unknown text column. */
+function isDescriptionTheName(
+  { description, price, ...others }: Columns["indexes"],
+  sampleRows: readonly SheetRow[],
+): boolean {
+  if (description === undefined || (price !== undefined && price < description)) return false;
+  const dishRows = sampleRows.filter((row) => getCell(row, description) !== "");
+  return difference(range(description), Object.values(others)).every(
+    (index) => !dishRows.some((row) => isText(getCell(row, index))),
+  );
+}
+
 /** Returns `null` unless `header` names a dish column and a price column. */
 export function readHeader(header: SheetRow, sampleRows: readonly SheetRow[]): Columns | null {
+  if (!getFilledCells(header).some(isPriceLabel)) return null;
   const { candidates, portionColumns } = classifyColumns(header, sampleRows);
   const usableCandidates = candidates.filter(
     ({ field, rank }) => field !== "price" || rank < WEAK_RANK || portionColumns.length < 2,
   );
   const indexes: Columns["indexes"] = {};
   for (const { field, index } of usableCandidates) indexes[field] ??= index;
-  if (indexes.name === undefined) {
+  if (indexes.name === undefined && isDescriptionTheName(indexes, sampleRows)) {
     indexes.name = indexes.description;
     delete indexes.description;
   }

@@ -55,7 +55,7 @@ export function readDishRow(
   { name, category }: Pick<ImportedDish, "name" | "category">,
   currency: string,
 ): DishDraft {
-  const { indexes } = row.columns;
+  const { indexes, portionColumns } = row.columns;
   const getMultilineCell = (index: number | undefined): string =>
     index === undefined ? "" : (row.cells[index] ?? "");
   if (name === "") throw new MenuCsvError("missingName", formatRow(row));
@@ -68,6 +68,7 @@ export function readDishRow(
     description: validateText(getMultilineCell(indexes.description), LIMITS.descriptionLength) || null,
     station: validateText(getCell(row, indexes.station)) || null,
     diet: parseDiet(getCell(row, indexes.diet)) ?? parseVegFlag(getCell(row, indexes.isVeg)),
+    definesPortions: portionColumns.length > 0 || indexes.portion !== undefined,
     available: parseBoolean(getCell(row, indexes.available)),
     modifierGroups: parseModifierText(validateText(getMultilineCell(indexes.modifiers), Infinity), currency),
   };

@@ -7,13 +7,8 @@ import { getCell, getFilledCells, parseSheet, type SheetRow } from "./sheet";
 const DELIMITERS = ["\t", ";", ",", "|"];
 /** How many rows are searched for the header and sampled beneath it. */
 export const SAMPLE_ROW_COUNT = 100;
-const MAX_COLUMN_COUNT = 1024;
-const NAME_AND_PRICE_COLUMNS: Columns = {
-  labels: ["Name", "Price"],
-  indexes: { name: 0, price: 1 },
-  portionColumns: [],
-  ambiguousLabels: [],
-};
+const FIRST_SERIAL_NUMBER = /^0*1\.?$/;
+const OTHER_DELIMITERS = /[\t;|]/;
 
 export interface Table {
   delimiter: string;
@@ -24,24 +19,25 @@ export interface Table {
 
 function findHeader(rows: readonly SheetRow[]): Omit<Table, "delimiter"> | null {
   for (const [index, row] of rows.entries()) {
-    const columns = row.cells.length <= MAX_COLUMN_COUNT ? readHeader(row, rows.slice(index + 1)) : null;
+    const columns = readHeader(row, rows.slice(index + 1));
     if (columns) return { headerRowNumber: row.number, columns };
   }
   return null;
 }
 
-/** The only layout that is unambiguous without a header. */
-function isNameAndPriceList(rows: readonly SheetRow[], currency: string): boolean {
-  const firstPair = rows.find((row) => getFilledCells(row).length > 1);
-  return (
-    firstPair !== undefined &&
-    parseMoney(getCell(firstPair, 0), currency) === null &&
-    parseMoney(getCell(firstPair, 1), currency) !== null &&
-    rows.every(
-      ({ cells }) =>
-        cells.length <= 2 && !DELIMITERS.some((other) => other !== "," && cells[0]?.includes(other)),
-    )
-  );
+/** Without a header, only a name and a price are unambiguous. A serial number may precede them. */
+function inferListColumns(rows: readonly SheetRow[], currency: string): Columns | null {
+  const firstDishRow = rows.find((row) => getFilledCells(row).length > 1);
+  if (!firstDishRow) return null;
+  const labels = FIRST_SERIAL_NUMBER.test(getCell(firstDishRow, 0))
+    ? ["Number", "Name", "Price"]
+    : ["Name", "Price"];
+  const indexes = { name: labels.indexOf("Name"), price: labels.indexOf("Price") };
+  const isList =
+    parseMoney(getCell(firstDishRow, indexes.name), currency) === null &&
+    parseMoney(getCell(firstDishRow, indexes.price), currency) !== null &&
+    rows.every(({ cells }) => cells.length <= labels.length && !OTHER_DELIMITERS.test(cells.join()));
+  return isList ? { labels, indexes, portionColumns: [], ambiguousLabels: [] } : null;
 }
 
 /** Chooses the delimiter that yields the most known labels, which title rows and decimal commas cannot skew. */
@@ -59,7 +55,9 @@ export function findTable(text: string, currency: string): Table {
     ({ columns }) => Object.keys(columns.indexes).length + columns.portionColumns.length,
   );
   if (table) return table;
-  const list = samples.find(({ rows }) => isNameAndPriceList(rows, currency));
-  if (!list) throw new MenuCsvError("noHeader");
-  return { delimiter: list.delimiter, headerRowNumber: 0, columns: NAME_AND_PRICE_COLUMNS };
+  for (const { delimiter, rows } of samples) {
+    const columns = inferListColumns(rows, currency);
+    if (columns) return { delimiter, headerRowNumber: 0, columns };
+  }
+  throw new MenuCsvError("noHeader");
 }

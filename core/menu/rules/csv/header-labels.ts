@@ -15,7 +15,7 @@ const LABELS_BY_FIELD = {
   /** A category or a diet, depending on the column's cells. */
   type: "type, item type, dish type, food type, प्रकार",
   description:
-    "description, item description, dish description, product description, short description, desc, details, विवरण",
+    "description, item description, dish description, product description, short description, discription, desc, details, विवरण",
   station: "station, kitchen station, prep station, kot station, kitchen, स्टेशन",
   diet: "diet, diet type, dietary, veg non veg, veg nonveg, veg nv, v nv, veg non veg egg, attributes, आहार, वेज नॉन वेज",
   isVeg: "veg, vegetarian, वेज, शाकाहारी",
@@ -45,6 +45,9 @@ const CURRENCY_LABEL = /^\(?(₹|\$|€|£|rs\.?|inr|rupees|रु\.?|रुप�
 const OTHER_PRICE_WORD =
   /^(cost|purchase|buying|tax|[csi]?gst|vat|discount|old|previous|list|type|id|paise|paisa|cents|minor)$/;
 const TAX_QUALIFIER_WORD = /^(incl?|including|inclusive|excl?|excluding|with|without|before|after)$/;
+const CATEGORY_WORD = /^cat[ae]gor(y|ies)$/;
+const OTHER_CATEGORY_WORD = /^(id|code|no|number|order|index|image|icon|description|tax|gst|vat)$/;
+const NAME_QUALIFIER_WORD = /^(item|dish|display|english|en)$/;
 const SIZE_WORDS = new Set(
   splitList(`quarter, qtr, half, full, mini, small, medium, med, regular, reg, large, big, jumbo, single, double,
     family, personal, glass, bottle, pint, pitcher, peg, cup, bowl, pot, slice,
@@ -85,8 +88,12 @@ function matchWeakLabel(label: string, words: string[]): HeaderMatch | null {
   const [firstWord = "", ...otherWords] = words;
   if (AMOUNT_WORD.test(firstWord) && !namesOtherPrice(otherWords))
     return { field: "price", rank: WEAK_RANK + 1 };
-  const isName =
-    words.includes("name") && words.some((word) => /^(item|dish|display|english|en)$/.test(word));
+  if (words.some((word) => CATEGORY_WORD.test(word))) {
+    return words.some((word) => OTHER_CATEGORY_WORD.test(word))
+      ? null
+      : { field: "category", rank: WEAK_RANK };
+  }
+  const isName = words.includes("name") && words.some((word) => NAME_QUALIFIER_WORD.test(word));
   return isName ? { field: "name", rank: WEAK_RANK } : null;
 }
 

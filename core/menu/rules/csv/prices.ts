@@ -13,6 +13,7 @@ export interface PortionPrice {
 }
 
 const NO_PRICE_PATTERN = /^([₹\s]*[-–—_]*|n\.?\/?a\.?|nil|null|none|x)$/i;
+const SEVERAL_PRICES_PATTERN = /\d ?\/ ?₹?\d/;
 const PART_PORTION = /^(half|quarter|qtr|हाफ|आधा|आधी|क्वार्टर)/i;
 const FULL_PORTION = /^(full|फुल|पूरा|पूरी)/i;
 
@@ -20,6 +21,7 @@ const FULL_PORTION = /^(full|फुल|पूरा|पूरी)/i;
 function parsePriceCell(cell: string, currency: string): number | null {
   if (NO_PRICE_PATTERN.test(cell)) return null;
   if ((currency === "INR" ? /[$€£¥]/ : /₹/).test(cell)) throw new MenuCsvError("wrongCurrency", cell);
+  if (SEVERAL_PRICES_PATTERN.test(cell)) throw new MenuCsvError("severalPrices", cell);
   const amount = parseMoney(cell, currency);
   if (amount === null || amount > LIMITS.amount) throw new MenuCsvError("invalidPrice", cell);
   return amount;

@@ -11,6 +11,7 @@ type RowProblemCause =
   | "missingName"
   | "missingPrice"
   | "invalidPrice"
+  | "severalPrices"
   | "wrongCurrency"
   | "invalidModifiers"
   | "textTooLong"

@@ -7,10 +7,12 @@ export interface SheetRow {
   hasBrokenQuotes: boolean;
 }
 
-/** Text that a spreadsheet would evaluate, or convert to a number or a date. An apostrophe prefix prevents it. */
-export const NON_TEXT_PATTERN = /^'*([=+\-@]|\d[\d\s.,:/%-]*$)/;
+/** Text that a spreadsheet would evaluate, unquote, or convert to a number or a date. An apostrophe prefix prevents it. */
+export const NON_TEXT_PATTERN = /^'*([=+\-@"]|\d[\d\s.,:/%-]*$)/;
 /** Zero-width joiners are kept, because Indic scripts need them. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const MAX_COLUMN_COUNT = 256;
+const DITTO_MARK = /^\s*(["”〃]|-do-)\s*$/i;
 const BLANK_OR_RULE_PATTERN = /^[-=_*:]*$/;
 
 function cleanCell(cell: string): string {
@@ -23,13 +25,19 @@ function cleanCell(cell: string): string {
 export function parseSheet(text: string, delimiter: string, rowLimit = 0): SheetRow[] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: rowLimit });
   const brokenRowIndexes = new Set(errors.map(({ row }) => row));
-  return data
-    .map((cells, index) => ({
-      number: index + 1,
-      cells: cells.map(cleanCell),
-      hasBrokenQuotes: brokenRowIndexes.has(index),
-    }))
-    .filter(({ cells, hasBrokenQuotes }) => hasBrokenQuotes || !BLANK_OR_RULE_PATTERN.test(cells.join("")));
+  const rows: SheetRow[] = [];
+  data.forEach((rawCells, rowIndex) => {
+    const cells = rawCells
+      .slice(0, MAX_COLUMN_COUNT)
+      .map((cell, columnIndex) =>
+        DITTO_MARK.test(cell) ? (rows.at(-1)?.cells[columnIndex] ?? "") : cleanCell(cell),
+      );
+    const hasBrokenQuotes = brokenRowIndexes.has(rowIndex);
+    if (hasBrokenQuotes || !BLANK_OR_RULE_PATTERN.test(cells.join(""))) {
+      rows.push({ number: rowIndex + 1, cells, hasBrokenQuotes });
+    }
+  });
+  return rows;
 }
 
 /** Returns the cell on one line. It is empty if the sheet has no such column. */
