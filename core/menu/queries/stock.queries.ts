@@ -1,3 +1,4 @@
+import { HISTORY_PAGE_SIZE, type HistoryQuery } from "@/core/common/paging";
 import { createQuery, type Query } from "@/core/common/query";
 import { menuItemCollection, type MenuItem } from "../models/menu-item.model";
 import { stockItemCollection } from "../models/stock-item.model";
@@ -12,11 +13,11 @@ export function getLinkedMenuItemsQuery(stockItemId: string): Query<MenuItem> {
   return createQuery(menuItemCollection, { where: [["stockItemId", "==", stockItemId]] });
 }
 
-/** The latest `limit` movements of one stock item, newest first. */
-export function getStockMovementsQuery(stockItemId: string, limit: number): Query<StockMovement> {
-  return createQuery(stockMovementCollection, {
+export function getStockMovementsQuery(stockItemId: string): HistoryQuery<StockMovement> {
+  return {
+    collection: stockMovementCollection,
     where: [["stockItemId", "==", stockItemId]],
     orderBy: ["sequence", "desc"],
-    limit,
-  });
+    limit: HISTORY_PAGE_SIZE,
+  };
 }

@@ -45,6 +45,7 @@ export function PromoList(): ReactElement {
           key={String(pendingIds.has(id))}
           imageId={imageId}
           label={title}
+          contentFit="contain"
           style={tw`h-40 rounded-2xl`}
         />
         <View>

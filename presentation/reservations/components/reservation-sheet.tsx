@@ -22,6 +22,7 @@ import { DateField, TimeField } from "@/presentation/theme/components/date-time/
 import { SelectField } from "@/presentation/theme/components/select-field";
 import { StepperRow } from "@/presentation/theme/components/stepper";
 import { tw } from "@/presentation/theme/lib/tw";
+import { formatTableDetails } from "../lib/format-table-details";
 import { BookingWarnings } from "./booking-warnings";
 
 export interface ReservationEditor {
@@ -42,7 +43,7 @@ export function ReservationSheet({
   onSaved,
   onClose,
 }: ReservationSheetProps): ReactElement {
-  const { t } = useTranslation(["reservations", "floor"]);
+  const { t } = useTranslation("reservations");
   const client = useRestaurantClient();
   const restaurant = useRestaurant();
   const form = useZodForm(reservationDetailsSchema, initialDetails);
@@ -54,7 +55,7 @@ export function ReservationSheet({
   const tableOptions = sortTables(useDocuments(tablesQuery)).map((table) => ({
     value: table.id,
     label: formatTableTitle(table.label),
-    description: [t("floor:table.seats", { count: table.seats }), table.area].filter(Boolean).join(" · "),
+    description: formatTableDetails(table),
   }));
 
   const saveReservation = async (details: ReservationDetails): Promise<void> => {

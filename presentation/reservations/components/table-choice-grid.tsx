@@ -10,6 +10,7 @@ import { Card } from "@/presentation/theme/components/card";
 import { Field } from "@/presentation/theme/components/field";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
 import { tw } from "@/presentation/theme/lib/tw";
+import { formatTableDetails } from "../lib/format-table-details";
 
 interface TableChoiceGridProps {
   label: string;
@@ -25,7 +26,7 @@ export function TableChoiceGrid({
   assignedTableId,
   onSelect,
 }: TableChoiceGridProps): ReactElement | null {
-  const { t } = useTranslation(["reservations", "floor"]);
+  const { t } = useTranslation("reservations");
   const { timezone } = useRestaurant();
   if (choices.length === 0) return null;
 
@@ -39,7 +40,7 @@ export function TableChoiceGrid({
       >
         <AppText variant="heading">{formatTableTitle(table.label)}</AppText>
         <AppText variant="secondary" color="muted">
-          {[t("floor:table.seats", { count: table.seats }), table.area].filter(Boolean).join(" · ")}
+          {formatTableDetails(table)}
         </AppText>
         {table.id === assignedTableId && (
           <StatusPill tone="success" icon="bookmark-outline" label={t("seat.assigned")} />

@@ -50,7 +50,7 @@ export function ReservationsScreen(): ReactElement {
       isTab
       layout="list"
       title={t("common:navigation.reservations")}
-      subtitle={summary}
+      subtitle={activeReservations.length > 0 ? summary : undefined}
       footer={<Button size="large" icon="add" label={t("actions.add")} onPress={addReservation} />}
     >
       <DaySelector date={date} today={today} onChange={selectDate} />

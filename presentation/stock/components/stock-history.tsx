@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { addStockItemCommand } from "@/core/menu/commands/add-stock-item.command";
@@ -6,11 +6,11 @@ import type { StockItem } from "@/core/menu/models/stock-item.model";
 import type { StockMovement } from "@/core/menu/models/stock-movement.model";
 import { getStockMovementsQuery } from "@/core/menu/queries/stock.queries";
 import { i18n } from "@/helpers/i18n";
-import { QueryFallback } from "@/presentation/shared/components/query-fallback";
+import { HistoryFooter } from "@/presentation/shared/components/history-footer";
 import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatDateTime } from "@/presentation/shared/lib/format-time";
 import { PendingBadge } from "@/presentation/sync/components/pending-badge";
-import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import { useHistoryQuery } from "@/presentation/sync/hooks/use-history-query";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { CardList } from "@/presentation/theme/components/card-list";
 import { ListGroup, ListRow } from "@/presentation/theme/components/list-row";
@@ -18,8 +18,6 @@ import { Notice } from "@/presentation/theme/components/notice";
 import { Section } from "@/presentation/theme/components/section";
 import { tw } from "@/presentation/theme/lib/tw";
 import { formatStockDelta, formatStockQuantity } from "../lib/stock-quantity";
-
-const INITIAL_LIMIT = 30;
 
 function getMovementTitle({ reason, commandType, deltaMilli }: StockMovement): string {
   if (reason !== null) return reason;
@@ -69,16 +67,8 @@ export function StockHistory({
   header: ReactElement;
 }): ReactElement {
   const { t } = useTranslation("stock");
-  const [limit, setLimit] = useState(INITIAL_LIMIT);
-  const {
-    documents: movements,
-    status,
-    pendingIds,
-  } = useLiveQuery(getStockMovementsQuery(stockItem.id, limit));
-  // A larger limit reads every row again. Doubling it keeps the total linear in the rows shown.
-  const loadMoreMovements = (): void => {
-    if (movements.length === limit) setLimit(limit * 2);
-  };
+  const history = useHistoryQuery(getStockMovementsQuery(stockItem.id));
+  const { documents: movements, status, pendingIds } = history;
   return (
     <CardList
       items={movements}
@@ -95,8 +85,7 @@ export function StockHistory({
           </Section>
         </View>
       }
-      footer={status === "ready" ? undefined : <QueryFallback status={status} rowCount={2} />}
-      onEndReached={loadMoreMovements}
+      footer={<HistoryFooter history={history} />}
     />
   );
 }
