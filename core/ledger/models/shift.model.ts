@@ -28,7 +28,7 @@ const shiftSchema = z.object({
   cashMovements: z.array(cashMovementSchema).default([]),
   /** Guards the invariant that a shift closes with no open tab. */
   openTabIds: z.array(z.string()).default([]),
-  /** `byItem` stays empty, because every opened tab rewrites this document. */
+  /** `byItem`, `byDate` and `byHour` stay empty, because every opened tab rewrites this document. */
   totals: salesTotalsSchema,
 
   // Set when the shift closes.

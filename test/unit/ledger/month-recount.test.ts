@@ -65,7 +65,7 @@ test("every shift's figures equal the recount", () => {
   for (const shift of restaurant.listDocuments(shiftCollection)) {
     const recount = recountPeriod((_, shiftId) => shiftId === shift.id);
 
-    expect(shift.totals).toEqual({ ...recount, byItem: {} });
+    expect(shift.totals).toEqual({ ...recount, byItem: {}, byDate: {}, byHour: {} });
   }
 });
 
