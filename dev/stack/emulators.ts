@@ -76,6 +76,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<() => Pr
       ...process.env,
       PAROSA_PORT_OFFSET: String(portOffset),
       XDG_CONFIG_HOME: path.join(stackDirectory, "config"),
+      PAROSA_CLOCK_DIRECTORY: tmpdir(),
       TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: "none",
       NO_UPDATE_NOTIFIER: "1",

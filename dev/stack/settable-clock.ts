@@ -8,7 +8,10 @@ export class SettableClock implements Clock {
   private readonly offsetFile: string;
 
   constructor(portOffset: number) {
-    this.offsetFile = path.join(tmpdir(), `parosa-clock-offset-${portOffset}`);
+    this.offsetFile = path.join(
+      process.env.PAROSA_CLOCK_DIRECTORY ?? tmpdir(),
+      `parosa-clock-offset-${portOffset}`,
+    );
   }
 
   getTime(): number {
