@@ -34,7 +34,7 @@ service cloud.firestore {
 
         allow read: if collection in [
           'tables', 'categories', 'menuItems', 'tombstones', 'stockItems', 'priceRules', 'hours',
-          'tabs', 'tabContacts', 'returnedLines', 'guestCalls', 'guestOrders',
+          'tabs', 'tabContacts', 'returnedLines', 'guestCalls', 'guestOrders', 'deliveryOrders',
           'payments', 'refunds', 'billSettings', 'invoices', 'reservations'
         ] && isFloorStaff();
 
@@ -42,7 +42,7 @@ service cloud.firestore {
 
         allow read: if collection in [
           'staffContacts', 'receipts', 'stockMovements', 'promos', 'qrSettings',
-          'deliveryLinks', 'deliveryOrders',
+          'deliveryLinks',
           'currentShift', 'shifts', 'dayTotals', 'monthTotals'
         ] && isManager();
       }
