@@ -1,11 +1,17 @@
 import { expect, test } from "./fixtures";
-import { restaurantCollection, type Restaurant } from "@/core/restaurant/models/restaurant.model";
+import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import { deactivateStaffCommand } from "@/core/staff/commands/deactivate-staff.command";
 import { inviteStaffProcedure } from "@/core/staff/procedures/team.procedures";
 import { EmulatorRestaurant } from "../support/emulator-restaurant";
 import { createTestId } from "../support/sample-data";
 import { readAccount } from "../support/test-users";
-import { expectNoAccessibilityViolations, getButton, getText, openFromHub, openNavigationTab } from "./screens/common";
+import {
+  expectNoAccessibilityViolations,
+  getButton,
+  getText,
+  openFromHub,
+  openNavigationTab,
+} from "./screens/common";
 import { getTable } from "./screens/floor";
 import { createRestaurant } from "./screens/sign-in";
 import { expectNavigationTabs, submitSheet } from "./screens/team";
@@ -25,10 +31,17 @@ test("the owner edits the details of a restaurant whose currency is locked", asy
 
   await expect(page.getByText("Details saved")).toBeVisible();
   await expect(page.getByLabel("Restaurant name")).toHaveValue("Tiffin Room");
-  expect(await restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({ name: "Tiffin Room", taxPct: 12.5, dayEndHour: 2 });
+  expect(await restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({
+    name: "Tiffin Room",
+    taxPct: 12.5,
+    dayEndHour: 2,
+  });
 });
 
-test("the owner transfers the restaurant and loses the owner's actions", async ({ restaurant, openDevice }) => {
+test("the owner transfers the restaurant and loses the owner's actions", async ({
+  restaurant,
+  openDevice,
+}) => {
   const page = await openDevice(restaurant.getEmail("owner"));
   await openFromHub(page, "Restaurant");
 
@@ -40,7 +53,9 @@ test("the owner transfers the restaurant and loses the owner's actions", async (
 
   await expect(getButton(page, /^Delete restaurant /)).toHaveCount(0);
   await expect(page.getByLabel("Restaurant name")).toBeVisible();
-  expect(await restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({ ownerIds: [restaurant.userIds.captain] });
+  expect(await restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({
+    ownerIds: [restaurant.userIds.captain],
+  });
 });
 
 test("the owner deletes the restaurant by typing its name", async ({ restaurant, openDevice }) => {
@@ -91,11 +106,19 @@ test("an owner upgrades, adds a second restaurant and switches back", async ({ r
   await expect(getTable(page, "1")).toBeVisible();
 });
 
-test("someone who loses their current restaurant picks among their others", async ({ restaurant, openDevice }) => {
+test("someone who loses their current restaurant picks among their others", async ({
+  restaurant,
+  openDevice,
+}) => {
   const email = restaurant.getEmail("waiter");
   for (const name of ["Tiffin Room", "Chai Stop"]) {
     const otherRestaurant = await EmulatorRestaurant.createEmpty({ name });
-    await otherRestaurant.runProcedure("owner", inviteStaffProcedure, { invitationId: createTestId(), email, name: "Asha", role: "captain" });
+    await otherRestaurant.runProcedure("owner", inviteStaffProcedure, {
+      invitationId: createTestId(),
+      email,
+      name: "Asha",
+      role: "captain",
+    });
   }
   await restaurant.runCommand("manager", deactivateStaffCommand, { staffId: restaurant.userIds.waiter });
   const page = await openDevice(email);

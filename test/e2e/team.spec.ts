@@ -5,7 +5,13 @@ import { createTestEmail } from "../support/test-users";
 import { expectNoAccessibilityViolations, getButton, getText, openFromHub } from "./screens/common";
 import { getTable } from "./screens/floor";
 import { signInWithMailedCode } from "./screens/sign-in";
-import { changeRole, expectNavigationTabs, openTeamMember, sendInvitation, submitSheet } from "./screens/team";
+import {
+  changeRole,
+  expectNavigationTabs,
+  openTeamMember,
+  sendInvitation,
+  submitSheet,
+} from "./screens/team";
 
 function countSavedQueries(page: Page) {
   return page.evaluate(
@@ -20,7 +26,10 @@ function countSavedQueries(page: Page) {
   );
 }
 
-test("acceptance 2: an invited waiter signs in and sees only Floor, POS and Orders", async ({ restaurant, openDevice }) => {
+test("acceptance 2: an invited waiter signs in and sees only Floor, POS and Orders", async ({
+  restaurant,
+  openDevice,
+}) => {
   const email = createTestEmail();
   const owner = await openDevice(restaurant.getEmail("owner"));
   await openFromHub(owner, "Team");
@@ -60,7 +69,10 @@ const FORBIDDEN_LINKS = [
 ] as const;
 
 for (const { role, paths, firstTab } of FORBIDDEN_LINKS) {
-  test(`a link to a forbidden screen leads the ${role} to ${firstTab}`, async ({ restaurant, openDevice }) => {
+  test(`a link to a forbidden screen leads the ${role} to ${firstTab}`, async ({
+    restaurant,
+    openDevice,
+  }) => {
     const page = await openDevice(restaurant.getEmail(role));
 
     for (const path of paths) {
@@ -70,7 +82,10 @@ for (const { role, paths, firstTab } of FORBIDDEN_LINKS) {
   });
 }
 
-test("deactivation locks an open app and clears its saved reads until reactivation", async ({ restaurant, openDevice }) => {
+test("deactivation locks an open app and clears its saved reads until reactivation", async ({
+  restaurant,
+  openDevice,
+}) => {
   const waiter = await openDevice(restaurant.getEmail("waiter"));
   await expect.poll(() => countSavedQueries(waiter)).toBeGreaterThan(0);
   const manager = await openDevice(restaurant.getEmail("manager"));

@@ -32,7 +32,8 @@ async function hasDocument(path: string) {
 }
 
 describe("deleting a restaurant", () => {
-  const deleteRestaurant = (confirmationName = "Tiffin Room") => restaurant.runProcedure("owner", deleteRestaurantProcedure, { confirmationName });
+  const deleteRestaurant = (confirmationName = "Tiffin Room") =>
+    restaurant.runProcedure("owner", deleteRestaurantProcedure, { confirmationName });
   const listSubcollections = () => firestore.doc(`restaurants/${restaurant.id}`).listCollections();
 
   test("needs its name", async () => {
@@ -81,13 +82,19 @@ describe("deleting a restaurant", () => {
   test("reserves its id while data may remain", async () => {
     await deleteRestaurant();
 
-    await expect(createOwnedRestaurant(restaurant.userIds.waiter, restaurant.id)).rejects.toThrow("common.alreadyExists");
+    await expect(createOwnedRestaurant(restaurant.userIds.waiter, restaurant.id)).rejects.toThrow(
+      "common.alreadyExists",
+    );
   });
 
   test("makes a queued command fail without writing", async () => {
     await deleteRestaurant();
 
-    const outcome = await restaurant.tryCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
+    const outcome = await restaurant.tryCommand(
+      "waiter",
+      sendOrderCommand,
+      buildTableOrder("tab", [buildLine("tikka")]),
+    );
 
     expect(getOutcomeCode(outcome)).toBe("common.noStaffAccess");
     expect(await listSubcollections()).toEqual([]);
@@ -113,7 +120,10 @@ describe("deleting an account", () => {
   });
 
   test("is allowed after the owner transfers the restaurant", async () => {
-    await restaurant.runCommand("owner", transferOwnershipCommand, { staffId: restaurant.userIds.manager, confirmationName: "Tiffin Room" });
+    await restaurant.runCommand("owner", transferOwnershipCommand, {
+      staffId: restaurant.userIds.manager,
+      confirmationName: "Tiffin Room",
+    });
 
     await deleteOwnAccount("owner");
 
@@ -147,7 +157,10 @@ describe("deleting an account", () => {
   });
 
   test("releases a waiter's tables", async () => {
-    await restaurant.runCommand("manager", assignTablesCommand, { staffId: restaurant.userIds.waiter, tableIds: ["table-1"] });
+    await restaurant.runCommand("manager", assignTablesCommand, {
+      staffId: restaurant.userIds.waiter,
+      tableIds: ["table-1"],
+    });
 
     await deleteOwnAccount("waiter");
 

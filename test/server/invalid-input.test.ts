@@ -22,7 +22,9 @@ let initialDocuments: unknown;
 
 async function readAllDocuments({ services, id }: EmulatorRestaurant) {
   const reference = services.firestore.doc(`restaurants/${id}`);
-  const collections = (await reference.listCollections()).filter((collection) => !BOOKKEEPING_COLLECTIONS.includes(collection.id));
+  const collections = (await reference.listCollections()).filter(
+    (collection) => !BOOKKEEPING_COLLECTIONS.includes(collection.id),
+  );
   const results = await Promise.all(collections.map((collection) => collection.get()));
   const snapshots = [await reference.get(), ...results.flatMap(({ docs }) => docs)];
   return Object.fromEntries(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
@@ -37,7 +39,11 @@ beforeAll(async () => {
   await restaurant.runCommand("owner", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
   otherRestaurant = await EmulatorRestaurant.createWithSampleData();
   await otherRestaurant.writeDocuments((transaction) => addTable(transaction, 7, { id: "other-table" }));
-  await otherRestaurant.runCommand("owner", sendOrderCommand, buildTableOrder("other-tab", [buildLine("tikka", { id: "other-line" })]));
+  await otherRestaurant.runCommand(
+    "owner",
+    sendOrderCommand,
+    buildTableOrder("other-tab", [buildLine("tikka", { id: "other-line" })]),
+  );
   initialDocuments = await readBothRestaurants();
 });
 
@@ -48,9 +54,27 @@ test.each<[string, Command, unknown, string]>([
   ["an unknown field", takePaymentCommand, { ...payment, status: "paid" }, "payload"],
   ["a negative amount", takePaymentCommand, { ...payment, amount: -100 }, "amount"],
   ["a fractional amount", takePaymentCommand, { ...payment, amount: 99.5 }, "amount"],
-  ["a negative quantity", sendOrderCommand, buildTableOrder("tab", [buildLine("naan", { qty: -1 })]), "lines.0.qty"],
-  ["a price from the device", sendOrderCommand, { ...buildTableOrder("tab", []), lines: [{ ...buildLine("naan"), unitPrice: 1 }] }, "lines.0"],
-  ["101 lines", sendOrderCommand, buildTableOrder("tab", range(101).map(() => buildLine("naan"))), "lines"],
+  [
+    "a negative quantity",
+    sendOrderCommand,
+    buildTableOrder("tab", [buildLine("naan", { qty: -1 })]),
+    "lines.0.qty",
+  ],
+  [
+    "a price from the device",
+    sendOrderCommand,
+    { ...buildTableOrder("tab", []), lines: [{ ...buildLine("naan"), unitPrice: 1 }] },
+    "lines.0",
+  ],
+  [
+    "101 lines",
+    sendOrderCommand,
+    buildTableOrder(
+      "tab",
+      range(101).map(() => buildLine("naan")),
+    ),
+    "lines",
+  ],
 ])("a payload with %s is rejected by field and changes nothing", async (_fault, command, payload, field) => {
   const outcome = await restaurant.tryCommand("owner", command, payload);
 
@@ -61,7 +85,9 @@ test.each<[string, Command, unknown, string]>([
 test("an oversize payload is rejected and changes nothing", async () => {
   const order = buildTableOrder("tab", [buildLine("naan", { note: "x".repeat(2_000_000) })]);
 
-  await expect(restaurant.runCommand("owner", sendOrderCommand, order)).rejects.toThrow("common.payloadTooLarge");
+  await expect(restaurant.runCommand("owner", sendOrderCommand, order)).rejects.toThrow(
+    "common.payloadTooLarge",
+  );
   expect(await readBothRestaurants()).toEqual(initialDocuments);
 });
 
@@ -76,22 +102,31 @@ test.each<[string, Command, () => unknown]>([
 });
 
 test("creating a restaurant with another's id is rejected and changes nothing", async () => {
-  await expect(createOwnedRestaurant(restaurant.userIds.waiter, otherRestaurant.id)).rejects.toThrow("common.alreadyExists");
+  await expect(createOwnedRestaurant(restaurant.userIds.waiter, otherRestaurant.id)).rejects.toThrow(
+    "common.alreadyExists",
+  );
   expect(await readBothRestaurants()).toEqual(initialDocuments);
 });
 
-test.each(["id", "restaurantId", "deviceId"])("an envelope with a slash in %s fails the call", async (field) => {
-  const userId = restaurant.userIds.owner;
-  const envelope = { ...restaurant.buildEnvelope(takePaymentCommand, payment), [field]: "a/b/c" };
+test.each(["id", "restaurantId", "deviceId"])(
+  "an envelope with a slash in %s fails the call",
+  async (field) => {
+    const userId = restaurant.userIds.owner;
+    const envelope = { ...restaurant.buildEnvelope(takePaymentCommand, payment), [field]: "a/b/c" };
 
-  await expect(executeDeviceCommands(restaurant.services, userId, { userId, commands: [envelope] })).rejects.toMatchObject({
-    code: "invalid-argument",
-    message: expect.stringContaining(field),
-  });
-});
+    await expect(
+      executeDeviceCommands(restaurant.services, userId, { userId, commands: [envelope] }),
+    ).rejects.toMatchObject({
+      code: "invalid-argument",
+      message: expect.stringContaining(field),
+    });
+  },
+);
 
 test("a procedure call with a slash in restaurantId is rejected", async () => {
   const input = { confirmationName: "Demo Restaurant" };
 
-  await expect(runProcedure(restaurant.userIds.owner, deleteRestaurantProcedure, input, `${restaurant.id}/tabs/tab`)).rejects.toThrow("common.invalidInput");
+  await expect(
+    runProcedure(restaurant.userIds.owner, deleteRestaurantProcedure, input, `${restaurant.id}/tabs/tab`),
+  ).rejects.toThrow("common.invalidInput");
 });

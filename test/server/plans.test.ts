@@ -26,11 +26,19 @@ function buildPurchase() {
 
 async function verifyWith(purchaseVerifier: PurchaseVerifier | undefined) {
   const request = { name: verifyPurchaseProcedure.name, restaurantId: null, input: buildPurchase() };
-  return getOutcomeCode(await dispatchProcedure({ ...services, purchaseVerifier }, { userId, ipAddress: createTestId() }, request));
+  return getOutcomeCode(
+    await dispatchProcedure(
+      { ...services, purchaseVerifier },
+      { userId, ipAddress: createTestId() },
+      request,
+    ),
+  );
 }
 
 function verifySubscription(expiresAt: number) {
-  return verifyWith({ verifyPurchase: async () => ({ purchaseId: createTestId(), planId: "pro", expiresAt }) });
+  return verifyWith({
+    verifyPurchase: async () => ({ purchaseId: createTestId(), planId: "pro", expiresAt }),
+  });
 }
 
 describe("on the free plan", () => {
@@ -41,14 +49,19 @@ describe("on the free plan", () => {
   });
 
   test("one of two simultaneous creations succeeds", async () => {
-    expect(await collectOutcomeCodes([createOwnedRestaurant(userId), createOwnedRestaurant(userId)])).toEqual(["applied", "restaurant.planLimit"]);
+    expect(await collectOutcomeCodes([createOwnedRestaurant(userId), createOwnedRestaurant(userId)])).toEqual(
+      ["applied", "restaurant.planLimit"],
+    );
   });
 
   test("a creation that races a promotion leaves one ownership", async () => {
     const restaurant = await EmulatorRestaurant.createEmpty();
     const staffId = restaurant.userIds.manager;
 
-    await collectOutcomeCodes([createOwnedRestaurant(staffId), restaurant.runCommand("owner", changeRoleCommand, { staffId, role: "owner" })]);
+    await collectOutcomeCodes([
+      createOwnedRestaurant(staffId),
+      restaurant.runCommand("owner", changeRoleCommand, { staffId, role: "owner" }),
+    ]);
 
     const staffRecords = await listStaffRecords(services, staffId);
     expect(staffRecords.filter(({ role }) => role === "owner")).toHaveLength(1);
@@ -76,13 +89,18 @@ describe("a purchase", () => {
 
     await createOwnedRestaurant(userId);
 
-    expect(await readAccount(userId)).toMatchObject({ paidPlan: { planId: "pro" }, memberships: [{ role: "owner" }, { role: "owner" }] });
+    expect(await readAccount(userId)).toMatchObject({
+      paidPlan: { planId: "pro" },
+      memberships: [{ role: "owner" }, { role: "owner" }],
+    });
   });
 
   test("grants nothing if the verifier does not confirm it", async () => {
     const purchase = { planId: "pro", purchaseToken: "unknown-token" };
 
-    await expect(runProcedure(userId, verifyPurchaseProcedure, purchase)).rejects.toThrow("restaurant.purchaseNotVerified");
+    await expect(runProcedure(userId, verifyPurchaseProcedure, purchase)).rejects.toThrow(
+      "restaurant.purchaseNotVerified",
+    );
     expect(await readAccount(userId)).toMatchObject({ paidPlan: null });
   });
 
@@ -101,7 +119,9 @@ describe("a purchase", () => {
     const purchase = buildPurchase();
     await runProcedure(userId, verifyPurchaseProcedure, purchase);
 
-    await expect(runProcedure(await createTestUser(), verifyPurchaseProcedure, purchase)).rejects.toThrow("restaurant.purchaseClaimed");
+    await expect(runProcedure(await createTestUser(), verifyPurchaseProcedure, purchase)).rejects.toThrow(
+      "restaurant.purchaseClaimed",
+    );
   });
 
   test("can move to a new account after its buyer's is deleted", async () => {

@@ -27,20 +27,31 @@ beforeAll(async () => {
   const otherRestaurant = await EmulatorRestaurant.createEmpty();
   const deactivatedOwner = await createTestUser();
   await restaurant.writeDocuments((transaction) =>
-    createStaff(transaction, { id: deactivatedOwner, restaurantId: restaurant.id, name: "Former owner", role: "owner", email: createTestEmail() }),
+    createStaff(transaction, {
+      id: deactivatedOwner,
+      restaurantId: restaurant.id,
+      name: "Former owner",
+      role: "owner",
+      email: createTestEmail(),
+    }),
   );
   await restaurant.runCommand("owner", deactivateStaffCommand, { staffId: deactivatedOwner });
   userIdsByCaller = { ...restaurant.userIds, deactivatedOwner, otherOwner: otherRestaurant.userIds.owner };
 });
 
 async function callAsEveryUser(sendRequest: (userId: string) => Promise<Outcome>) {
-  const entries = Object.entries(userIdsByCaller).map(async ([caller, userId]) => [caller, getOutcomeCode(await sendRequest(userId))]);
+  const entries = Object.entries(userIdsByCaller).map(async ([caller, userId]) => [
+    caller,
+    getOutcomeCode(await sendRequest(userId)),
+  ]);
   return Object.fromEntries(await Promise.all(entries));
 }
 
 function getExpectedCodes(allowedRoles: Role[]) {
   return {
-    ...Object.fromEntries(ROLES.map((role) => [role, allowedRoles.includes(role) ? ACCESS_GRANTED : "common.forbidden"])),
+    ...Object.fromEntries(
+      ROLES.map((role) => [role, allowedRoles.includes(role) ? ACCESS_GRANTED : "common.forbidden"]),
+    ),
     deactivatedOwner: "common.noStaffAccess",
     otherOwner: "common.noStaffAccess",
   };
@@ -56,7 +67,9 @@ describe("commands", () => {
     // Money taken before a deactivation is still recorded, and held for a manager.
     if (command.type === "payments.takePayment") expectedCodes.deactivatedOwner = ACCESS_GRANTED;
 
-    const codes = await callAsEveryUser((userId) => executeDeviceCommand(restaurant.services, userId, restaurant.buildEnvelope(command, null)));
+    const codes = await callAsEveryUser((userId) =>
+      executeDeviceCommand(restaurant.services, userId, restaurant.buildEnvelope(command, null)),
+    );
 
     expect(codes).toEqual(expectedCodes);
   });
@@ -65,7 +78,11 @@ describe("commands", () => {
 describe("procedures", () => {
   const procedureNames = PROCEDURE_HANDLERS.map(({ procedure }) => procedure.name).sort();
   const dispatchAs = (userId: string | undefined, name: string) =>
-    dispatchProcedure(restaurant.services, { userId, ipAddress: createTestId() }, { name, restaurantId: restaurant.id, input: null });
+    dispatchProcedure(
+      restaurant.services,
+      { userId, ipAddress: createTestId() },
+      { name, restaurantId: restaurant.id, input: null },
+    );
 
   test("all have expected access", () => {
     expect(procedureNames).toEqual(Object.keys(EXPECTED_PROCEDURE_ACCESS).sort());
@@ -73,19 +90,30 @@ describe("procedures", () => {
 
   test.each(procedureNames)("%s admits only its callers", async (name) => {
     const access = EXPECTED_PROCEDURE_ACCESS[name] ?? [];
-    const expectedCodes = Array.isArray(access) ? getExpectedCodes(access) : mapValues(userIdsByCaller, () => ACCESS_GRANTED);
+    const expectedCodes = Array.isArray(access)
+      ? getExpectedCodes(access)
+      : mapValues(userIdsByCaller, () => ACCESS_GRANTED);
 
     expect(await callAsEveryUser((userId) => dispatchAs(userId, name))).toEqual(expectedCodes);
-    expect(getOutcomeCode(await dispatchAs(undefined, name))).toBe(access === "anyone" ? ACCESS_GRANTED : "common.signedOut");
+    expect(getOutcomeCode(await dispatchAs(undefined, name))).toBe(
+      access === "anyone" ? ACCESS_GRANTED : "common.signedOut",
+    );
   });
 });
 
 describe("the callables", () => {
   const callWithoutToken = (functionName: string, data: unknown) =>
-    fetch(`${functionsUrl}/${functionName}`, { method: "POST", headers: { "content-type": "application/json" }, body: JSON.stringify({ data }) });
+    fetch(`${functionsUrl}/${functionName}`, {
+      method: "POST",
+      headers: { "content-type": "application/json" },
+      body: JSON.stringify({ data }),
+    });
 
   test("reject commands that name a user but have no token", async () => {
-    const response = await callWithoutToken("executeCommands", { userId: restaurant.userIds.owner, commands: [] });
+    const response = await callWithoutToken("executeCommands", {
+      userId: restaurant.userIds.owner,
+      commands: [],
+    });
 
     expect(response.status).toBe(401);
   });
@@ -93,11 +121,17 @@ describe("the callables", () => {
   test("reject commands that name another user than the token", async () => {
     const request = { userId: restaurant.userIds.owner, commands: [] };
 
-    await expect(executeDeviceCommands(restaurant.services, restaurant.userIds.waiter, request)).rejects.toMatchObject({ code: "unauthenticated" });
+    await expect(
+      executeDeviceCommands(restaurant.services, restaurant.userIds.waiter, request),
+    ).rejects.toMatchObject({ code: "unauthenticated" });
   });
 
   test("reject a staff procedure that has no token", async () => {
-    const response = await callWithoutToken("callProcedure", { name: "restaurant.delete", restaurantId: restaurant.id, input: { confirmationName: "Demo Restaurant" } });
+    const response = await callWithoutToken("callProcedure", {
+      name: "restaurant.delete",
+      restaurantId: restaurant.id,
+      input: { confirmationName: "Demo Restaurant" },
+    });
 
     expect(await response.json()).toMatchObject({ result: { rejection: { code: "common.signedOut" } } });
   });

@@ -1,5 +1,9 @@
 import { readFileSync } from "node:fs";
-import { initializeTestEnvironment, type RulesTestContext, type RulesTestEnvironment } from "@firebase/rules-unit-testing";
+import {
+  initializeTestEnvironment,
+  type RulesTestContext,
+  type RulesTestEnvironment,
+} from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { canReadCollection } from "@/core/common/collection";
@@ -33,9 +37,17 @@ async function seedDocument(path: string, data: object) {
 }
 
 /** The caller's Staff record agrees with their token's `claims`, except for `staffOverrides`. */
-async function addCaller(caller: string, claims: Pick<Staff, "restaurantId" | "role">, staffOverrides: Partial<Staff> = {}) {
+async function addCaller(
+  caller: string,
+  claims: Pick<Staff, "restaurantId" | "role">,
+  staffOverrides: Partial<Staff> = {},
+) {
   const userId = getUserId(caller);
-  await seedDocument(`restaurants/${claims.restaurantId}/staff/${userId}`, { ...claims, active: true, ...staffOverrides });
+  await seedDocument(`restaurants/${claims.restaurantId}/staff/${userId}`, {
+    ...claims,
+    active: true,
+    ...staffOverrides,
+  });
   clientsByCaller.set(caller, environment.authenticatedContext(userId, claims).firestore());
 }
 
@@ -43,7 +55,11 @@ beforeAll(async () => {
   setLogLevel("silent");
   environment = await initializeTestEnvironment({
     projectId: EMULATOR_PROJECT_ID,
-    firestore: { host: "127.0.0.1", port: testPorts.firestore, rules: readFileSync("firestore.rules", "utf8") },
+    firestore: {
+      host: "127.0.0.1",
+      port: testPorts.firestore,
+      rules: readFileSync("firestore.rules", "utf8"),
+    },
   });
   for (const role of ROLES) await addCaller(role, { restaurantId, role });
   await addCaller("deactivatedOwner", { restaurantId, role: "owner" }, { active: false });
@@ -99,17 +115,27 @@ test("the app listens to a collection with exactly the roles that the rules admi
   }
 });
 
-test.each(Object.entries(EXPECTED_READERS))("%s is read by %j and written by no client", async (name, readers) => {
-  expect(await measureAccess(`${restaurantPath}/${name}/document`)).toEqual({ get: readers, list: readers, ...NO_WRITERS });
-});
+test.each(Object.entries(EXPECTED_READERS))(
+  "%s is read by %j and written by no client",
+  async (name, readers) => {
+    expect(await measureAccess(`${restaurantPath}/${name}/document`)).toEqual({
+      get: readers,
+      list: readers,
+      ...NO_WRITERS,
+    });
+  },
+);
 
 test.each(SERVER_ONLY_TOP_LEVEL_COLLECTIONS)("%s is closed to every client", async (name) => {
   expect(await measureAccess(`${name}/${getUserId("owner")}`)).toEqual(NO_ACCESS);
 });
 
-test.each(["unlisted/document", "tabs/document/nested/document"])("%s, which no rule names, is closed to every client", async (path) => {
-  expect(await measureAccess(`${restaurantPath}/${path}`)).toEqual(NO_ACCESS);
-});
+test.each(["unlisted/document", "tabs/document/nested/document"])(
+  "%s, which no rule names, is closed to every client",
+  async (path) => {
+    expect(await measureAccess(`${restaurantPath}/${path}`)).toEqual(NO_ACCESS);
+  },
+);
 
 test("a restaurant is read by its staff, listed by nobody and written by no client", async () => {
   expect(await measureAccess(restaurantPath)).toEqual({ ...NO_ACCESS, get: ROLES });
@@ -126,20 +152,35 @@ test("nobody can write a role, not even on their own Staff record", async () => 
 });
 
 test("nobody can query across restaurants", async () => {
-  expect(await listAllowedCallers((client) => client.collectionGroup("staff").get({ source: "server" }))).toEqual([]);
+  expect(
+    await listAllowedCallers((client) => client.collectionGroup("staff").get({ source: "server" })),
+  ).toEqual([]);
 });
 
 describe("a device registration", () => {
   function buildRegistration(caller: string) {
     const id = `${getUserId(caller)}_${createTestId()}`;
-    const data = { id, userId: getUserId(caller), pushToken: "token", sound: "bell", updatedAt: 1, formatVersion: 1 };
+    const data = {
+      id,
+      userId: getUserId(caller),
+      pushToken: "token",
+      sound: "bell",
+      updatedAt: 1,
+      formatVersion: 1,
+    };
     return { path: `${restaurantPath}/devices/${id}`, data };
   }
 
   test.each(ROLES)("of the %s is read and written by that person alone", async (role) => {
     const { path, data } = buildRegistration(role);
 
-    expect(await measureAccess(path, data)).toEqual({ get: [role], list: [], create: [role], update: [role], delete: [role] });
+    expect(await measureAccess(path, data)).toEqual({
+      get: [role],
+      list: [],
+      create: [role],
+      update: [role],
+      delete: [role],
+    });
   });
 
   test.each(["deactivatedOwner", "otherOwner"])("of %s is closed to that person too", async (caller) => {

@@ -34,7 +34,9 @@ function createWrongCode(code: string, offset = 1) {
 }
 
 function tryWrongCodes(code: string, attemptCount: number) {
-  return collectOutcomeCodes(range(1, attemptCount + 1).map((offset) => verifyCode(createWrongCode(code, offset))));
+  return collectOutcomeCodes(
+    range(1, attemptCount + 1).map((offset) => verifyCode(createWrongCode(code, offset))),
+  );
 }
 
 function advanceClock(minutes: number) {
@@ -75,7 +77,10 @@ describe("a code", () => {
   test("works once when it is submitted twice at once", async () => {
     const code = await requestCode();
 
-    expect(await collectOutcomeCodes([verifyCode(code), verifyCode(code)])).toEqual(["applied", "auth.codeExpired"]);
+    expect(await collectOutcomeCodes([verifyCode(code), verifyCode(code)])).toEqual([
+      "applied",
+      "auth.codeExpired",
+    ]);
   });
 
   test("works after 9 minutes", async () => {
@@ -120,17 +125,28 @@ describe("a code", () => {
   test("counts 12 parallel wrong attempts against the same limit", async () => {
     const outcomeCodes = await tryWrongCodes(await requestCode(), 12);
 
-    expect(outcomeCodes).toEqual([...Array(8).fill("auth.tooManyAttempts"), ...Array(4).fill("auth.wrongCode")]);
+    expect(outcomeCodes).toEqual([
+      ...Array(8).fill("auth.tooManyAttempts"),
+      ...Array(4).fill("auth.wrongCode"),
+    ]);
   });
 });
 
 describe("code requests", () => {
-  const requestInParallel = (requestCount: number) => collectOutcomeCodes(range(requestCount).map(() => requestCode()));
+  const requestInParallel = (requestCount: number) =>
+    collectOutcomeCodes(range(requestCount).map(() => requestCode()));
   const dispatchRequest = (ipAddress: string, address: string, mailer = services.mailer) =>
-    dispatchProcedure({ ...services, mailer }, { userId: undefined, ipAddress }, { name: requestCodeProcedure.name, restaurantId: null, input: { email: address } });
+    dispatchProcedure(
+      { ...services, mailer },
+      { userId: undefined, ipAddress },
+      { name: requestCodeProcedure.name, restaurantId: null, input: { email: address } },
+    );
 
   test("send one address at most 5 mails, also in parallel", async () => {
-    expect(await requestInParallel(7)).toEqual([...Array(5).fill("applied"), ...Array(2).fill("common.rateLimited")]);
+    expect(await requestInParallel(7)).toEqual([
+      ...Array(5).fill("applied"),
+      ...Array(2).fill("common.rateLimited"),
+    ]);
     expect(await readMail(email)).toHaveLength(5);
   });
 
@@ -150,7 +166,9 @@ describe("code requests", () => {
   test("are limited to 250 an hour from one IP address", async () => {
     const ipAddress = createTestId();
     await dispatchRequest(ipAddress, createTestEmail());
-    await services.firestore.doc(`rateLimits/${computeSha256(`codesPerIpAddress:${ipAddress}`)}`).update({ count: 249 });
+    await services.firestore
+      .doc(`rateLimits/${computeSha256(`codesPerIpAddress:${ipAddress}`)}`)
+      .update({ count: 249 });
 
     expect(getOutcomeCode(await dispatchRequest(ipAddress, createTestEmail()))).toBe("applied");
     expect(getOutcomeCode(await dispatchRequest(ipAddress, createTestEmail()))).toBe("common.rateLimited");
@@ -159,13 +177,17 @@ describe("code requests", () => {
   test("answer a staff address and an unknown one alike", async () => {
     const restaurant = await EmulatorRestaurant.createEmpty();
 
-    expect(await dispatchRequest(createTestId(), restaurant.getEmail("waiter"))).toEqual(await dispatchRequest(createTestId(), email));
+    expect(await dispatchRequest(createTestId(), restaurant.getEmail("waiter"))).toEqual(
+      await dispatchRequest(createTestId(), email),
+    );
   });
 
   test("report a mail failure", async () => {
     const failingMailer = { sendMail: () => Promise.reject(new Error("The SMTP server is unreachable")) };
 
-    expect(getOutcomeCode(await dispatchRequest(createTestId(), email, failingMailer))).toBe("auth.mailFailed");
+    expect(getOutcomeCode(await dispatchRequest(createTestId(), email, failingMailer))).toBe(
+      "auth.mailFailed",
+    );
   });
 });
 

@@ -47,7 +47,9 @@ describe("an invitation", () => {
   test("is mailed with the restaurant and the role", async () => {
     await sendInvitation("manager");
 
-    expect(await readMail(email)).toMatchObject([{ text: expect.stringContaining("Manager has added you to Tiffin Room as a waiter") }]);
+    expect(await readMail(email)).toMatchObject([
+      { text: expect.stringContaining("Manager has added you to Tiffin Room as a waiter") },
+    ]);
   });
 
   test("sets the claims of the normalized address", async () => {
@@ -73,21 +75,30 @@ describe("an invitation", () => {
   });
 
   test("from two people at once adds the person once", async () => {
-    expect(await collectOutcomeCodes([sendInvitation("owner"), sendInvitation("manager")])).toEqual(["applied", "team.alreadyOnTeam"]);
+    expect(await collectOutcomeCodes([sendInvitation("owner"), sendInvitation("manager")])).toEqual([
+      "applied",
+      "team.alreadyOnTeam",
+    ]);
   });
 
   test("cannot change the role of a colleague", async () => {
-    await expect(sendInvitation("manager", buildInvitation({ email: restaurant.getEmail("owner") }))).rejects.toThrow("team.alreadyOnTeam");
+    await expect(
+      sendInvitation("manager", buildInvitation({ email: restaurant.getEmail("owner") })),
+    ).rejects.toThrow("team.alreadyOnTeam");
   });
 
   test("cannot reactivate a deactivated person", async () => {
     await deactivateStaff("manager", "waiter");
 
-    await expect(sendInvitation("manager", buildInvitation({ email: restaurant.getEmail("waiter") }))).rejects.toThrow("team.deactivated");
+    await expect(
+      sendInvitation("manager", buildInvitation({ email: restaurant.getEmail("waiter") })),
+    ).rejects.toThrow("team.deactivated");
   });
 
   test("as an owner is rejected from a manager", async () => {
-    await expect(sendInvitation("manager", buildInvitation({ role: "owner" }))).rejects.toThrow("team.ownerOnly");
+    await expect(sendInvitation("manager", buildInvitation({ role: "owner" }))).rejects.toThrow(
+      "team.ownerOnly",
+    );
   });
 
   test("as an owner adds to the restaurant's owners", async () => {
@@ -100,7 +111,9 @@ describe("an invitation", () => {
   test("as an owner is rejected for someone at their plan's limit", async () => {
     await createOwnedRestaurant(await getInviteeId());
 
-    await expect(sendInvitation("owner", buildInvitation({ role: "owner" }))).rejects.toThrow("team.ownerPlanLimit");
+    await expect(sendInvitation("owner", buildInvitation({ role: "owner" }))).rejects.toThrow(
+      "team.ownerPlanLimit",
+    );
   });
 
   test("grants access even if the mail fails", async () => {
@@ -158,7 +171,9 @@ describe("a person in two restaurants", () => {
   test("cannot switch to one where they are deactivated", async () => {
     await restaurant.runCommand("manager", deactivateStaffCommand, { staffId: userId });
 
-    await expect(runProcedure(userId, syncAccountProcedure, { restaurantId: restaurant.id })).rejects.toThrow("common.noStaffAccess");
+    await expect(runProcedure(userId, syncAccountProcedure, { restaurantId: restaurant.id })).rejects.toThrow(
+      "common.noStaffAccess",
+    );
   });
 });
 
@@ -166,7 +181,10 @@ describe("the claims", () => {
   test("follow a role change", async () => {
     await changeRole("manager", "waiter", "captain");
 
-    expect(await readClaims(restaurant.userIds.waiter)).toEqual({ restaurantId: restaurant.id, role: "captain" });
+    expect(await readClaims(restaurant.userIds.waiter)).toEqual({
+      restaurantId: restaurant.id,
+      role: "captain",
+    });
   });
 
   test("match the Staff record after concurrent role changes", async () => {
@@ -183,20 +201,32 @@ describe("the claims", () => {
     await deactivateStaff("manager", "waiter");
 
     expect(await readClaims(restaurant.userIds.waiter)).toEqual({});
-    expect(await readAccount(restaurant.userIds.waiter)).toMatchObject({ currentRestaurantId: null, memberships: [], hasInactiveMembership: true });
+    expect(await readAccount(restaurant.userIds.waiter)).toMatchObject({
+      currentRestaurantId: null,
+      memberships: [],
+      hasInactiveMembership: true,
+    });
   });
 });
 
 test.each([
   ["deactivate each other", () => [deactivateStaff("owner", "manager"), deactivateStaff("manager", "owner")]],
-  ["demote each other", () => [changeRole("owner", "manager", "waiter"), changeRole("manager", "owner", "waiter")]],
+  [
+    "demote each other",
+    () => [changeRole("owner", "manager", "waiter"), changeRole("manager", "owner", "waiter")],
+  ],
   ["step down", () => [changeRole("owner", "owner", "waiter"), deactivateStaff("manager", "manager")]],
 ])("one owner remains when two owners %s at once", async (_action, startCommands) => {
   await changeRole("owner", "manager", "owner");
 
   await collectOutcomeCodes(startCommands());
 
-  const owners = (await restaurant.listDocuments(staffCollection)).filter(({ active, role }) => active && role === "owner");
+  const owners = (await restaurant.listDocuments(staffCollection)).filter(
+    ({ active, role }) => active && role === "owner",
+  );
   expect(owners).toHaveLength(1);
-  expect(await restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({ ownerId: owners[0]!.id, ownerIds: [owners[0]!.id] });
+  expect(await restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({
+    ownerId: owners[0]!.id,
+    ownerIds: [owners[0]!.id],
+  });
 });

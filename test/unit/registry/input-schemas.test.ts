@@ -19,15 +19,20 @@ function listSchemaNodes(path: string, schema: z.core.$ZodType): SchemaNode[] {
   }
   if (schema instanceof z.ZodUnion) return schema.options.flatMap((option) => listSchemaNodes(path, option));
   if (schema instanceof z.ZodPipe) return listSchemaNodes(path, schema.in);
-  if (schema instanceof z.ZodArray) return [{ path, schema }, ...listSchemaNodes(`${path}[]`, schema.element)];
+  if (schema instanceof z.ZodArray)
+    return [{ path, schema }, ...listSchemaNodes(`${path}[]`, schema.element)];
   if (!(schema instanceof z.ZodObject)) return [{ path, schema }];
-  const fieldNodes = Object.entries(schema.shape).flatMap(([name, field]) => listSchemaNodes(`${path}.${name}`, field));
+  const fieldNodes = Object.entries(schema.shape).flatMap(([name, field]) =>
+    listSchemaNodes(`${path}.${name}`, field),
+  );
   return [{ path, schema }, ...fieldNodes];
 }
 
 const SCHEMA_NODES = [
   ...ALL_COMMANDS.flatMap(({ type, schema }) => listSchemaNodes(`${type} payload`, schema)),
-  ...PROCEDURE_HANDLERS.flatMap(({ procedure }) => listSchemaNodes(`${procedure.name} input`, procedure.input)),
+  ...PROCEDURE_HANDLERS.flatMap(({ procedure }) =>
+    listSchemaNodes(`${procedure.name} input`, procedure.input),
+  ),
 ];
 
 function selectByPath(pattern: RegExp) {
@@ -41,7 +46,8 @@ function selectByType(type: z.core.$ZodTypeDef["type"]) {
 /** Returns the paths of the `nodes` that accept `value`. With `issueCode`, other issues are ignored. */
 function listAcceptingPaths(nodes: SchemaNode[], value: unknown, issueCode?: string) {
   expect(nodes).not.toHaveLength(0);
-  const acceptsValue = ({ schema }: SchemaNode) => !z.safeParse(schema, value).error?.issues.some(({ code }) => !issueCode || code === issueCode);
+  const acceptsValue = ({ schema }: SchemaNode) =>
+    !z.safeParse(schema, value).error?.issues.some(({ code }) => !issueCode || code === issueCode);
   return nodes.filter(acceptsValue).map(({ path }) => path);
 }
 
@@ -68,7 +74,9 @@ test("every text has a maximum length", () => {
 });
 
 test("every list has a maximum length", () => {
-  const unboundedNodes = selectByType("array").filter(({ schema }) => z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }).maxItems === undefined);
+  const unboundedNodes = selectByType("array").filter(
+    ({ schema }) => z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }).maxItems === undefined,
+  );
 
   expect(unboundedNodes.map(({ path }) => path)).toEqual([]);
 });

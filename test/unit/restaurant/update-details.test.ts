@@ -26,7 +26,10 @@ function sendTikka() {
 test("every detail can change before the first sale", () => {
   updateDetails({ currency: "AED" });
 
-  expect(restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({ ...DETAILS, currency: "AED" });
+  expect(restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({
+    ...DETAILS,
+    currency: "AED",
+  });
 });
 
 test("an open tab keeps its tax rate", () => {
@@ -38,9 +41,12 @@ test("an open tab keeps its tax rate", () => {
   expect(restaurant.getDocument(tabCollection, "tab")).toMatchObject({ subtotal: 40_000, tax: 2000 });
 });
 
-test.each([{ timezone: "Mars/Olympus" }, { taxPct: -1 }, { taxPct: 101 }, { dayEndHour: 13 }, { name: " " }])("%o is invalid", (fields) => {
-  expect(() => updateDetails(fields)).toThrow("common.invalidInput");
-});
+test.each([{ timezone: "Mars/Olympus" }, { taxPct: -1 }, { taxPct: 101 }, { dayEndHour: 13 }, { name: " " }])(
+  "%o is invalid",
+  (fields) => {
+    expect(() => updateDetails(fields)).toThrow("common.invalidInput");
+  },
+);
 
 describe("after the first sale", () => {
   beforeEach(() => {

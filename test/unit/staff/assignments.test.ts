@@ -16,13 +16,21 @@ beforeEach(() => {
 });
 
 describe("a waiter's tables", () => {
-  const assignTables = (staffId: string, tableIds: string[]) => restaurant.runCommand("manager", assignTablesCommand, { staffId, tableIds });
-  const openFirstTable = (actorId: string) => restaurant.runCommand(actorId, openTableCommand, { tabId: "tab", tableId: "table-1", covers: 2 });
+  const assignTables = (staffId: string, tableIds: string[]) =>
+    restaurant.runCommand("manager", assignTablesCommand, { staffId, tableIds });
+  const openFirstTable = (actorId: string) =>
+    restaurant.runCommand(actorId, openTableCommand, { tabId: "tab", tableId: "table-1", covers: 2 });
   const getWaiterIds = (tableId: string) => restaurant.getDocument(tableCollection, tableId).waiterIds;
 
   beforeEach(() => {
     restaurant.writeDocuments((transaction) =>
-      createStaff(transaction, { id: "colleague", restaurantId: restaurant.id, name: "Colleague", role: "waiter", email: "colleague@example.com" }),
+      createStaff(transaction, {
+        id: "colleague",
+        restaurantId: restaurant.id,
+        name: "Colleague",
+        role: "waiter",
+        email: "colleague@example.com",
+      }),
     );
     assignTables("waiter", ["table-1"]);
   });
@@ -75,7 +83,8 @@ describe("a waiter's tables", () => {
 });
 
 describe("a cook's stations", () => {
-  const assignStations = (staffId: string, stations: string[]) => restaurant.runCommand("manager", assignStationsCommand, { staffId, stations });
+  const assignStations = (staffId: string, stations: string[]) =>
+    restaurant.runCommand("manager", assignStationsCommand, { staffId, stations });
 
   test("are stored without duplicates", () => {
     assignStations("kitchen", ["Grill", "Bar", "Grill"]);

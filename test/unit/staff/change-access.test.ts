@@ -86,7 +86,9 @@ describe("a manager", () => {
   });
 
   test("cannot rename an owner", () => {
-    expect(() => restaurant.runCommand("manager", renameStaffCommand, { staffId: "owner", name: "Asha" })).toThrow("team.ownerOnly");
+    expect(() =>
+      restaurant.runCommand("manager", renameStaffCommand, { staffId: "owner", name: "Asha" }),
+    ).toThrow("team.ownerOnly");
   });
 
   test("can rename a waiter", () => {
@@ -117,12 +119,16 @@ describe("the last owner", () => {
 
     changeRole("owner", "owner", "waiter");
 
-    expect(restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({ ownerId: "manager", ownerIds: ["manager"] });
+    expect(restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({
+      ownerId: "manager",
+      ownerIds: ["manager"],
+    });
   });
 });
 
 describe("deactivation", () => {
-  const sendOrder = () => restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
+  const sendOrder = () =>
+    restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
 
   test("rejects the person's next command", () => {
     deactivateStaff("manager", "waiter");
@@ -143,7 +149,13 @@ describe("deactivation", () => {
     restaurant.writeDocuments((transaction) => {
       for (const index of range(LIMITS.staff - 4)) {
         const id = `extra-${index}`;
-        createStaff(transaction, { id, restaurantId: restaurant.id, name: id, role: "waiter", email: `${id}@example.com` });
+        createStaff(transaction, {
+          id,
+          restaurantId: restaurant.id,
+          name: id,
+          role: "waiter",
+          email: `${id}@example.com`,
+        });
       }
     });
 
@@ -152,7 +164,8 @@ describe("deactivation", () => {
 });
 
 describe("cash that arrives after a change of access", () => {
-  const takeCash = (actorId: Role) => restaurant.runCommand(actorId, takePaymentCommand, buildCashPayment("tab", 21_000));
+  const takeCash = (actorId: Role) =>
+    restaurant.runCommand(actorId, takePaymentCommand, buildCashPayment("tab", 21_000));
 
   beforeEach(() => {
     restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
@@ -163,7 +176,9 @@ describe("cash that arrives after a change of access", () => {
 
     takeCash("waiter");
 
-    expect(restaurant.listDocuments(paymentCollection)).toMatchObject([{ excess: 21_000, needsReview: true }]);
+    expect(restaurant.listDocuments(paymentCollection)).toMatchObject([
+      { excess: 21_000, needsReview: true },
+    ]);
   });
 
   test("is held when the waiter was moved to the kitchen", () => {
@@ -171,7 +186,9 @@ describe("cash that arrives after a change of access", () => {
 
     takeCash("waiter");
 
-    expect(restaurant.listDocuments(paymentCollection)).toMatchObject([{ excess: 21_000, needsReview: true }]);
+    expect(restaurant.listDocuments(paymentCollection)).toMatchObject([
+      { excess: 21_000, needsReview: true },
+    ]);
   });
 
   test("settles the tab when the waiter was reactivated", () => {

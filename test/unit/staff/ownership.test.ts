@@ -25,7 +25,10 @@ describe("a transfer", () => {
     transferOwnership("captain");
 
     expect(restaurant.getDocument(staffCollection, "captain").role).toBe("owner");
-    expect(restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({ ownerId: "captain", ownerIds: ["captain"] });
+    expect(restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({
+      ownerId: "captain",
+      ownerIds: ["captain"],
+    });
   });
 
   test("makes the previous owner a manager", () => {
@@ -63,9 +66,12 @@ describe("a transfer", () => {
 });
 
 describe("a manager who owns another restaurant", () => {
-  const promoteManager = () => restaurant.runCommand("owner", changeRoleCommand, { staffId: "manager", role: "owner" });
+  const promoteManager = () =>
+    restaurant.runCommand("owner", changeRoleCommand, { staffId: "manager", role: "owner" });
   const setEntitlement = (paidPlan: PaidPlan | null, ownedRestaurantIds = ["other"]) =>
-    restaurant.writeDocuments((transaction) => transaction.set(entitlementCollection, { id: "manager", paidPlan, ownedRestaurantIds }));
+    restaurant.writeDocuments((transaction) =>
+      transaction.set(entitlementCollection, { id: "manager", paidPlan, ownedRestaurantIds }),
+    );
 
   test("cannot be promoted to owner on the free plan", () => {
     setEntitlement(null);
@@ -84,7 +90,9 @@ describe("a manager who owns another restaurant", () => {
     restaurant.runCommand("owner", deactivateStaffCommand, { staffId: "manager" });
     promoteManager();
 
-    expect(() => restaurant.runCommand("owner", reactivateStaffCommand, { staffId: "manager" })).toThrow("team.ownerPlanLimit");
+    expect(() => restaurant.runCommand("owner", reactivateStaffCommand, { staffId: "manager" })).toThrow(
+      "team.ownerPlanLimit",
+    );
   });
 
   test("can be promoted on Pro", () => {
