@@ -1,10 +1,11 @@
-import { expect, test } from "./fixtures";
+import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import { deactivateStaffCommand } from "@/core/staff/commands/deactivate-staff.command";
 import { inviteStaffProcedure } from "@/core/staff/procedures/team.procedures";
 import { EmulatorRestaurant } from "../support/emulator-restaurant";
-import { createTestId } from "../support/sample-data";
+import { buildLine, buildTableOrder, createTestId } from "../support/sample-data";
 import { readAccount } from "../support/test-users";
+import { expect, test } from "./fixtures";
 import {
   expectNoAccessibilityViolations,
   getButton,
@@ -38,6 +39,16 @@ test("the owner edits the details of a restaurant whose currency is locked", asy
   });
 });
 
+test("an open Floor keeps updating after the restaurant is renamed", async ({ restaurant, openDevice }) => {
+  const page = await openDevice(restaurant.getEmail("waiter"));
+  await expect(getTable(page, "1")).toContainText("Free");
+
+  await restaurant.writeDocuments((transaction) => transaction.update(restaurantCollection, restaurant.id, { name: "Tiffin Room" }));
+  await restaurant.runCommand("captain", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
+
+  await expect(getTable(page, "1")).toContainText("₹210");
+});
+
 test("the owner transfers the restaurant and loses the owner's actions", async ({
   restaurant,
   openDevice,
@@ -51,8 +62,10 @@ test("the owner transfers the restaurant and loses the owner's actions", async (
   await page.getByLabel("to confirm").fill("Demo Restaurant");
   await submitSheet(page, "Transfer ownership");
 
-  await expect(getButton(page, /^Delete restaurant /)).toHaveCount(0);
+  await expect(page).toHaveURL("/home");
+  await openFromHub(page, "Restaurant");
   await expect(page.getByLabel("Restaurant name")).toBeVisible();
+  await expect(getButton(page, /^Delete restaurant /)).toHaveCount(0);
   expect(await restaurant.getDocument(restaurantCollection, restaurant.id)).toMatchObject({
     ownerIds: [restaurant.userIds.captain],
   });

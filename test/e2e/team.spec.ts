@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
-import { expect, test } from "./fixtures";
 import { readMail } from "../support/test-stack";
 import { createTestEmail } from "../support/test-users";
+import { expect, test } from "./fixtures";
 import { expectNoAccessibilityViolations, getButton, getText, openFromHub } from "./screens/common";
 import { getTable } from "./screens/floor";
 import { signInWithMailedCode } from "./screens/sign-in";

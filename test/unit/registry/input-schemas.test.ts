@@ -9,7 +9,8 @@ interface SchemaNode {
   schema: z.core.$ZodType;
 }
 
-const ID_FIELD_PATTERN = /(\.id|Id|Ids\[\])$/;
+// `upiId` is a payment address, and `shiftId` is only compared with the open shift's. Neither becomes a path.
+const ID_FIELD_PATTERN = /(\.id|(?<!upi|shift)Id|Ids\[\])$/;
 const AMOUNT_FIELD_PATTERN = /(amount|price|tendered|float|counted|qty|covers)$/i;
 
 /** Returns `schema` and every schema nested in it. */
