@@ -43,7 +43,9 @@ test("an open Floor keeps updating after the restaurant is renamed", async ({ re
   const page = await openDevice(restaurant.getEmail("waiter"));
   await expect(getTable(page, "1")).toContainText("Free");
 
-  await restaurant.writeDocuments((transaction) => transaction.update(restaurantCollection, restaurant.id, { name: "Tiffin Room" }));
+  await restaurant.writeDocuments((transaction) =>
+    transaction.update(restaurantCollection, restaurant.id, { name: "Tiffin Room" }),
+  );
   await restaurant.runCommand("captain", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
 
   await expect(getTable(page, "1")).toContainText("₹210");

@@ -18,6 +18,7 @@ export const EXPECTED_READERS: Record<string, Role[]> = {
 
   billSettings: FLOOR_STAFF,
   categories: FLOOR_STAFF,
+  deliveryOrders: FLOOR_STAFF,
   guestCalls: FLOOR_STAFF,
   guestOrders: FLOOR_STAFF,
   hours: FLOOR_STAFF,
@@ -39,7 +40,6 @@ export const EXPECTED_READERS: Record<string, Role[]> = {
   currentShift: MANAGERS,
   dayTotals: MANAGERS,
   deliveryLinks: MANAGERS,
-  deliveryOrders: MANAGERS,
   monthTotals: MANAGERS,
   promos: MANAGERS,
   qrSettings: MANAGERS,
@@ -71,6 +71,9 @@ export const EXPECTED_COMMAND_ROLES: Record<string, Role[]> = {
   "team.transferOwnership": OWNER,
 
   "bill.saveSettings": MANAGERS,
+  "guests.createGeneralQr": MANAGERS,
+  "guests.renewQrToken": MANAGERS,
+  "guests.saveQrAppearance": MANAGERS,
   "menu.addDish": MANAGERS,
   "menu.addStation": MANAGERS,
   "menu.deleteCategory": MANAGERS,
@@ -126,6 +129,9 @@ export const EXPECTED_COMMAND_ROLES: Record<string, Role[]> = {
   "reservations.seat": HOSTS,
 
   "floor.openTable": FLOOR_STAFF,
+  "guests.acceptOrder": FLOOR_STAFF,
+  "guests.acknowledgeCall": FLOOR_STAFF,
+  "guests.declineOrder": FLOOR_STAFF,
   "orders.mergeTabs": FLOOR_STAFF,
   "orders.moveLines": FLOOR_STAFF,
   "orders.moveTab": FLOOR_STAFF,
