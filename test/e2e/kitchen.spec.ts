@@ -104,6 +104,25 @@ test("a double tap moves one card one step", async ({ restaurant, openDevice }) 
   await expect(getTicketCard(kitchen, "Dal Makhani")).toContainText("Pending");
 });
 
+test("the recall bar undoes only the lines that the last tap finished", async ({
+  restaurant,
+  openDevice,
+}) => {
+  await restaurant.runCommand(
+    "waiter",
+    sendOrderCommand,
+    buildTableOrder("tab", [buildLine("tikka"), buildLine("naan")]),
+  );
+  const kitchen = await openDevice(restaurant.getEmail("kitchen"));
+  await kitchen.getByRole("checkbox", { name: "Paneer Tikka is ready" }).click();
+  await cookTicket(kitchen, "Butter Naan");
+
+  await getButton(kitchen.getByTestId("recall-bar"), "Recall").click();
+
+  await expect(kitchen.getByRole("checkbox", { name: "Butter Naan is ready" })).not.toBeChecked();
+  await expect(kitchen.getByRole("checkbox", { name: "Paneer Tikka is ready" })).toBeChecked();
+});
+
 test("a voided line rings and stays struck out until a cook acknowledges it", async ({
   restaurant,
   openDevice,

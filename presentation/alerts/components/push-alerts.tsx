@@ -7,20 +7,35 @@ import type { PushAlert, PushAlertHandler, PushService } from "@/core/kitchen/mo
 import { usePermission } from "@/presentation/shared/hooks/use-restaurant";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
 import { useServices, useSyncClient } from "@/presentation/sync/context/app-context";
-import { ListRow } from "@/presentation/theme/components/list-row";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { Card } from "@/presentation/theme/components/card";
+import { IconTile } from "@/presentation/theme/components/icon-tile";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useDeviceRegistration } from "../hooks/use-device-registration";
 import { claimEvent } from "../lib/claim-event";
 
+/** One id for every alert, so that the newest replaces the last instead of covering more of the screen. */
+const TOAST_ID = "order-alert";
 const TOAST_DURATION_MS = 4000;
 
 function OrderToast({ alert, onPress }: { alert: PushAlert; onPress: () => void }): ReactElement {
   const { t } = useTranslation("kitchen");
   const title = t("alerts.newOrder", { title: formatTabTitle(alert.tabType, alert.tabLabel) });
   return (
-    <View style={tw`w-11/12 max-w-120 self-center rounded-3xl border border-primary bg-canvas`}>
-      <ListRow icon="notifications-outline" title={title} subtitle={alert.summary} onPress={onPress} />
-    </View>
+    <Card
+      onPress={onPress}
+      style={tw`w-11/12 max-w-120 flex-row items-center self-center border-primary py-3`}
+    >
+      <IconTile icon="notifications-outline" />
+      <View style={tw`flex-1`}>
+        <AppText weight="medium" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="muted" numberOfLines={1}>
+          {alert.summary}
+        </AppText>
+      </View>
+    </Card>
   );
 }
 
@@ -29,8 +44,8 @@ function PushSubscription({ pushService }: { pushService: PushService }): null {
   const isOnKitchenDisplay = usePathname() === "/kitchen";
   useDeviceRegistration(pushService);
 
-  const openOrder = ({ eventId, tabId }: PushAlert): void => {
-    toast.dismiss(eventId);
+  const openOrder = ({ tabId }: PushAlert): void => {
+    toast.dismiss(TOAST_ID);
     if (canOpenTabs) router.push(`/tab/${tabId}`);
     else router.dismissTo("/kitchen");
   };
@@ -42,7 +57,7 @@ function PushSubscription({ pushService }: { pushService: PushService }): null {
     // The Kitchen Display announces the tickets of its selected stations itself.
     if (isOnKitchenDisplay || !claimEvent(alert.eventId)) return { shouldPlaySound: false };
     toast.custom(<OrderToast alert={alert} onPress={() => openOrder(alert)} />, {
-      id: alert.eventId,
+      id: TOAST_ID,
       duration: TOAST_DURATION_MS,
     });
     return { shouldPlaySound: true };
