@@ -8,6 +8,7 @@ import { renewQrTokenCommand } from "@/core/guests/commands/renew-qr-token.comma
 import { guestCallCollection } from "@/core/guests/models/guest-call.model";
 import { guestOrderCollection } from "@/core/guests/models/guest-order.model";
 import { getGuestUrl } from "@/core/guests/rules/guest-link";
+import { getImageUrl } from "@/core/images/rules/image-url";
 import { menuItemCollection, type MenuItem } from "@/core/menu/models/menu-item.model";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { tableCollection } from "@/core/tables/models/table.model";
@@ -101,6 +102,16 @@ describe("the guest page", () => {
     const parseMenuItem = vi.spyOn(menuItemCollection.schema, "parse");
     await requestPage();
     expect(parseMenuItem).toHaveBeenCalledTimes(1);
+  });
+
+  it("redirects a dish's photo to the images Function", async () => {
+    await updateNaan({ imageId: "photo" });
+    const pageUrl = getGuestUrl(functionsUrl, restaurant.id, tableToken);
+    const photoUrl = new URL((await readPageHtml()).match(/<img src="(.+?)"/)![1]!, pageUrl);
+    const { headers } = await fetch(photoUrl, { redirect: "manual" });
+    expect(new URL(headers.get("Location")!, photoUrl).href).toBe(
+      getImageUrl(functionsUrl, restaurant.id, "photo"),
+    );
   });
 
   it("answers 304 for an unchanged page", async () => {

@@ -5,8 +5,12 @@ import { closeSheet, getElement, getMessage, listElements, openSheet, replaceLiv
 import { renderCartCounts } from "./menu.web";
 import { pollStatus } from "./status.web";
 
-/** The lines, as JSON, whose prices the cart sheet shows. */
-let pricedLinesJson = "";
+/** The pricing key of the lines whose prices the cart sheet shows. */
+let displayedPricingKey = "";
+
+function getPricingKey(lines: CartLine[]): string {
+  return JSON.stringify(lines.map(({ id, qty }) => [id, qty]));
+}
 
 function saveLines(lines: CartLine[]): void {
   if (getCart().isUnconfirmed) throw new Error(getMessage("unconfirmed"));
@@ -43,16 +47,16 @@ export async function openCart(): Promise<void> {
   // Another browser tab may have placed the order.
   if (lines.length === 0) return renderCartCounts();
   openSheet(await postJson("cart", { lines }));
-  pricedLinesJson = JSON.stringify(lines);
+  displayedPricingKey = getPricingKey(lines);
   setUnconfirmed(getCart().isUnconfirmed);
 }
 
 async function refreshPrices(): Promise<void> {
   const { lines } = getCart();
   const html = await postJson("cart", { lines });
-  if (JSON.stringify(lines) !== JSON.stringify(getCart().lines)) return;
+  if (getPricingKey(lines) !== getPricingKey(getCart().lines)) return;
   replaceLiveElements(html);
-  pricedLinesJson = JSON.stringify(lines);
+  displayedPricingKey = getPricingKey(lines);
 }
 
 /** Stores the quantity and note of a row in the cart sheet. A quantity of 0 removes the line. */
@@ -65,11 +69,11 @@ export async function saveCartRow(row: HTMLElement): Promise<void> {
   saveLines(lines);
   if (qty === 0) row.remove();
   if (lines.length === 0) closeSheet();
-  else await refreshPrices();
+  else if (getPricingKey(lines) !== displayedPricingKey) await refreshPrices();
 }
 
 export async function placeOrder(): Promise<void> {
-  if (JSON.stringify(getCart().lines) !== pricedLinesJson) await refreshPrices();
+  if (getPricingKey(getCart().lines) !== displayedPricingKey) await refreshPrices();
   const { orderId, lines } = getCart();
   const expectedSubtotal = Number(getElement("#subtotal").dataset.amount);
   setUnconfirmed(true);

@@ -17,7 +17,7 @@ function stepQuantity(button: HTMLButtonElement): void {
   const quantity = input.valueAsNumber + Number(button.value);
   if (quantity < Number(input.min) || quantity > Number(input.max)) return;
   input.valueAsNumber = quantity;
-  input.dispatchEvent(new Event("change", { bubbles: true }));
+  input.dispatchEvent(new Event("input", { bubbles: true }));
 }
 
 /** A button's `data-action` attribute names its handler. */
@@ -47,7 +47,7 @@ async function handleClick({ target }: Event): Promise<void> {
   button.removeAttribute("aria-busy");
 }
 
-function handleSheetChange({ target }: Event): void {
+function handleSheetInput({ target }: Event): void {
   if (!(target instanceof HTMLInputElement)) return;
   getElement("#sheet [role=alert]").textContent = "";
   const cartRow = target.closest<HTMLElement>("[data-line]");
@@ -63,7 +63,7 @@ function handleSubmit(event: Event): void {
 document.addEventListener("click", handleClick);
 document.addEventListener("submit", handleSubmit);
 document.addEventListener("visibilitychange", pollStatus);
-document.getElementById("sheet")?.addEventListener("change", handleSheetChange);
+document.getElementById("sheet")?.addEventListener("input", handleSheetInput);
 getElement(".filters").addEventListener("input", applyFilters);
 initializeMenu();
 void pollStatus();

@@ -6,6 +6,7 @@
 }
 #orders {
   padding-top: 8px;
+  scroll-margin-top: 8px;
 }
 .masthead {
   display: flex;
@@ -54,6 +55,7 @@ summary::after {
 }
 .promos {
   display: flex;
+  align-items: center;
   gap: 12px;
   margin: 0 -16px;
   padding: 0 16px;
@@ -62,7 +64,8 @@ summary::after {
 .promos img {
   flex: 1 0 86%;
   max-width: 420px;
-  aspect-ratio: 16 / 9;
+  max-height: 280px;
+  aspect-ratio: auto 16 / 9;
   border-radius: 24px;
   object-fit: contain;
   scroll-snap-align: center;

@@ -6,6 +6,8 @@ import type { GuestContext } from "../guest-context";
 import type { Markup } from "./elements";
 
 const LISTED_DAY_COUNT = 7;
+/** An en dash and a word joiner. */
+const NON_BREAKING_DASH = "–\u2060";
 
 function describeDayHours({ t }: GuestContext, hours: Hours, localDate: string): string {
   if (hours.closedDates.includes(localDate)) return t("page.hours.closed");
@@ -13,7 +15,7 @@ function describeDayHours({ t }: GuestContext, hours: Hours, localDate: string):
   const spans = hours.spans.filter(({ weekday }) => weekday === parseLocalDate(localDate).day());
   if (spans.length === 0) return t("page.hours.closed");
   return sortBy(spans, ["start"])
-    .map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`)
+    .map(({ start, end }) => `${formatMinuteOfDay(start)}${NON_BREAKING_DASH}${formatMinuteOfDay(end)}`)
     .join(", ");
 }
 

@@ -11,6 +11,9 @@ import { tw } from "@/presentation/theme/lib/tw";
 import { GuestCallRow } from "./guest-call-row";
 import { GuestOrderCard } from "./guest-order-card";
 
+/** One column on a phone, and several on a tablet. */
+const REQUEST_CELL_STYLE = tw`w-80 shrink grow`;
+
 /** Every open call, then the pending QR orders of the tables that the user serves. The oldest come first. */
 export function GuestRequests(): ReactElement | null {
   const actor = useActor();
@@ -24,12 +27,16 @@ export function GuestRequests(): ReactElement | null {
 
   if (requests.length === 0) return null;
   return (
-    <View style={tw`gap-2 pb-2`}>
+    <View style={tw`flex-row flex-wrap items-start gap-2 pb-2`}>
       {calls.map((call) => (
-        <GuestCallRow key={call.id} call={call} />
+        <View key={call.id} style={REQUEST_CELL_STYLE}>
+          <GuestCallRow call={call} />
+        </View>
       ))}
       {tableOrders.map(({ order, table }) => (
-        <GuestOrderCard key={order.id} order={order} table={table} />
+        <View key={order.id} style={REQUEST_CELL_STYLE}>
+          <GuestOrderCard order={order} table={table} />
+        </View>
       ))}
     </View>
   );
