@@ -1,7 +1,23 @@
 import type { Domain } from "@/core/common/domain";
+import { acceptDeliveryOrderCommand } from "./commands/accept-delivery-order.command";
+import { declineDeliveryOrderCommand } from "./commands/decline-delivery-order.command";
+import { dismissDeliveryOrderCommand } from "./commands/dismiss-delivery-order.command";
+import { linkItemCommand } from "./commands/link-item.command";
+import { setLinkEnabledCommand } from "./commands/set-link-enabled.command";
+import { unlinkItemCommand } from "./commands/unlink-item.command";
+import { deliveryLinkCollection, deliverySecretCollection } from "./models/delivery-link.model";
+import { deliveryOrderCollection } from "./models/delivery-order.model";
+import { waitingDeliveryOrdersQuery } from "./queries/delivery.queries";
 
 export const deliveryDomain: Domain = {
-  collections: [],
-  commands: [],
-  sessionQueries: [],
+  collections: [deliveryLinkCollection, deliverySecretCollection, deliveryOrderCollection],
+  commands: [
+    acceptDeliveryOrderCommand,
+    declineDeliveryOrderCommand,
+    dismissDeliveryOrderCommand,
+    setLinkEnabledCommand,
+    linkItemCommand,
+    unlinkItemCommand,
+  ],
+  sessionQueries: [waitingDeliveryOrdersQuery],
 };

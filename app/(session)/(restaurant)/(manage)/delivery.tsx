@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { Screen } from "@/presentation/shared/components/screen";
-
-export default function EmptyRoute(): ReactElement {
-  return <Screen title="delivery">{null}</Screen>;
-}
+export { DeliveryScreen as default } from "@/presentation/delivery/screens/delivery.screen";

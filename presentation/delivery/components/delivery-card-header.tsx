@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import type { Tone } from "@/constants/theme";
+import { AppText } from "@/presentation/theme/components/app-text";
+import { IconTile } from "@/presentation/theme/components/icon-tile";
+import { tw } from "@/presentation/theme/lib/tw";
+
+interface DeliveryCardHeaderProps {
+  title: string;
+  subtitle: string;
+  tone?: Tone;
+  /** Trails the title, and wraps beneath it when the row is too narrow. */
+  children: ReactNode;
+}
+
+export function DeliveryCardHeader({
+  title,
+  subtitle,
+  tone,
+  children,
+}: DeliveryCardHeaderProps): ReactElement {
+  return (
+    <View style={tw`flex-row flex-wrap items-center gap-3`}>
+      <IconTile icon="bicycle-outline" tone={tone} />
+      <View style={tw`min-w-28 flex-1`}>
+        <AppText weight="bold">{title}</AppText>
+        <AppText variant="secondary" color="muted">
+          {subtitle}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
