@@ -83,7 +83,7 @@ test("a manager rearranges categories and stations", async ({ restaurant, openDe
   await getButton(page, /^Drinks 2 dishes/).click();
   await getButton(page, "Delete category").click();
   await expect(getSheet(page)).toContainText("Its 2 dishes are deleted too.");
-  await getButton(page, "Delete category").click();
+  await getButton(page, "Delete").click();
   await getButton(page, "Move Starters up").click();
   await expectNoAccessibilityViolations(page);
   await getButton(page, "Back").click();

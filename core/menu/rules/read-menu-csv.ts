@@ -13,6 +13,7 @@ export const MAX_CSV_MEGABYTES = 5;
 export const MAX_CSV_SIZE = MAX_CSV_MEGABYTES * 1_000_000;
 /** Leaves room for headings and for one row per portion. */
 const MAX_ROW_COUNT = 5 * LIMITS.menuItems;
+const SPACE_BEFORE_OPENING_QUOTE = /([,;]) +(?="[^",;\n])/g;
 
 export interface MenuCsv {
   /** `category` is empty for a dish that the sheet puts in none. */
@@ -66,7 +67,7 @@ function readDishes(rows: readonly BodyRow[], currency: string): MenuCsv {
 function readMenuOrThrow(sourceText: string, currency: string): MenuCsv {
   if (sourceText.length > MAX_CSV_SIZE) throw new MenuCsvError("tooLarge", MAX_CSV_MEGABYTES);
   if (sourceText.includes("\0")) throw new MenuCsvError("notUtf8Text");
-  const text = sourceText.replace(/\r\n?/g, "\n");
+  const text = sourceText.replace(/\r\n?/g, "\n").replace(SPACE_BEFORE_OPENING_QUOTE, "$1");
   const table = findTable(text, currency);
   const rows = parseSheet(text, table.delimiter);
   if (rows.length > MAX_ROW_COUNT) throw new MenuCsvError("tooManyDishes", LIMITS.menuItems);

@@ -7,21 +7,20 @@ import { saveCategoryCommand } from "@/core/menu/commands/save-category.command"
 import type { Category } from "@/core/menu/models/category.model";
 import { categoryInputSchema } from "@/core/menu/models/dish-details.model";
 import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
-import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
+import { DeleteButton } from "@/presentation/shared/components/delete-button";
 import { FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
-import { Button } from "@/presentation/theme/components/button";
 import { getCategoryInput } from "../lib/dish-form";
 
-interface DeleteCategorySheetProps {
+interface DeleteCategoryButtonProps {
   category: Category;
-  onClose: () => void;
+  onDeleted: () => void;
 }
 
-function DeleteCategorySheet({ category, onClose }: DeleteCategorySheetProps): ReactElement {
+function DeleteCategoryButton({ category, onDeleted }: DeleteCategoryButtonProps): ReactElement {
   const { t } = useTranslation("menu");
   const client = useRestaurantClient();
   const items = useDocuments(menuItemsQuery);
@@ -34,15 +33,14 @@ function DeleteCategorySheet({ category, onClose }: DeleteCategorySheetProps): R
       await client.executeCommand(deleteDishesCommand, { itemIds: chunkIds });
     }
     await client.executeCommand(deleteCategoryCommand, { id: category.id });
+    onDeleted();
   };
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t("deleteTitle", { name: category.name })}
-      message={t("categories.deleteMessage", { count: itemIds.length })}
-      confirmLabel={t("categories.delete")}
-      onConfirm={deleteCategory}
-      onClose={onClose}
+    <DeleteButton
+      label={t("categories.delete")}
+      confirmationTitle={t("deleteTitle", { name: category.name })}
+      confirmationMessage={t("categories.deleteMessage", { count: itemIds.length })}
+      onDelete={deleteCategory}
     />
   );
 }
@@ -57,8 +55,6 @@ export function CategoryFormSheet({ category, onClose }: CategoryFormSheetProps)
   const { t } = useTranslation("menu");
   const client = useRestaurantClient();
   const form = useZodForm(categoryInputSchema, getCategoryInput(category ?? undefined));
-  const [isDeleting, setIsDeleting] = useState(false);
-  if (category && isDeleting) return <DeleteCategorySheet category={category} onClose={onClose} />;
   return (
     <FormSheet
       form={form}
@@ -73,14 +69,7 @@ export function CategoryFormSheet({ category, onClose }: CategoryFormSheetProps)
         placeholder={t("categories.namePlaceholder")}
         autoCapitalize="words"
       />
-      {category && (
-        <Button
-          variant="destructive"
-          icon="trash-outline"
-          label={t("categories.delete")}
-          onPress={() => setIsDeleting(true)}
-        />
-      )}
+      {category && <DeleteCategoryButton category={category} onDeleted={onClose} />}
     </FormSheet>
   );
 }

@@ -16,9 +16,10 @@ import type { ResizeOptions } from "@/helpers/adapters/images";
 import { i18n } from "@/helpers/i18n";
 import { createMoneyTextSchema } from "@/presentation/shared/forms/text-schemas";
 import type { ZodForm } from "@/presentation/shared/forms/use-zod-form";
+import { formatStockNumber } from "@/presentation/stock/lib/stock-quantity";
 
 export const DISH_PHOTO_OPTIONS: ResizeOptions = { maxSize: 800, contentType: "image/jpeg" };
-const MILLI_PER_UNIT = 10 ** STOCK_DECIMALS;
+const NO_STOCK_LINK = { stockItemId: null, quantity: "1" };
 
 export interface DishFormValues extends Omit<DishDetails, "basePrice" | "stockLink"> {
   basePrice: string;
@@ -33,7 +34,7 @@ const stockLinkFieldsSchema = z
     const stockMilliPerUnit = parseScaledDecimal(quantity, STOCK_DECIMALS);
     const stockLink = dishDetailsSchema.shape.stockLink.safeParse({ stockItemId, stockMilliPerUnit });
     if (stockLink.success) return stockLink.data;
-    const message = i18n.t("menu:stock.perPortionRange", { limit: MAX_STOCK_MILLI / MILLI_PER_UNIT });
+    const message = i18n.t("menu:stock.perPortionRange", { limit: formatStockNumber(MAX_STOCK_MILLI) });
     context.addIssue({ code: "custom", path: ["quantity"], message });
     return z.NEVER;
   });
@@ -68,7 +69,7 @@ export function getBlankDishValues(
     diet: null,
     image: null,
     modifierGroups: [],
-    stockLink: { stockItemId: null, quantity: "1" },
+    stockLink: NO_STOCK_LINK,
   };
 }
 
@@ -88,6 +89,8 @@ export function getDishValues(
     diet,
     image: "keep",
     modifierGroups,
-    stockLink: { stockItemId, quantity: String(item.stockMilliPerUnit / MILLI_PER_UNIT || 1) },
+    stockLink: stockItemId
+      ? { stockItemId, quantity: formatStockNumber(item.stockMilliPerUnit) }
+      : NO_STOCK_LINK,
   };
 }

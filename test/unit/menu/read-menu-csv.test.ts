@@ -20,6 +20,7 @@ describe("layouts of one dish", () => {
     ["qualified headers", "Category *,Name of the Item (English),Price (incl. GST)\nStarters,Tikka,1250"],
     ["Hindi headers", "श्रेणी,व्यंजन का नाम,क़ीमत\nStarters,Tikka,१२५०"],
     ["semicolons and decimal commas", "Category;Item;Price\nStarters;Tikka;1.250,00"],
+    ["spaces before quotes", 'Category, Item, Price\nStarters, "Tikka", "₹1,250"'],
     ["tabs", "Category\tItem\tPrice\nStarters\tTikka\t₹1,250"],
     ["a byte order mark and CRLF", '\uFEFF"Category","Item","Price"\r\n"Starters","Tikka","Rs. 1,250/-"\r\n'],
     [
@@ -95,6 +96,7 @@ describe("portions", () => {
     ["Price beside Half", "Item,Price,Half Price\nBiryani,300,180"],
     ["a header on two rows", "Item,Price,\n,Half,Full\nBiryani,180,300"],
     ["two prices in one cell", "Item,Rate (Half/Full)\nBiryani,180 / 300"],
+    ["variation prices", "Item,Price,Variation,Variation Price\nBiryani,0,Half,180\n,,Full,300"],
     ["one row per portion", "Item,Size,Price\nBiryani,Half,180\n,Full,300"],
   ])("%s become a required group", (_, text) => {
     expect(readFirstDish(text)).toMatchObject({

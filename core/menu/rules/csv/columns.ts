@@ -36,7 +36,8 @@ const ITEM_CODE = /^[A-Z]{0,4}[-_]?\d+\.?$/;
 const UNLABELED_GROUP_MATCH: HeaderMatch = { field: "type", rank: WEAK_RANK };
 
 function isPriceLabel(label: string): boolean {
-  return matchHeaderLabel(label)?.field === "price" || parsePortionNames(label).length > 0;
+  const field = matchHeaderLabel(label)?.field;
+  return field === "price" || field === "portionPrice" || parsePortionNames(label).length > 0;
 }
 
 function isText(cell: string): boolean {
@@ -87,15 +88,24 @@ function classifyColumns(
   return { candidates: sortBy(candidates, ["rank", "index"]), portionColumns };
 }
 
-/** Two prices of one rank are ambiguous. Two equal name labels mean that two tables stand side by side. */
+/** Names and prices that alternate belong to tables that stand side by side. */
+function findSideBySideColumns(candidates: readonly Candidate[]): Candidate[] {
+  const columns = sortBy(
+    candidates.filter(({ field, rank }) => (field === "name" || field === "price") && rank < WEAK_RANK),
+    ["index"],
+  );
+  return /name,price,(name,)+price/.test(columns.map(({ field }) => field).join()) ? columns : [];
+}
+
 function findAmbiguousLabels(candidates: readonly Candidate[]): string[] {
   const prices = candidates.filter(({ field }) => field === "price");
   const names = candidates.filter(({ field }) => field === "name");
-  const rivalGroups = [
+  const conflictGroups = [
+    findSideBySideColumns(candidates),
     names.filter(({ label }) => normalizeName(label) === normalizeName(names[0]?.label ?? "")),
     prices.filter(({ rank }) => rank === prices[0]?.rank),
   ];
-  return rivalGroups.flatMap((rivals) => (rivals.length > 1 ? rivals.map(({ label }) => label) : []));
+  return conflictGroups.find(({ length }) => length > 1)?.map(({ label }) => label) ?? [];
 }
 
 /** Accounting exports label the name "Description". It then precedes the price and any unknown text column. */
@@ -119,6 +129,7 @@ export function readHeader(header: SheetRow, sampleRows: readonly SheetRow[]): C
   );
   const indexes: Columns["indexes"] = {};
   for (const { field, index } of usableCandidates) indexes[field] ??= index;
+  indexes.price ??= indexes.portionPrice;
   if (indexes.name === undefined && isDescriptionTheName(indexes, sampleRows)) {
     indexes.name = indexes.description;
     delete indexes.description;

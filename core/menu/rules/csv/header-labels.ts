@@ -21,6 +21,7 @@ const LABELS_BY_FIELD = {
   isVeg: "veg, vegetarian, वेज, शाकाहारी",
   available: "available, availability, active, enabled, status, उपलब्ध",
   portion: "portion, portion size, size, variation name, variation, variant name, variant, पोर्शन, साइज",
+  portionPrice: "variation price, variant price, portion price",
   modifiers: "modifiers, modifier groups",
 };
 export type Field = keyof typeof LABELS_BY_FIELD;

@@ -49,7 +49,7 @@ function nameUnlabeledPortion(amount: number, portions: readonly PortionPrice[])
 export function readPrices(row: BodyRow, currency: string): PortionPrice[] {
   const { indexes, portionColumns } = row.columns;
   const portions = portionColumns.flatMap((column) => readPortionColumn(row, column, currency));
-  const amount = parsePriceCell(getCell(row, indexes.price), currency);
+  const amount = parsePriceCell(getCell(row, indexes.portionPrice) || getCell(row, indexes.price), currency);
   if (amount === null) return portions;
   if (portions.length === 0) return [{ name: getCell(row, indexes.portion), amount }];
   if (amount === 0 || portions.some((portion) => portion.amount === amount)) return portions;

@@ -12,11 +12,13 @@ export const NON_TEXT_PATTERN = /^'*([=+\-@"]|\d[\d\s.,:/%-]*$)/;
 /** Zero-width joiners are kept, because Indic scripts need them. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const MAX_COLUMN_COUNT = 256;
+/** Longer than any valid cell, so a truncated cell still fails validation. */
+const MAX_CELL_LENGTH = 65_536;
 const DITTO_MARK = /^\s*(["”〃]|-do-)\s*$/i;
 const BLANK_OR_RULE_PATTERN = /^[-=_*:]*$/;
 
 function cleanCell(cell: string): string {
-  const text = cell.replace(INVISIBLE_CHARACTERS, "").normalize("NFC").trim();
+  const text = cell.replace(INVISIBLE_CHARACTERS, "").normalize("NFC").trim().slice(0, MAX_CELL_LENGTH);
   if (text.startsWith("'") && NON_TEXT_PATTERN.test(text)) return text.slice(1);
   return /^=?"([^"]*)"$/.exec(text)?.[1] ?? text;
 }
