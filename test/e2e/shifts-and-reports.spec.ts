@@ -15,6 +15,7 @@ import {
   createTestId,
   linkStock,
 } from "../support/sample-data";
+import { testPorts } from "../support/test-stack";
 import { expect, test } from "./fixtures";
 import { expectNoAccessibilityViolations, getButton, getSheet, getText, openFromHub } from "./screens/common";
 import { getHomeTile, getTodayRevenue, openCloseShift } from "./screens/home";
@@ -81,6 +82,26 @@ test("Home follows service live, and flags an excess payment", async ({ restaura
 
   await getButton(page, /^1 excess payment/).click();
   await expect(page).toHaveURL("/payment-review");
+});
+
+test("Home shows its saved figures after a restart with no server", async ({ restaurant, openDevice }) => {
+  await orderDal(restaurant);
+  await payForDal(restaurant);
+  const page = await openDevice(restaurant.getEmail("manager"));
+  await expect(getTodayRevenue(page)).toContainText("₹262.50");
+
+  const restartedPage = await page.context().newPage();
+  const serverPorts = [testPorts.firestore, testPorts.functions];
+  await restartedPage.route(
+    ({ port }) => serverPorts.includes(Number(port)),
+    (route) => route.abort(),
+  );
+
+  // The first page saves its results after a short delay.
+  await expect(async () => {
+    await restartedPage.goto("/home");
+    await expect(getTodayRevenue(restartedPage)).toContainText("₹262.50");
+  }).toPass();
 });
 
 test("a shift with a float and a pay-out closes short and shows its summary", async ({
@@ -164,7 +185,10 @@ test("a Mumbai restaurant's report has the same figures on a phone set to New Yo
   const page = await openDevice(restaurant.getEmail("owner"), { timezoneId: "America/New_York" });
   await openFromHub(page, "Reports");
 
-  await page.getByRole("radio", { name: "Yesterday" }).click();
+  await getButton(page, "Choose dates").click();
+  for (const label of ["From", "To"])
+    await getSheet(page).getByLabel(label, { exact: true }).fill("2027-01-08");
+  await getButton(page, "Show report").click();
 
   await expect(getText(page, "Friday, 8 Jan 2027")).toBeVisible();
   await expect(page.getByTestId("report-revenue")).toContainText("₹262.50");

@@ -9,35 +9,41 @@ import { EmptyCard } from "@/presentation/reports/components/empty-card";
 import { StatusBadge } from "@/presentation/shared/components/status-badge";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
-import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import type { Query } from "@/core/common/query";
+import { useLiveQueries } from "@/presentation/sync/hooks/use-live-queries";
+import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { ListGroup, ListRow } from "@/presentation/theme/components/list-row";
 import { Section } from "@/presentation/theme/components/section";
+
+const REVIEW_QUERIES: Query[] = [paymentsNeedingReviewQuery, flaggedTabsQuery, flaggedLinesQuery];
+
+/** Renders only when every review query has loaded and is empty. */
+export function EmptyReviewCard(): ReactElement | null {
+  const { t } = useTranslation("home");
+  const isEmpty = useLiveQueries(REVIEW_QUERIES).every(
+    ({ status, documents }) => status === "ready" && documents.length === 0,
+  );
+  return isEmpty ? <EmptyCard icon="checkmark-circle-outline" message={t("review.empty")} /> : null;
+}
 
 export function ReviewSection(): ReactElement | null {
   const { t } = useTranslation("home");
   const formatMoney = useFormatMoney();
-  const payments = useLiveQuery(paymentsNeedingReviewQuery);
-  const tabs = useLiveQuery(flaggedTabsQuery);
-  const lines = useLiveQuery(flaggedLinesQuery);
-  const results = [payments, tabs, lines];
+  const payments = useDocuments(paymentsNeedingReviewQuery);
+  const tabs = useDocuments(flaggedTabsQuery);
+  const lines = useDocuments(flaggedLinesQuery);
+  if (payments.length + tabs.length + lines.length === 0) return null;
 
-  if (results.every(({ documents }) => documents.length === 0)) {
-    if (results.some(({ status }) => status !== "ready")) return null;
-    return <EmptyCard icon="checkmark-circle-outline" message={t("review.empty")} />;
-  }
-  const [unknownLines, offlineLines] = partition(
-    lines.documents,
-    ({ reviewFlag }) => reviewFlag === "unknownItem",
-  );
+  const [unknownLines, offlineLines] = partition(lines, ({ reviewFlag }) => reviewFlag === "unknownItem");
   return (
     <Section title={t("review.title")} action={<StatusBadge status="needsReview" />}>
       <ListGroup>
-        {payments.documents.length > 0 && (
+        {payments.length > 0 && (
           <ListRow
             icon="cash-outline"
-            title={t("review.payments", { count: payments.documents.length })}
+            title={t("review.payments", { count: payments.length })}
             subtitle={t("review.paymentsDetail", {
-              amount: formatMoney(sumBy(payments.documents, getUnrefundedExcess)),
+              amount: formatMoney(sumBy(payments, getUnrefundedExcess)),
             })}
             onPress={() => router.navigate("/payment-review")}
           />
@@ -49,7 +55,7 @@ export function ReviewSection(): ReactElement | null {
             onPress={() => router.navigate("/delivery")}
           />
         )}
-        {tabs.documents.map((tab) => (
+        {tabs.map((tab) => (
           <ListRow
             key={tab.id}
             icon="flag-outline"

@@ -13,7 +13,7 @@ import { useLiveValue } from "@/presentation/sync/hooks/use-live-query";
 import { Section } from "@/presentation/theme/components/section";
 import { CurrentShiftRow } from "../components/current-shift-row";
 import { RevenueCard } from "../components/revenue-card";
-import { ReviewSection } from "../components/review-section";
+import { EmptyReviewCard, ReviewSection } from "../components/review-section";
 import { ServiceTiles } from "../components/service-tiles";
 import { SetupChecklist } from "../components/setup-checklist";
 
@@ -36,9 +36,10 @@ export function HomeScreen(): ReactElement {
     >
       {!restaurant.hasSales && <SetupChecklist />}
       <RevenueCard today={today} totals={totals} />
+      <ReviewSection />
       <ServiceTiles orderCount={totals?.orders ?? null} />
       <CurrentShiftRow />
-      <ReviewSection />
+      <EmptyReviewCard />
       {bestSellers && (
         <Section title={t("topDishes.title")}>
           {bestSellers.length > 0 ? (

@@ -23,7 +23,8 @@ interface ColumnChartProps {
 function calculateAxisStep(maxValue: number): number {
   const exactStep = Math.max(1, maxValue / SECTION_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(exactStep));
-  return Math.ceil(exactStep / magnitude) * magnitude;
+  const increment = Math.max(1, magnitude / 2);
+  return Math.ceil(exactStep / increment) * increment;
 }
 
 function formatAxisValue(value: number): string {
@@ -31,9 +32,9 @@ function formatAxisValue(value: number): string {
   return value >= 1000 ? `${value / 1000}k` : String(value);
 }
 
-/** Centred on its column, and wider than the column when that is narrow. */
+/** Centred on its column, and wider than it, so that the text wraps only at a line break. */
 function ColumnLabel({ label, columnWidth }: { label: string; columnWidth: number }): ReactElement {
-  const width = Math.max(columnWidth, MIN_LABEL_WIDTH);
+  const width = columnWidth + MIN_LABEL_WIDTH;
   return (
     <View style={{ width, marginLeft: (columnWidth - width) / 2 }}>
       <AppText maxFontSizeMultiplier={1} style={[AXIS_TEXT_STYLE, tw`text-center`]}>
@@ -53,6 +54,12 @@ export function ColumnChart({ title, columns }: ColumnChartProps): ReactElement 
   const labelInterval = Math.ceil(MIN_LABEL_WIDTH / columnWidth);
   const maxValue = Math.max(...columns.map(({ value }) => value));
   const axisStep = calculateAxisStep(maxValue);
+  // `initialSpacing` applies once on a phone and twice in a browser, so an empty bar provides the offset.
+  const leadingSpacer: barDataItem = {
+    value: 0,
+    barWidth: (columnWidth - barWidth) / 2,
+    spacing: edgePadding,
+  };
   const bars = columns.map(({ label, value }, index): barDataItem => ({
     value: Math.max(0, value),
     frontColor: value === maxValue ? COLORS.primary : COLORS.subtle,
@@ -69,12 +76,12 @@ export function ColumnChart({ title, columns }: ColumnChartProps): ReactElement 
     >
       {plotWidth > 0 && (
         <BarChart
-          data={bars}
+          data={[leadingSpacer, ...bars]}
           width={plotWidth}
           height={PLOT_HEIGHT}
           barWidth={barWidth}
           spacing={columnWidth - barWidth}
-          initialSpacing={edgePadding + (columnWidth - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           barBorderTopLeftRadius={barWidth / 4}
           barBorderTopRightRadius={barWidth / 4}

@@ -18,16 +18,18 @@ export function MeterRow({ title, detail, amount, value, maxValue }: MeterRowPro
   const fillPercent = value > 0 ? (value * 100) / maxValue : 0;
   return (
     <View accessible style={tw`gap-2`}>
-      <View style={tw`flex-row items-start gap-4`}>
-        <View style={tw`flex-1`}>
-          <AppText weight="medium">{title}</AppText>
-          {detail ? (
-            <AppText variant="secondary" color="muted">
-              {detail}
-            </AppText>
-          ) : null}
+      <View>
+        <View style={tw`flex-row gap-4`}>
+          <AppText weight="medium" style={tw`flex-1`}>
+            {title}
+          </AppText>
+          <AppText weight="medium">{formatMoney(amount)}</AppText>
         </View>
-        <AppText weight="medium">{formatMoney(amount)}</AppText>
+        {detail ? (
+          <AppText variant="secondary" color="muted">
+            {detail}
+          </AppText>
+        ) : null}
       </View>
       <View style={tw`h-1 overflow-hidden rounded-full bg-surface`}>
         <View style={[tw`h-1 rounded-full bg-primary`, { width: `${fillPercent}%` }]} />

@@ -19,7 +19,7 @@ export function SourceSection({ totals }: { totals: SalesTotals }): ReactElement
       <Card>
         <ColumnChart
           title={t("sections.bySource")}
-          columns={rows.map(({ label, orders }) => ({ label, value: orders }))}
+          columns={rows.map(({ label, orders }) => ({ label: label.replace(" ", "\n"), value: orders }))}
         />
         <AmountList
           rows={rows.map(({ label, orders, amount }) => ({

@@ -1,6 +1,7 @@
 import { sumBy } from "es-toolkit";
 import { expect, test } from "vitest";
 import { Transaction } from "@/core/common/transaction";
+import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
 import { shiftCollection } from "@/core/ledger/models/shift.model";
 import { getTodayTotalsQuery } from "@/core/ledger/queries/report.queries";
 import { listDates } from "@/core/ledger/rules/date-range";
@@ -40,6 +41,11 @@ function recountDates(from: string, to = from) {
   return recountPeriod((time) => getMumbaiBusinessDate(time) >= from && getMumbaiBusinessDate(time) <= to);
 }
 
+/** A corrected payment can leave its first method at 0, which is the same figure as no entry. */
+function fillMissingMethods(totals: SalesTotals) {
+  return { ...totals, byMethod: { cash: 0, card: 0, upi: 0, ...totals.byMethod } };
+}
+
 test("the month of service exercises every counter", () => {
   expect(Object.values(recountDates(SERVICE_RANGE.from, SERVICE_RANGE.to))).not.toContain(0);
 });
@@ -65,7 +71,12 @@ test("every shift's figures equal the recount", () => {
   for (const shift of restaurant.listDocuments(shiftCollection)) {
     const recount = recountPeriod((_, shiftId) => shiftId === shift.id);
 
-    expect(shift.totals).toEqual({ ...recount, byItem: {}, byDate: {}, byHour: {} });
+    expect(fillMissingMethods(shift.totals)).toEqual({
+      ...fillMissingMethods(recount),
+      byItem: {},
+      byDate: {},
+      byHour: {},
+    });
   }
 });
 
