@@ -13,6 +13,7 @@ const WARM_PROCESS_COUNTS = { executeCommands: 3, callProcedure: 1 };
 interface StackOptions {
   portOffset: number;
   host?: string;
+  functionsEntry?: string;
   dataDirectory?: string;
   /** Rebuilds the Functions when their source changes. */
   watchesFunctions?: boolean;
@@ -41,6 +42,7 @@ async function warmFunctions(ports: StackPorts): Promise<void> {
 export async function startStack({
   portOffset,
   host = "127.0.0.1",
+  functionsEntry = "dev/functions-entry.ts",
   dataDirectory,
   watchesFunctions,
 }: StackOptions): Promise<Stack> {
@@ -57,10 +59,7 @@ export async function startStack({
     for (const cleanup of cleanups.splice(0)) await cleanup();
   };
   try {
-    const buildContext = await bundleFunctions(
-      "dev/functions-entry.ts",
-      path.join(stackDirectory, "functions"),
-    );
+    const buildContext = await bundleFunctions(functionsEntry, path.join(stackDirectory, "functions"));
     cleanups.push(() => buildContext.dispose());
     cleanups.push(await startDevServer(host, ports, services));
     cleanups.push(await startEmulators({ host, portOffset, stackDirectory, dataDirectory }));

@@ -13,9 +13,14 @@ jest.mock("expo-crypto", () => ({
   getRandomValues: jest.requireActual<typeof import("node:crypto")>("node:crypto").randomFillSync,
 }));
 
+jest.mock("expo-audio", () => ({}));
+
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
 
 // The test renderer has no layout, and FlashList renders no rows in a viewport of size 0.
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual<typeof import("react-native")>("react-native").FlatList,
 }));
+
+// The router's testing library installs a partial mock, on which the bottom sheet cannot run.
+jest.dontMock("react-native-reanimated");

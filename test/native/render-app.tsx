@@ -1,8 +1,9 @@
-import { renderRouter } from "expo-router/testing-library";
+import { router, type Href } from "expo-router";
+import { act, renderRouter } from "expo-router/testing-library";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { createSpeechRecognizer } from "@/helpers/adapters/speech/speech-recognizer";
-import { AppRoot } from "@/presentation/shell/components/app-root";
+import { AppRoot, createAppQueryClient } from "@/presentation/shell/components/app-root";
 import { MemoryBackend } from "../support/memory-backend";
 import { MemoryRestaurant } from "../support/memory-restaurant";
 import { buildCashPayment, buildLine, buildTableOrder, linkStock } from "../support/sample-data";
@@ -18,14 +19,22 @@ export function createBusyRestaurant() {
   return restaurant;
 }
 
-export function renderApp(restaurant: MemoryRestaurant, userId: string | null, initialUrl: string) {
+export function renderApp(restaurant: MemoryRestaurant, userId: string | null) {
   const services = {
     backend: new MemoryBackend(restaurant, userId),
     functionsUrl: "http://127.0.0.1",
     speechRecognizer: createSpeechRecognizer(),
   };
+  const queryClient = createAppQueryClient();
   return renderRouter("app", {
-    initialUrl,
-    wrapper: ({ children }) => <AppRoot services={services}>{children}</AppRoot>,
+    wrapper: ({ children }) => (
+      <AppRoot services={services} queryClient={queryClient}>
+        {children}
+      </AppRoot>
+    ),
   });
+}
+
+export function navigateTo(href: string) {
+  return act(async () => router.navigate(href as Href));
 }

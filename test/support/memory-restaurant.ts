@@ -2,7 +2,7 @@ import { unwrapOutcome, type Command, type Outcome } from "@/core/common/command
 import type { Role } from "@/core/common/permissions";
 import type { Restaurant } from "@/core/restaurant/models/restaurant.model";
 import { MemorySource } from "@/dev/demo/memory-source";
-import { createRestaurantWithStaff } from "@/dev/demo/seed-restaurant";
+import { createRestaurantWithStaff } from "@/dev/demo/create-restaurant";
 import { createDeviceCommandPlanner } from "@/functions/commands/plan-device-command";
 import { addSampleData, createTestId } from "./sample-data";
 

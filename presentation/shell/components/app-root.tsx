@@ -20,10 +20,14 @@ import { EmptyState } from "@/presentation/theme/components/empty-state";
 
 export interface AppRootProps {
   services: AppServices | { missingSettingNames: string[] };
+  queryClient: QueryClient;
   children: ReactNode;
 }
 
-const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: "always", retry: false } } });
+/** It must outlive the root component, which Android remounts, because it holds the one running sync client. */
+export function createAppQueryClient(): QueryClient {
+  return new QueryClient({ defaultOptions: { queries: { networkMode: "always", retry: false } } });
+}
 
 async function startSyncClient({ backend }: AppServices): Promise<SyncClient> {
   const storage = await openDeviceStorage();
@@ -55,7 +59,7 @@ function AppLoader({
     queryKey: ["initializeApp"],
     queryFn: () => initializeApp(services),
     staleTime: Infinity,
-    gcTime: 0,
+    gcTime: Infinity,
   });
   useEffect(() => {
     if (!isPending) hideSplashScreen();
@@ -82,7 +86,7 @@ function MissingSettings({ names }: { names: string[] }): ReactElement {
   );
 }
 
-export function AppRoot({ services, children }: AppRootProps): ReactElement {
+export function AppRoot({ services, queryClient, children }: AppRootProps): ReactElement {
   if ("missingSettingNames" in services) return <MissingSettings names={services.missingSettingNames} />;
   return (
     <QueryClientProvider client={queryClient}>

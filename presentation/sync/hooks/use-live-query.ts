@@ -6,7 +6,7 @@ import type { LiveResult } from "@/core/sync/live-queries";
 import { useRestaurantClient } from "../context/restaurant-context";
 
 // The default scheduler is a timer, which can delay an optimistic update by a frame.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 /** The component renders when the selected value changes identity. Keep `selectValue` stable if it allocates. */
 export function useLiveValue<T extends Entity, Value>(
