@@ -12,6 +12,7 @@ import { readQuery } from "@/functions/store/read-query";
 import { runTransaction } from "@/functions/store/run-transaction";
 import { DEMO_RESTAURANT_ID } from "./demo-logins";
 import { DEMO_MENU } from "./demo-menu";
+import { seedDemoDeliveryLinks } from "./seed-delivery";
 import { seedDemoHistory } from "./seed-history";
 import { seedRestaurant } from "./seed-restaurant";
 
@@ -85,4 +86,5 @@ export async function seedDemoRestaurant(services: FunctionServices): Promise<vo
     createTables(transaction);
   });
   await seedDemoHistory(services, userIds);
+  await seedDemoDeliveryLinks(services);
 }
