@@ -1,6 +1,11 @@
-import { isEqual, throttle } from "es-toolkit";
+import { isEqual, omit, throttle } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { accountSchema, getCurrentMembership, type Account } from "@/core/auth/models/account.model";
+import {
+  accountSchema,
+  getCurrentMembership,
+  type Account,
+  type Membership,
+} from "@/core/auth/models/account.model";
 import { syncAccountProcedure } from "@/core/auth/procedures/auth.procedures";
 import type { Unsubscribe } from "./backend";
 import { callProcedure } from "./call-procedure";
@@ -21,6 +26,12 @@ export interface UserSessionState {
   account: Account | null;
   /** `null` when the user has no current restaurant. */
   restaurantClient: RestaurantClient | null;
+}
+
+/** The part of the account that a `RestaurantClient` depends on. */
+function getClientIdentity(account: Account): Omit<Membership, "restaurantName"> | null {
+  const membership = getCurrentMembership(account);
+  return membership && omit(membership, ["restaurantName"]);
 }
 
 /** A signed-in user. The outbox belongs here, so it keeps sending after access to a restaurant ends. */
@@ -121,7 +132,7 @@ export class UserSession {
     const previousAccount = this.store.getState().account;
     if (isEqual(account, previousAccount)) return;
     const membership = getCurrentMembership(account);
-    if (previousAccount && isEqual(membership, getCurrentMembership(previousAccount))) {
+    if (previousAccount && isEqual(getClientIdentity(account), getClientIdentity(previousAccount))) {
       this.store.setState({ account });
       return;
     }

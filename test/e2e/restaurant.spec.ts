@@ -14,8 +14,9 @@ import {
   openNavigationTab,
 } from "./screens/common";
 import { getTable } from "./screens/floor";
+import { submitSheet } from "./screens/forms";
 import { createRestaurant } from "./screens/sign-in";
-import { expectNavigationTabs, submitSheet } from "./screens/team";
+import { expectNavigationTabs } from "./screens/team";
 
 test("the owner edits the details of a restaurant whose currency is locked", async ({ openDevice }) => {
   const restaurant = await EmulatorRestaurant.createEmpty({ hasSales: true });

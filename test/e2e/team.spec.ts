@@ -4,6 +4,7 @@ import { createTestEmail } from "../support/test-users";
 import { expect, test } from "./fixtures";
 import { expectNoAccessibilityViolations, getButton, getText, openFromHub } from "./screens/common";
 import { getTable } from "./screens/floor";
+import { submitSheet } from "./screens/forms";
 import { signInWithMailedCode } from "./screens/sign-in";
 import {
   changeRole,

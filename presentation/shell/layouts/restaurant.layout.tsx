@@ -1,7 +1,8 @@
 import { PortalProvider } from "@gorhom/portal";
 import { Redirect, Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { getRestaurantQuery } from "@/core/restaurant/queries/restaurant.queries";
+import type { RestaurantClient } from "@/core/sync/restaurant-client";
 import { PushAlerts } from "@/presentation/alerts/components/push-alerts";
 import { LoadingScreen } from "@/presentation/auth/screens/loading.screen";
 import {
@@ -28,17 +29,20 @@ function RestaurantStack(): ReactElement {
   );
 }
 
-/** Requires a current restaurant. Every screen remounts when the restaurant or the role changes. */
-export function RestaurantLayout(): ReactElement {
-  const { account, restaurantClient: client } = useStore(useSession().store);
-  if (!account) return <LoadingScreen status="loading" />;
-  if (!client) return <Redirect href="/welcome" />;
+function RestaurantProvider({ client }: { client: RestaurantClient }): ReactElement {
+  const [initialClient] = useState(client);
+  // Mounted screens observe the first client's cache. Welcome unmounts them and redirects to the first tab.
+  if (client !== initialClient) return <Redirect href="/welcome" />;
   return (
-    <RestaurantClientContext
-      key={`${client.restaurantId}/${client.actor.role}/${client.actor.name}`}
-      value={client}
-    >
+    <RestaurantClientContext value={client}>
       <RestaurantStack />
     </RestaurantClientContext>
   );
+}
+
+/** Requires a current restaurant. A change of restaurant, role or staff name leads to the first tab. */
+export function RestaurantLayout(): ReactElement {
+  const { account, restaurantClient: client } = useStore(useSession().store);
+  if (!account) return <LoadingScreen status="loading" />;
+  return client ? <RestaurantProvider client={client} /> : <Redirect href="/welcome" />;
 }

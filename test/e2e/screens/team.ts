@@ -1,13 +1,9 @@
 import { expect, type Page } from "@playwright/test";
-import { getButton, getSheet } from "./common";
-
-export async function submitSheet(page: Page, label: string) {
-  await getButton(getSheet(page), label).click();
-  await expect(page.getByRole("dialog")).toHaveCount(0);
-}
+import { getButton } from "./common";
+import { selectRadio, submitSheet } from "./forms";
 
 function selectRole(page: Page, roleName: string) {
-  return page.getByRole("radio", { name: new RegExp(`^${roleName} `) }).click();
+  return selectRadio(page, new RegExp(`^${roleName} `));
 }
 
 export async function sendInvitation(page: Page, email: string, roleName: string) {
