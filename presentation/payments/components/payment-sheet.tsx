@@ -44,7 +44,7 @@ export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetP
   const [amountDue, setAmountDue] = useState(currentAmountDue);
   const [paymentId] = useState(createId);
   const [method, setMethod] = useState<StaffMethod>("cash");
-  const [upiMode, setUpiMode] = useState(settings.upiMode);
+  const [isProviderBypassed, setIsProviderBypassed] = useState(false);
 
   const isPart = splitIndex !== null;
   const form = useZodForm(createPaymentFormSchema(method, currency, isPart ? amountDue : 1, amountDue), {
@@ -67,7 +67,7 @@ export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetP
     if (isStored) onPaid(tender.method === "cash" ? tender.tendered - amount : 0);
   });
 
-  const usesProvider = method === "upi" && upiMode === "provider";
+  const usesProvider = method === "upi" && settings.upiMode === "provider" && !isProviderBypassed;
   return (
     <GuardedSheet
       title={isPart ? formatPartName(splitIndex) : formatTabTitle(tab.type, tab.label)}
@@ -102,7 +102,7 @@ export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetP
           splitIndex={splitIndex}
           isSettled={currentAmountDue === 0}
           onPaid={() => onPaid(0)}
-          onUseUpiId={settings.upiId ? () => setUpiMode("manual") : undefined}
+          onUseUpiId={settings.upiId ? () => setIsProviderBypassed(true) : undefined}
         />
       )}
     </GuardedSheet>

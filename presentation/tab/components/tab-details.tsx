@@ -1,6 +1,8 @@
-import { useState, type ReactElement } from "react";
+import { Portal } from "@gorhom/portal";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, type ScrollView } from "react-native";
+import { getBusinessDate } from "@/core/common/time";
 import { tabContactCollection, type Tab } from "@/core/orders/models/tab.model";
 import { playHaptic } from "@/helpers/adapters/haptics";
 import { BillSheet } from "@/presentation/bill/components/bill-sheet";
@@ -11,7 +13,7 @@ import { RefundList } from "@/presentation/payments/components/refund-list";
 import { SplitParts } from "@/presentation/payments/components/split-parts";
 import { SplitSheet } from "@/presentation/payments/components/split-sheet";
 import { Screen } from "@/presentation/shared/components/screen";
-import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
+import { useBusinessDate, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatClockTime, formatDateTime } from "@/presentation/shared/lib/format-time";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
 import { useLiveDocument } from "@/presentation/sync/hooks/use-live-query";
@@ -27,33 +29,43 @@ type OpenSheet = { kind: "bill" | "split" } | { kind: "payment"; splitIndex: num
 
 function useTabSubtitle(tab: Tab): string {
   const { t } = useTranslation("floor");
-  const { timezone } = useRestaurant();
+  const restaurant = useRestaurant();
+  const isFromToday = useBusinessDate() === getBusinessDate(tab.openedAt, restaurant);
+  const formatOpenedAt = isFromToday ? formatClockTime : formatDateTime;
   const { document: contact } = useLiveDocument(tabContactCollection, tab.id);
   return [
     tab.covers > 0 && t("covers.count", { count: tab.covers }),
     contact?.phone,
     tab.waiterName,
-    tab.closedAt === null ? formatClockTime(tab.openedAt, timezone) : formatDateTime(tab.closedAt, timezone),
+    formatOpenedAt(tab.openedAt, restaurant.timezone),
   ]
     .filter(Boolean)
     .join(" · ");
 }
 
 export function TabDetails({ tab }: { tab: Tab }): ReactElement {
+  const showsParts = tab.state === "open" && tab.balance > 0 && tab.split !== null;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [changeAmount, setChangeAmount] = useState(0);
-  const { isTouchBlocked, blockTouches } = useTouchBlock();
+  const { isTouchBlocked, blockTouches } = useTouchBlock(showsParts);
+  const scrollRef = useRef<ScrollView>(null);
 
   const closeSheet = (): void => setSheet(null);
-  const openPaymentSheet = (splitIndex: number | null): void => setSheet({ kind: "payment", splitIndex });
-  const handleSaved = (): void => {
+  const openPaymentSheet = (splitIndex: number | null): void => {
+    blockTouches();
+    setChangeAmount(0);
+    setSheet({ kind: "payment", splitIndex });
+  };
+  const handleSplitSaved = (): void => {
     blockTouches();
     closeSheet();
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   };
   const handlePaid = (change: number): void => {
-    playHaptic();
+    blockTouches();
+    closeSheet();
     setChangeAmount(change);
-    handleSaved();
+    playHaptic();
   };
 
   return (
@@ -64,10 +76,11 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
       headerActions={<TabActionsButton tab={tab} />}
     >
       <TabLayout
+        scrollRef={scrollRef}
         summary={
           <>
             <TabHero tab={tab} />
-            {tab.state === "open" && tab.balance > 0 && tab.split && (
+            {showsParts && (
               <SplitParts tab={tab} onPaid={() => handlePaid(0)} onOpenPayment={openPaymentSheet} />
             )}
           </>
@@ -90,10 +103,14 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
           />
         }
       />
-      {isTouchBlocked && <Pressable aria-hidden tabIndex={-1} style={tw`absolute inset-0`} />}
+      {isTouchBlocked && (
+        <Portal>
+          <Pressable aria-hidden tabIndex={-1} style={tw`absolute inset-0 z-10`} />
+        </Portal>
+      )}
       {sheet?.kind === "bill" && <BillSheet tab={tab} onClose={closeSheet} />}
       {sheet?.kind === "split" && tab.state === "open" && (
-        <SplitSheet tab={tab} onSaved={handleSaved} onClose={closeSheet} />
+        <SplitSheet tab={tab} onSaved={handleSplitSaved} onClose={closeSheet} />
       )}
       {sheet?.kind === "payment" && (
         <PaymentSheet tab={tab} splitIndex={sheet.splitIndex} onPaid={handlePaid} onClose={closeSheet} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
 import { useIsTablet } from "@/presentation/theme/hooks/use-is-tablet";
 import { tw } from "@/presentation/theme/lib/tw";
@@ -8,24 +8,26 @@ interface TabLayoutProps {
   order: ReactNode;
   totals: ReactNode;
   footer: ReactNode;
+  /** Receives the column that holds `summary`. */
+  scrollRef: Ref<ScrollView>;
 }
 
-function Column({ children }: { children: ReactNode }): ReactElement {
+function Column({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }): ReactElement {
   return (
-    <ScrollView tabIndex={0} style={tw`flex-1`} contentContainerStyle={tw`gap-4 px-4 pb-6 pt-2`}>
+    <ScrollView ref={ref} tabIndex={0} style={tw`flex-1`} contentContainerStyle={tw`gap-4 px-4 pb-6 pt-2`}>
       {children}
     </ScrollView>
   );
 }
 
 /** One column on a phone. On a tablet, the order is on the left and the money on the right. */
-export function TabLayout({ summary, order, totals, footer }: TabLayoutProps): ReactElement {
+export function TabLayout({ summary, order, totals, footer, scrollRef }: TabLayoutProps): ReactElement {
   const isTablet = useIsTablet();
   return (
     <View style={tw`flex-1 flex-row`}>
       {isTablet && <Column>{order}</Column>}
       <View style={isTablet ? tw`w-1/2 max-w-120 border-l border-outline` : tw`flex-1`}>
-        <Column>
+        <Column ref={scrollRef}>
           {summary}
           {!isTablet && order}
           {totals}

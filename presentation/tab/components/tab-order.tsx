@@ -5,7 +5,8 @@ import type { Tab } from "@/core/orders/models/tab.model";
 import { TabLines } from "@/presentation/orders/components/tab-lines";
 import { ReturnedLineNotices } from "@/presentation/pos/components/returned-line-notices";
 import { usePosStore } from "@/presentation/pos/store/pos.store";
-import { Button } from "@/presentation/theme/components/button";
+import { Chip } from "@/presentation/theme/components/chip";
+import { Section } from "@/presentation/theme/components/section";
 
 /** Memoized so that opening a sheet does not render every line again. */
 export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElement {
@@ -17,13 +18,14 @@ export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElem
     });
     router.dismissTo("/pos");
   };
+  const canAddDishes = tab.state === "open" && tab.type !== "delivery";
   return (
-    <>
+    <Section
+      title={t("tab.dishes")}
+      action={canAddDishes && <Chip icon="add" label={t("tab.addDishes")} onPress={openPos} />}
+    >
       <ReturnedLineNotices tabId={tab.id} />
       <TabLines tab={tab} />
-      {tab.state === "open" && tab.type !== "delivery" && (
-        <Button variant="outline" icon="add" label={t("tab.addDishes")} onPress={openPos} />
-      )}
-    </>
+    </Section>
   );
 });

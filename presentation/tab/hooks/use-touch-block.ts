@@ -2,9 +2,12 @@ import { useEffect, useState } from "react";
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** A payment changes what is under the finger. Blocking touches briefly stops a double tap from reaching it. */
-export function useTouchBlock(): { isTouchBlocked: boolean; blockTouches: () => void } {
-  const [isTouchBlocked, setIsTouchBlocked] = useState(false);
+/** A tap can put a payment button under the finger. A brief block stops a double tap from pressing it. */
+export function useTouchBlock(isInitiallyBlocked: boolean): {
+  isTouchBlocked: boolean;
+  blockTouches: () => void;
+} {
+  const [isTouchBlocked, setIsTouchBlocked] = useState(isInitiallyBlocked);
   useEffect(() => {
     if (!isTouchBlocked) return;
     const timer = setTimeout(() => setIsTouchBlocked(false), DOUBLE_TAP_INTERVAL_MS);

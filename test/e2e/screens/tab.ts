@@ -1,4 +1,6 @@
 import { expect, type Page } from "@playwright/test";
+import jsQR from "jsqr";
+import { PNG } from "pngjs";
 import { filterActive, getButton, getSheet } from "./common";
 import { getTable } from "./floor";
 
@@ -29,4 +31,43 @@ export async function payCash(page: Page, tendered?: string) {
 
 export async function expectTabPaid(page: Page) {
   await expect(getTabSummary(page).getByText("Paid", { exact: true })).toBeVisible();
+}
+
+export function getSplitParts(page: Page) {
+  return filterActive(page.getByTestId("split-part"));
+}
+
+export function getPayments(page: Page) {
+  return filterActive(page.getByTestId("payment"));
+}
+
+export function getSheetOption(page: Page, name: string | RegExp) {
+  return getSheet(page).getByRole("radio", { name, exact: true });
+}
+
+export async function splitEqually(page: Page, partCount: 2 | 3 | 4 | 5 | 6) {
+  await getButton(page, "Split").click();
+  await getSheetOption(page, String(partCount)).click();
+  await getButton(page, `Split ${partCount} ways`).click();
+}
+
+export async function openPaymentSheet(page: Page, method: "Card" | "UPI") {
+  await getButton(page, "Pay").click();
+  await getSheetOption(page, method).click();
+}
+
+/** Decodes the UPI link from a screenshot, as a guest's camera would see it. */
+export async function scanUpiQr(page: Page) {
+  const { data, width, height } = PNG.sync.read(
+    await page.getByRole("img", { name: "UPI QR code" }).screenshot(),
+  );
+  const code = jsQR(new Uint8ClampedArray(data), width, height);
+  if (!code) throw new Error("The screenshot of the UPI QR code could not be decoded");
+  return code.data;
+}
+
+/** Prints the open bill or credit note, and returns the body of the printed page. */
+export async function printOpenBill(page: Page) {
+  await getButton(getSheet(page), "Print").click();
+  return page.frameLocator("#print-frame").locator("body");
 }
