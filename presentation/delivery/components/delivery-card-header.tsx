@@ -22,7 +22,7 @@ export function DeliveryCardHeader({
   return (
     <View style={tw`flex-row flex-wrap items-center gap-3`}>
       <IconTile icon="bicycle-outline" tone={tone} />
-      <View style={tw`min-w-28 flex-1`}>
+      <View style={tw`min-w-24 flex-1`}>
         <AppText weight="bold">{title}</AppText>
         <AppText variant="secondary" color="muted">
           {subtitle}

@@ -39,6 +39,7 @@ function HoldNotice({ order }: { order: DeliveryOrder }): ReactElement | null {
   if (!order.holdCause) return null;
   const message = t(`holdCauses.${order.holdCause}`, {
     name: order.platformName,
+    orderId: order.externalId,
     dishes: order.soldOutNames.join(", "),
     time: formatDateTime(order.details?.scheduledAt ?? order.receivedAt, timezone),
   });

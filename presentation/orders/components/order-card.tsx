@@ -1,4 +1,4 @@
-import { without } from "es-toolkit";
+import { compact, without } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -54,6 +54,7 @@ function OrderHeading({ order }: { order: InboxOrder }): ReactElement {
   const { t } = useTranslation("orders");
   const formatMoney = useFormatMoney();
   const channelNames = listOrderChannels(order).map((channel) => t(`channels.${channel}`));
+  const personName = order.type === "delivery" ? order.tab?.customerName : order.waiterName;
   return (
     <View style={tw`flex-row items-center gap-3`}>
       <IconTile icon={CHANNEL_ICONS[getOrderChannel(order)]} />
@@ -70,7 +71,7 @@ function OrderHeading({ order }: { order: InboxOrder }): ReactElement {
         </View>
         <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
           <AppText variant="secondary" color="muted" numberOfLines={2} style={tw`shrink`}>
-            {[...channelNames, order.waiterName].join(" · ")}
+            {compact([...channelNames, personName]).join(" · ")}
           </AppText>
           <OrderTime order={order} />
         </View>
