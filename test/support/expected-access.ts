@@ -49,6 +49,7 @@ export const EXPECTED_READERS: Record<string, Role[]> = {
   stockMovements: MANAGERS,
 
   deletedMenuItems: NOBODY,
+  deliverySecrets: NOBODY,
   // Except the user that a registration belongs to.
   devices: NOBODY,
   images: NOBODY,
@@ -71,6 +72,9 @@ export const EXPECTED_COMMAND_ROLES: Record<string, Role[]> = {
   "team.transferOwnership": OWNER,
 
   "bill.saveSettings": MANAGERS,
+  "delivery.linkItem": MANAGERS,
+  "delivery.setLinkEnabled": MANAGERS,
+  "delivery.unlinkItem": MANAGERS,
   "guests.createGeneralQr": MANAGERS,
   "guests.renewQrToken": MANAGERS,
   "guests.saveQrAppearance": MANAGERS,
@@ -128,6 +132,9 @@ export const EXPECTED_COMMAND_ROLES: Record<string, Role[]> = {
   "reservations.save": HOSTS,
   "reservations.seat": HOSTS,
 
+  "delivery.acceptOrder": FLOOR_STAFF,
+  "delivery.declineOrder": FLOOR_STAFF,
+  "delivery.dismissOrder": FLOOR_STAFF,
   "floor.openTable": FLOOR_STAFF,
   "guests.acceptOrder": FLOOR_STAFF,
   "guests.acknowledgeCall": FLOOR_STAFF,
@@ -160,6 +167,9 @@ export const EXPECTED_PROCEDURE_ACCESS: Record<string, Role[] | "anyone" | "anyS
   "billing.verifyPurchase": "anySignedInUser",
   "restaurant.create": "anySignedInUser",
   "restaurant.delete": OWNER,
+  "delivery.connectStore": MANAGERS,
+  "delivery.disconnectStore": MANAGERS,
+  "delivery.pollNow": MANAGERS,
   "photo.suggestDish": MANAGERS,
   "team.inviteStaff": MANAGERS,
   "upi.checkRequest": FLOOR_STAFF,

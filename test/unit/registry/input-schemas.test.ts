@@ -9,8 +9,8 @@ interface SchemaNode {
   schema: z.core.$ZodType;
 }
 
-// `upiId` is a payment address, and `shiftId` is only compared with the open shift's. Neither becomes a path.
-const ID_FIELD_PATTERN = /(\.id|(?<!upi|shift)Id|Ids\[\])$/;
+// The excluded fields never become a path: `shiftId` is only compared, and the others belong to outside services.
+const ID_FIELD_PATTERN = /(\.id|(?<!shift|upi|store|client)Id|Ids\[\])$/;
 const AMOUNT_FIELD_PATTERN = /(amount|price|tendered|float|counted|qty|covers)$/i;
 
 /** Returns `schema` and every schema nested in it. */
