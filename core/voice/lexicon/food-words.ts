@@ -20,13 +20,20 @@ export const FOOD_WORDS = `
   pani paan misal tikka tikki kebab/kabab/kabob seekh/sheekh/sikh/seek shami shahi kofta/kofte korma/kurma
   curry kadhi kadai/karahi/kadahi/karai handi tawa tadka/tarka makhani/makhni makhana masala tandoori
   lachha/laccha rumali/roomali missi saag sarson bharta fry/fried dry gravy grill steam boiled baked stuffed
-  plain/plane/sada mix/mixed mini maxi special thali combo platter raita salad soup sauce salsa dip chutney
+  plain/plane/sada mix/mixed mini double special thali combo platter raita salad soup sauce salsa dip chutney
   noodles chowmein/chaumin manchurian manchow/manchau schezwan/szechuan/sichuan/shezwan/sezwan hakka momo spring
   pizza/pitza pita pasta pesto penne burger sandwich omelette/omelet/omlet/amlet cutlet puff pie tart taco
-  nachos wings rings steak stick maggi waffle falafel
+  nachos wings rings steak stick maggi waffle falafel caesar/ceasar/cesar/seezar
   tea chai/chaay/chaye coffee/kofi/copy/kaapi toffee latte mocha/moka cappuccino/kapuchino/kepechino lassi chaas/chaach
   shake juice soda water cola coke cocoa limca fanta sprite beer wine rum gin mojito/mohito jaljeera
   hot cold ice/iced green red white black brown blue fresh french
   cake pastry brownie cookie kulfi kheer halwa barfi/burfi ladoo/laddu peda jalebi rabri/rabdi jamun gulab
   rasgulla/rosogolla rasmalai falooda phirni payasam rose
+  frankie sizzler shawarma burrito quesadilla panini sub slider bagel croissant muffin donut/doughnut pancake crepe
+  biscuit pudding custard mousse sundae float frappe smoothie milkshake cooler sherbet/sharbat mocktail cocktail shot
+  nuggets fingers bites strips popcorn lollipop patty/patties/pattice dumpling spaghetti macaroni lasagna/lasagne
+  risotto stew shorba salan sabzi/sabji/subzi lababdar jalfrezi vindaloo kolhapuri chettinad/chettinadu afghani
+  achari hyderabadi amritsari mughlai kashmiri goan/goa sukka bhuna pasanda meal bucket basket pickle achar jam
+  syrup powder cone bar chilla/cheela thepla dhokla bhakri malpua
+  galouti/galawati/galauti espresso/expresso medium/midiam piece/pc/pcs litre/liter/ltr/l gram/gm/g
 `;

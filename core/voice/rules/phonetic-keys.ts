@@ -15,16 +15,21 @@ const MEDIAL_SCHWA = /([aāiīuūēōô]n?[^aāiīuūēōô]h{0,2})a(?=[^aāiīu
 /** Respells an English word as it is pronounced in India: "rice" as "rais", "butter" as "battar". */
 const ENGLISH_RULES: RewriteRule[] = [
   [/c(?=[eiy])/g, "s"],
+  [/c(?!c?h)/g, "k"],
   [/d?g(?=e)/g, "j"],
   [/tion/g, "shan"],
   [/ture$/, "char"],
   [/mb$/, "m"],
+  [/alf$/, "af"],
+  [/all$/, "ol"],
   [/a[iy](?![aeiou])/g, "e"],
   [/igh/g, "ai"],
+  [/([^aeiou])i([^aeiou]y)$/, "$1ai$2"],
   [/^([^aeiou]+)(?:y|ie)([ds]?)$/, "$1ai$2"],
   [/([^aeiou])les?$/, "$1al"],
   [/(^|[^aeiou])i([^aeiour])e([ds]?)$/, "$1ai$2$3"],
   [/([^aeiou])a([^aeiou])e([ds]?)$/, "$1e$2$3"],
+  [/([^aeiou])a([^aeiou](?:y|er|on|o))$/, "$1e$2"],
   [/([aeiou][^aeiou]*[^aeioutd])ed$/, "$1d"],
   [/([aeiou][^aeiou]+)e$/, "$1"],
   [/(^|[^aeiou])u(?=[^aeiou]{2}|[^aeiou]$)/g, "$1a"],
@@ -50,7 +55,7 @@ const FOLDING_RULES: RewriteRule[] = [
   [/ee|ie$|ey$|y/g, "i"],
   [/oo|ou/g, "u"],
   [/a[ou]$/, "av"],
-  [/n(?=[bp])/g, "m"],
+  [/m(?=[bp])/g, "n"],
   [/(\D)\1+/g, "$1"],
 ];
 
@@ -58,6 +63,7 @@ const INFLECTION_RULES: RewriteRule[] = [
   [/^(.{2,}[^s])s$/, "$1"],
   [/^(.{2,}(?:ch|sh|o|s|x))es$/, "$1"],
   [/^(.{4,})ed$/, "$1"],
+  [/^(.{2,}i)ya+n$/, "$1"],
   [/^(.{3,})[jz]$/, "$1s"],
 ];
 
@@ -85,6 +91,11 @@ export function getPhoneticKeys(word: string): string[] {
     ? listRomanizations(word).flatMap(listInflections)
     : listInflections(word).flatMap((spelling) => [spelling, applyRules(spelling, ENGLISH_RULES)]);
   return [...new Set([...new Set(spellings)].map((spelling) => applyRules(spelling, FOLDING_RULES)))];
+}
+
+/** Returns the key of two words that are written as one. */
+export function joinPhoneticKeys(first: string, second: string): string {
+  return (first + second).replace(/(\D)\1|([^aeiou])h/, "$1$2").replace(/m(?=[bp])/, "n");
 }
 
 /** The consonants of a phonetic key. A leading vowel is kept, as "a". */

@@ -11,6 +11,7 @@ export function splitWordsAndCommas(text: string): string[] {
     .replace(IGNORED_MARKS, "")
     .replace(/\u0901/g, "\u0902")
     .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .replace(/\b1[/⁄]2\b/g, " half ")
     .replace(/[&+]/g, " and ")
     .replace(/[.;!?।\n]/g, ",");
   return normalizedText.match(WORD_OR_COMMA) ?? [];

@@ -1,8 +1,12 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { IconButton } from "@/presentation/theme/components/button";
 import { SearchField } from "@/presentation/theme/components/search-field";
 import { tw } from "@/presentation/theme/lib/tw";
+import { MicrophonePrompt } from "@/presentation/voice/components/microphone-prompt";
+import { VoiceSheet } from "@/presentation/voice/components/voice-sheet";
+import { useSpeechAccess } from "@/presentation/voice/hooks/use-speech-access";
 
 export function MenuSearchBar({
   value,
@@ -11,10 +15,31 @@ export function MenuSearchBar({
   value: string;
   onChange: (text: string) => void;
 }): ReactElement {
-  const { t } = useTranslation("pos");
+  const { t } = useTranslation(["pos", "voice"]);
+  const { access, markDenied } = useSpeechAccess();
+  const [isVoiceOpen, setIsVoiceOpen] = useState(false);
+  const handleDenied = (): void => {
+    setIsVoiceOpen(false);
+    markDenied();
+  };
   return (
-    <View style={tw`px-4`}>
-      <SearchField label={t("menu.search")} value={value} onChange={onChange} />
+    <View style={tw`gap-2 px-4`}>
+      <View style={tw`flex-row items-center gap-2`}>
+        <View style={tw`flex-1`}>
+          <SearchField label={t("menu.search")} value={value} onChange={onChange} />
+        </View>
+        {access === "available" && (
+          <IconButton
+            icon="mic-outline"
+            variant="primary"
+            label={t("voice:open")}
+            onPress={() => setIsVoiceOpen(true)}
+            style={tw`h-12 w-12`}
+          />
+        )}
+      </View>
+      {access === "denied" && <MicrophonePrompt />}
+      {isVoiceOpen && <VoiceSheet onDenied={handleDenied} onClose={() => setIsVoiceOpen(false)} />}
     </View>
   );
 }
