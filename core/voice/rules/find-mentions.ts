@@ -23,10 +23,8 @@ function hasBoundary(tokens: readonly Token[], start: number, end: number): bool
 function isAccompaniment(tokens: readonly Token[], previous: DishSpan, span: DishSpan): boolean {
   const followsWith = WITH_WORDS.has(tokens[span.start - 1]?.text ?? "");
   if (!followsWith && hasBoundary(tokens, previous.end, span.start)) return false;
-  const followsDegree =
-    tokens[span.start - 1]?.role === "degree" && !INGREDIENTS.has(tokens[span.start - 2]?.text ?? "");
   return (
-    followsDegree ||
+    tokens[span.start - 1]?.text === "extra" ||
     previous.entries
       .flatMap((dish) => findOptionSpans(dish, tokens, { start: previous.end, end: span.end }))
       .some(({ start, end }) => start <= span.start && end === span.end)
@@ -90,7 +88,7 @@ function isNoteWord(
     precedesDegree ||
     continuesList ||
     noteIndexes.has(index - 1) ||
-    WITH_WORDS.has(previous?.text ?? "")
+    (WITH_WORDS.has(previous?.text ?? "") && (next?.role !== "content" || INGREDIENTS.has(next.text)))
   );
 }
 
