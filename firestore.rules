@@ -9,17 +9,13 @@ service cloud.firestore {
     }
 
     match /restaurants/{restaurantId} {
-      function getStaff() {
-        return get(/databases/$(database)/documents/restaurants/$(restaurantId)/staff/$(request.auth.uid)).data;
-      }
-
       // A token stays valid for an hour after a role change, so the Staff record must agree with its claims.
       function hasRole(roles) {
-        return request.auth != null
-          && request.auth.token.get('restaurantId', null) == restaurantId
-          && request.auth.token.get('role', null) in roles
-          && getStaff().active == true
-          && getStaff().role == request.auth.token.role;
+        let staff = get(/databases/$(database)/documents/restaurants/$(restaurantId)/staff/$(request.auth.uid)).data;
+        return staff.active
+          && staff.role in roles
+          && staff.role == request.auth.token.role
+          && restaurantId == request.auth.token.restaurantId;
       }
 
       function isManager() { return hasRole(['owner', 'manager']); }
@@ -29,35 +25,53 @@ service cloud.firestore {
 
       allow get: if isStaff();
 
-      match /{collection}/{documentId} {
-        allow read: if collection in ['staff', 'senderCursors', 'orderLines'] && isStaff();
+      match /staff/{id} { allow read: if isStaff(); }
+      match /senderCursors/{id} { allow read: if isStaff(); }
+      match /orderLines/{id} { allow read: if isStaff(); }
 
-        allow read: if collection in [
-          'tables', 'categories', 'menuItems', 'tombstones', 'stockItems', 'priceRules', 'hours',
-          'tabs', 'tabContacts', 'returnedLines', 'guestCalls', 'guestOrders', 'deliveryOrders',
-          'payments', 'refunds', 'billSettings', 'invoices', 'reservations'
-        ] && isFloorStaff();
+      match /tables/{id} { allow read: if isFloorStaff(); }
+      match /categories/{id} { allow read: if isFloorStaff(); }
+      match /menuItems/{id} { allow read: if isFloorStaff(); }
+      match /tombstones/{id} { allow read: if isFloorStaff(); }
+      match /stockItems/{id} { allow read: if isFloorStaff(); }
+      match /priceRules/{id} { allow read: if isFloorStaff(); }
+      match /hours/{id} { allow read: if isFloorStaff(); }
+      match /tabs/{id} { allow read: if isFloorStaff(); }
+      match /tabContacts/{id} { allow read: if isFloorStaff(); }
+      match /returnedLines/{id} { allow read: if isFloorStaff(); }
+      match /guestCalls/{id} { allow read: if isFloorStaff(); }
+      match /guestOrders/{id} { allow read: if isFloorStaff(); }
+      match /deliveryOrders/{id} { allow read: if isFloorStaff(); }
+      match /payments/{id} { allow read: if isFloorStaff(); }
+      match /refunds/{id} { allow read: if isFloorStaff(); }
+      match /billSettings/{id} { allow read: if isFloorStaff(); }
+      match /invoices/{id} { allow read: if isFloorStaff(); }
+      match /reservations/{id} { allow read: if isFloorStaff(); }
 
-        allow read: if collection in ['reservationContacts'] && isHost();
+      match /reservationContacts/{id} { allow read: if isHost(); }
 
-        allow read: if collection in [
-          'staffContacts', 'receipts', 'stockMovements', 'promos', 'qrSettings',
-          'deliveryLinks',
-          'currentShift', 'shifts', 'dayTotals', 'monthTotals'
-        ] && isManager();
-      }
+      match /staffContacts/{id} { allow read: if isManager(); }
+      match /receipts/{id} { allow read: if isManager(); }
+      match /stockMovements/{id} { allow read: if isManager(); }
+      match /promos/{id} { allow read: if isManager(); }
+      match /qrSettings/{id} { allow read: if isManager(); }
+      match /deliveryLinks/{id} { allow read: if isManager(); }
+      match /currentShift/{id} { allow read: if isManager(); }
+      match /shifts/{id} { allow read: if isManager(); }
+      match /dayTotals/{id} { allow read: if isManager(); }
+      match /monthTotals/{id} { allow read: if isManager(); }
 
       match /devices/{deviceId} {
         function isOwnedByCaller(data) { return data.userId == request.auth.uid; }
 
         function isValidRegistration(data) {
-          return data.keys().hasOnly(['id', 'userId', 'pushToken', 'sound', 'updatedAt', 'formatVersion'])
+          return data.keys().hasOnly(['id', 'userId', 'pushToken', 'sound', 'registeredAt', 'formatVersion'])
             && data.id == deviceId
             && deviceId.size() <= 128
             && deviceId.split('_')[0] == request.auth.uid
             && data.pushToken is string && data.pushToken.size() <= 4096
             && data.sound is string && data.sound.size() <= 40
-            && data.updatedAt is int
+            && data.registeredAt is int
             && data.formatVersion is int;
         }
 

@@ -36,9 +36,9 @@ describe("push alerts", () => {
     sendMessages.mockReset();
   });
 
-  function registerDevice(role: Role, pushToken: string, updatedAt = 0) {
+  function registerDevice(role: Role, pushToken: string, registeredAt = 0) {
     const userId = restaurant.userIds[role];
-    const device = { id: getSenderId(userId, "device"), userId, pushToken, sound: "pager", updatedAt };
+    const device = { id: getSenderId(userId, "device"), userId, pushToken, sound: "pager", registeredAt };
     const collectionPath = getCollectionPath(restaurant.id, deviceCollection.name);
     return restaurant.services.firestore.collection(collectionPath).doc(device.id).set(device);
   }

@@ -89,14 +89,14 @@ async function listAllowedCallers(runOperation: (client: ClientFirestore) => Pro
 }
 
 /** Returns the callers that may perform each operation. `create` runs before the document exists. */
-async function measureAccess(path: string, data: object = { updatedAt: 1 }) {
+async function measureAccess(path: string, data: object = { registeredAt: 1 }) {
   const create = await listAllowedCallers((client) => client.doc(path).set(data));
   await seedDocument(path, data);
   return {
     create,
     get: await listAllowedCallers((client) => client.doc(path).get({ source: "server" })),
     list: await listAllowedCallers((client) => client.doc(path).parent.get({ source: "server" })),
-    update: await listAllowedCallers((client) => client.doc(path).update({ updatedAt: 2 })),
+    update: await listAllowedCallers((client) => client.doc(path).update({ registeredAt: 2 })),
     delete: await listAllowedCallers((client) => client.doc(path).delete()),
   };
 }
@@ -165,7 +165,7 @@ describe("a device registration", () => {
       userId: getUserId(caller),
       pushToken: "token",
       sound: "bell",
-      updatedAt: 1,
+      registeredAt: 1,
       formatVersion: 1,
     };
     return { path: `${restaurantPath}/devices/${id}`, data };
@@ -195,7 +195,7 @@ describe("a device registration", () => {
     ["an unknown field", { role: "owner" }],
     ["an oversize token", { pushToken: "x".repeat(4097) }],
     ["an oversize sound name", { sound: "x".repeat(41) }],
-    ["a field of the wrong type", { updatedAt: "now" }],
+    ["a field of the wrong type", { registeredAt: "now" }],
   ])("with %s is denied", async (_fault, fields) => {
     const { path, data } = buildRegistration("waiter");
 

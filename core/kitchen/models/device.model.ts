@@ -9,7 +9,7 @@ const deviceSchema = z.object({
   /** Empty after the user signs out. */
   pushToken: z.string(),
   sound: z.string(),
-  updatedAt: timestampSchema,
+  registeredAt: timestampSchema,
 });
 export type Device = z.infer<typeof deviceSchema>;
 

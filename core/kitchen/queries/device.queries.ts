@@ -4,6 +4,6 @@ import { deviceCollection } from "../models/device.model";
 const MAX_ALERTED_DEVICES = 200;
 
 export const recentDevicesQuery = createQuery(deviceCollection, {
-  orderBy: ["updatedAt", "desc"],
+  orderBy: ["registeredAt", "desc"],
   limit: MAX_ALERTED_DEVICES,
 });

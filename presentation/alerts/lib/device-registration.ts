@@ -14,7 +14,12 @@ export async function saveRegistration(
   const client = store.getState().session?.store.getState().restaurantClient;
   if (!client) return;
   const userId = client.actor.id;
-  const device: Device = { ...fields, id: getSenderId(userId, deviceId), userId, updatedAt: clock.getTime() };
+  const device: Device = {
+    ...fields,
+    id: getSenderId(userId, deviceId),
+    userId,
+    registeredAt: clock.getTime(),
+  };
   await environment.backend.writeOwnDocument(client.restaurantId, deviceCollection, device);
 }
 
