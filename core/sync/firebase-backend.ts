@@ -3,6 +3,7 @@ import {
   collection,
   disableNetwork,
   doc,
+  documentId,
   enableNetwork,
   limit,
   onSnapshot,
@@ -18,7 +19,7 @@ import {
 } from "firebase/firestore";
 import { httpsCallable, type Functions } from "firebase/functions";
 import { ACCOUNTS_COLLECTION_NAME, accountSchema } from "@/core/auth/models/account.model";
-import { FORMAT_VERSION, getCollectionPath } from "@/core/common/collection";
+import { FORMAT_VERSION, getCollectionPath, RESTAURANTS_COLLECTION_NAME } from "@/core/common/collection";
 import type { CommandRequest, CommandResponse, Outcome } from "@/core/common/command";
 import type { ProcedureRequest } from "@/core/common/procedure";
 import type { Query } from "@/core/common/query";
@@ -65,6 +66,7 @@ function subscribeToCollection(
   const constraints: QueryConstraint[] = (query.where ?? []).map(([field, operator, value]) =>
     where(field, operator, value),
   );
+  if (query.documentId !== undefined) constraints.push(where(documentId(), "==", query.documentId));
   if (query.updatedAfter !== undefined)
     constraints.push(where("updatedAt", ">", Timestamp.fromMillis(query.updatedAfter)));
   if (query.orderBy) constraints.push(orderBy(...query.orderBy));
@@ -104,7 +106,10 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
       ),
     subscribeToQuery: (restaurantId, query, listener) => {
       const path = getCollectionPath(restaurantId, query.collection.name);
-      if (query.documentId === undefined) return subscribeToCollection(firestore, path, query, listener);
+      // The rules allow only `get` on a restaurant. Elsewhere a filter is used, because on the emulator a
+      // listener on a missing document can miss its creation.
+      if (path !== RESTAURANTS_COLLECTION_NAME)
+        return subscribeToCollection(firestore, path, query, listener);
       return subscribeToDocument(
         firestore,
         `${path}/${query.documentId}`,

@@ -1,4 +1,4 @@
-import { isEqual, pickBy } from "es-toolkit";
+import { isEqual, pickBy, sortBy } from "es-toolkit";
 import { FieldValue, type Firestore, type WriteBatch } from "firebase-admin/firestore";
 import { FORMAT_VERSION } from "@/core/common/collection";
 import { addAppliedSequence, getAppliedSequences, type SenderSequence } from "@/core/common/sender";
@@ -62,7 +62,9 @@ export function commitChanges<Result>(
     const plan = await source.evaluateWithReads(() => planCommit(source, hasIdCollision));
     if (plan.changes.length === 0) return { batch: null, result: plan };
     const batch = firestore.batch();
-    for (const change of plan.changes) addWrite(batch, source, change, sender);
+    // Batches that lock their documents in one order cannot deadlock each other.
+    const orderedChanges = sortBy(plan.changes, [({ collection }) => collection.name, "id"]);
+    for (const change of orderedChanges) addWrite(batch, source, change, sender);
     return { batch, result: plan };
   });
 }

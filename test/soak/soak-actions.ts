@@ -1,8 +1,6 @@
 import { range } from "es-toolkit";
 import { voidLineCommand } from "@/core/adjustments/commands/void-line.command";
 import type { Command } from "@/core/common/command";
-import { closeShiftCommand } from "@/core/ledger/commands/close-shift.command";
-import { currentShiftQuery } from "@/core/ledger/queries/shift.queries";
 import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import { advanceLinesCommand } from "@/core/orders/commands/advance-lines.command";
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
@@ -74,20 +72,12 @@ const voidLine: Action = (device, random) => {
   );
 };
 
-const closeShift: Action = (device) => {
-  const [shift] = device.readDocuments(currentShiftQuery);
-  if (!shift || device.client.actor.role !== "owner") return undefined;
-  const forceClose = { reason: "End of service", tabIds: shift.openTabIds };
-  return { command: closeShiftCommand, payload: { shiftId: shift.shiftId, cashCounted: 0, forceClose } };
-};
-
 const ACTION_WEIGHTS: [Action, number][] = [
   [openTable, 2],
   [sendOrder, 8],
   [advanceLines, 4],
   [takePayment, 4],
   [voidLine, 3],
-  [closeShift, 1],
 ];
 
 export const WEIGHTED_ACTIONS = ACTION_WEIGHTS.flatMap(([action, weight]) => range(weight).map(() => action));

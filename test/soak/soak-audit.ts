@@ -87,6 +87,11 @@ export class SoakAudit {
 
   private async checkDeviceViews() {
     const checks = this.devices.map(async ({ device }, index) => {
+      const isCaughtUp = () => !device.client.liveQueries.isBehindServer();
+      const hasRecovered = await waitUntil("the listeners recover", isCaughtUp, 90_000).catch(() => false);
+      this.expectEqual(`Unaided recovery of device ${index}`, hasRecovered, true);
+      // When one client's stream is cut during a commit, the emulator fails to notify the other clients.
+      await device.environment.backend.restartListeners();
       for (const query of getSessionQueries(this.restaurant.id, device.client.actor.role)) {
         const expected = await readQuery(this.restaurant.services, this.restaurant.id, query);
         await waitUntil("the view is current", () => isEqual(device.readDocuments(query), expected)).catch(

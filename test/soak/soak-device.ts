@@ -1,6 +1,8 @@
 import type { Outcome } from "@/core/common/command";
 import { hasPermission } from "@/core/common/permissions";
 import { MINUTE_MS } from "@/core/common/time";
+import { closeShiftCommand } from "@/core/ledger/commands/close-shift.command";
+import type { Shift } from "@/core/ledger/models/shift.model";
 import type { OutboxEntry } from "@/core/sync/outbox";
 import { EmulatorDevice } from "../support/emulator-device";
 import { FaultProxy, REQUEST_FAULTS } from "../support/fault-proxy";
@@ -18,6 +20,7 @@ export class SoakDevice {
   readonly issuedEntries: OutboxEntry[] = [];
   readonly outcomesById = new Map<string, Outcome>();
   private restartCount = 0;
+  private resumeListeners: (() => Promise<void>) | null = null;
 
   private constructor(
     readonly device: EmulatorDevice,
@@ -55,6 +58,15 @@ export class SoakDevice {
     this.proxy.setLinkState("up");
   }
 
+  async setListening(isListening: boolean) {
+    if (!isListening) {
+      this.resumeListeners ??= await this.device.suspendListeners();
+      return;
+    }
+    await this.resumeListeners?.();
+    this.resumeListeners = null;
+  }
+
   async injectFaults() {
     if (this.isLinkUp()) {
       if (this.random.drawFraction() < OUTAGE_RATE)
@@ -76,6 +88,14 @@ export class SoakDevice {
     if (!choice || !hasPermission(client.actor.role, choice.command.permission)) return false;
     if (!choice.command.canQueueOffline && !session.connection.isOnline()) return false;
     this.issuedEntries.push(await client.enqueueCommand(choice.command, choice.payload));
+    return true;
+  }
+
+  /** The close races the commands in flight, and precedes those still queued on disconnected devices. */
+  async closeShift({ shiftId, openTabIds }: Shift) {
+    if (!this.device.session.connection.isOnline()) return false;
+    const payload = { shiftId, cashCounted: 0, forceClose: { reason: "End of service", tabIds: openTabIds } };
+    this.issuedEntries.push(await this.device.client.enqueueCommand(closeShiftCommand, payload));
     return true;
   }
 

@@ -22,8 +22,15 @@ const DEVICE_ROLES = [
   "kitchen",
 ] as const;
 /** New commands wait while connected devices have this many unanswered, so the load suits the machine. */
-const MAX_BACKLOG = 30;
-const STEP_INTERVAL_MS = 15;
+const MAX_BACKLOG = 20;
+/**
+ * The emulator resends every listener's whole result on each commit, which limits twenty listening devices to
+ * about two commands a second. So devices take turns to listen, and the others act on stale data.
+ */
+const LISTENING_DEVICE_COUNT = 2;
+const STEPS_PER_LISTENING_TURN = 25;
+const STEPS_PER_SHIFT = 200;
+const STEP_INTERVAL_MS = 20;
 const PROGRESS_TIMEOUT_MS = 180_000;
 
 /** Plays `commandCount` commands on a new restaurant, waits for the outboxes to drain, and audits the result. */
@@ -46,13 +53,27 @@ export async function runSoakRound(seed: string, commandCount: number) {
   );
   const countBacklog = () =>
     sumBy(devices, (device) => (device.isLinkUp() ? device.countUnansweredCommands() : 0));
+  const closeShift = async () => {
+    await waitUntil("few commands are in flight", () => countBacklog() <= 1, PROGRESS_TIMEOUT_MS);
+    const [shift] = await restaurant.listDocuments(currentShiftCollection);
+    const owner = devices.find(
+      (candidate) => candidate.isLinkUp() && candidate.device.client.actor.role === "owner",
+    );
+    return shift && owner?.closeShift(shift);
+  };
 
   try {
     let issuedCount = 0;
     for (let stepCount = 0; issuedCount < commandCount && stepCount < 20 * commandCount; stepCount += 1) {
       await waitUntil("the backlog shrinks", () => countBacklog() < MAX_BACKLOG, PROGRESS_TIMEOUT_MS);
-      const device = random.drawItem(devices)!;
-      if (await device.issueRandomCommand()) issuedCount += 1;
+      const turn = Math.floor(stepCount / STEPS_PER_LISTENING_TURN);
+      const listeningDevices = range(LISTENING_DEVICE_COUNT).map(
+        (offset) => devices[(turn + offset) % DEVICE_COUNT]!,
+      );
+      await Promise.all(devices.map((device) => device.setListening(listeningDevices.includes(device))));
+      const device = random.drawItem(random.drawFraction() < 0.4 ? listeningDevices : devices)!;
+      const isEndOfShift = (stepCount + 1) % STEPS_PER_SHIFT === 0;
+      if (await (isEndOfShift ? closeShift() : device.issueRandomCommand())) issuedCount += 1;
       await delay(STEP_INTERVAL_MS);
       await device.injectFaults();
     }
@@ -61,6 +82,7 @@ export async function runSoakRound(seed: string, commandCount: number) {
     await waitUntil("the outboxes drain", () => countBacklog() === 0, PROGRESS_TIMEOUT_MS).catch(
       () => undefined,
     );
+    await Promise.all(devices.map((device) => device.setListening(true)));
     return {
       commands: issuedCount,
       faults: sumBy(devices, (device) => device.getFaultCount()),

@@ -1,6 +1,6 @@
 import { deleteApp, initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { getFirestore, setLogLevel } from "firebase/firestore";
+import { disableNetwork, getFirestore, setLogLevel } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import type { Entity } from "@/core/common/collection";
 import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
@@ -85,6 +85,18 @@ export class EmulatorDevice {
   async restartApp() {
     await this.syncClient.stopClient();
     this.syncClient = await SyncClient.startClient(this.environment);
+  }
+
+  /** Disconnects the listeners until the returned function is called. Commands are still sent. */
+  async suspendListeners() {
+    const { backend } = this.environment;
+    const { restartListeners } = backend;
+    backend.restartListeners = () => disableNetwork(this.clients.firestore);
+    await backend.restartListeners();
+    return () => {
+      backend.restartListeners = restartListeners;
+      return backend.restartListeners();
+    };
   }
 
   async stopDevice() {

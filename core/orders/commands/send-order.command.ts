@@ -24,14 +24,19 @@ const destinationSchema = z.discriminatedUnion("type", [
 ]);
 export type OrderDestination = z.infer<typeof destinationSchema>;
 
-const sendOrderSchema = z.strictObject({
-  tabId: idSchema,
-  destination: destinationSchema,
-  ticketNumber: z.string().regex(/^[A-Z0-9-]{1,10}$/),
-  lines: z.array(lineRequestSchema).min(1).max(LIMITS.linesPerSend),
-  consumedLineIds: z.array(idSchema).max(LIMITS.linesPerSend).default([]),
-  overridesHours: z.boolean().default(false),
-});
+const sendOrderSchema = z
+  .strictObject({
+    tabId: idSchema,
+    destination: destinationSchema,
+    ticketNumber: z.string().regex(/^[A-Z0-9-]{1,10}$/),
+    lines: z.array(lineRequestSchema).min(1).max(LIMITS.linesPerSend),
+    consumedLineIds: z.array(idSchema).max(LIMITS.linesPerSend).default([]),
+    overridesHours: z.boolean().default(false),
+  })
+  .refine(
+    ({ lines, consumedLineIds }) => consumedLineIds.every((id) => lines.some((line) => line.id === id)),
+    { path: ["consumedLineIds"] },
+  );
 type SendOrder = z.infer<typeof sendOrderSchema>;
 
 function assertCanServeDestination(

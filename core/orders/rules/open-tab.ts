@@ -32,10 +32,11 @@ export function openTableTab(
 ): Tab {
   const tabFields: NewTabFields = { ...fields, type: "dineIn", label: table.label, tableId: table.id };
   if (table.currentTabId) {
-    createTab(transaction, { ...tabFields, state: "merged", mergedIntoId: table.currentTabId }, context);
+    const currentTab = transaction.getOrReject(tabCollection, table.currentTabId);
+    createTab(transaction, { ...tabFields, state: "merged", mergedIntoId: currentTab.id }, context);
     // The empty update makes this command conflict with a concurrent close or move of the current tab.
     transaction.update(tableCollection, table.id, {});
-    return transaction.getOrReject(tabCollection, table.currentTabId);
+    return currentTab;
   }
   transaction.update(tableCollection, table.id, { state: "open", currentTabId: fields.id });
   return createTab(transaction, tabFields, context);

@@ -10,8 +10,14 @@ import { getLineTabFields, updateLine } from "./update-line";
 
 /** Follows merge pointers to the surviving tab. Returns `null` if `tabId` does not exist. */
 export function resolveTab(transaction: Transaction, tabId: string): Tab | null {
-  const tab = transaction.get(tabCollection, tabId);
-  return tab?.mergedIntoId ? resolveTab(transaction, tab.mergedIntoId) : tab;
+  // On a device, a predicted pointer and a confirmed one can form a cycle.
+  const visitedIds = new Set<string>();
+  let tab = transaction.get(tabCollection, tabId);
+  while (tab?.mergedIntoId && !visitedIds.has(tab.id)) {
+    visitedIds.add(tab.id);
+    tab = transaction.get(tabCollection, tab.mergedIntoId);
+  }
+  return tab;
 }
 
 /** Like `resolveTab`, but continues from an ended tab to the tab that holds its late lines. */
