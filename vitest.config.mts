@@ -16,6 +16,7 @@ export default defineConfig({
           // The files share one emulator and one settable clock.
           fileParallelism: false,
           isolate: false,
+          sequence: { groupOrder: 1 },
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },

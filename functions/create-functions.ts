@@ -40,6 +40,8 @@ export function createFunctions(
     ),
     images: onRequest(options, (request, response) => getImageHandler()(request, response)),
     guest: onRequest(options, (request, response) => getGuestHandler()(request, response)),
-    scheduledJobs: onSchedule({ ...options, schedule: "* * * * *" }, () => runScheduledJobs(getServices())),
+    scheduledJobs: onSchedule({ ...options, schedule: "* * * * *", timeoutSeconds: 300 }, () =>
+      runScheduledJobs(getServices()),
+    ),
   };
 }

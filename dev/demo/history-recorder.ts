@@ -9,7 +9,7 @@ import { staffCollection } from "@/core/staff/models/staff.model";
 import { planCommand, type CommandBody } from "@/functions/commands/plan-command";
 import type { FunctionServices } from "@/functions/services";
 import { MemorySource } from "./memory-source";
-import type { UserIds } from "./seed-restaurant";
+import type { UserIds } from "./create-restaurant";
 
 const WRITES_PER_BATCH = 500;
 

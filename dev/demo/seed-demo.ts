@@ -14,6 +14,7 @@ import { DEMO_RESTAURANT_ID } from "./demo-logins";
 import { DEMO_MENU } from "./demo-menu";
 import { seedDemoDeliveryLinks } from "./seed-delivery";
 import { seedDemoHistory } from "./seed-history";
+import { createDemoReservations } from "./seed-reservations";
 import { seedRestaurant } from "./seed-restaurant";
 
 const DEMO_STOCK = [
@@ -84,6 +85,7 @@ export async function seedDemoRestaurant(services: FunctionServices): Promise<vo
   await runTransaction(services, DEMO_RESTAURANT_ID, (transaction) => {
     createMenu(transaction);
     createTables(transaction);
+    createDemoReservations(transaction, services.clock.getTime());
   });
   await seedDemoHistory(services, userIds);
   await seedDemoDeliveryLinks(services);

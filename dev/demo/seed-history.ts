@@ -21,7 +21,7 @@ import { readQuery } from "@/functions/store/read-query";
 import { DEMO_RESTAURANT_ID } from "./demo-logins";
 import { playVisit, startVisit } from "./demo-visits";
 import { HistoryRecorder } from "./history-recorder";
-import type { UserIds } from "./seed-restaurant";
+import type { UserIds } from "./create-restaurant";
 
 const HISTORY_DAYS = 30;
 const OPENING_FLOAT = 200_000;

@@ -5,8 +5,6 @@ import { runTransaction } from "@/functions/store/run-transaction";
 import { createRestaurantWithStaff, type RestaurantFields, type UserIds } from "./create-restaurant";
 import { getDemoEmail } from "./demo-logins";
 
-export type { UserIds };
-
 export async function seedRestaurant(services: FunctionServices, fields: RestaurantFields): Promise<UserIds> {
   const entries = ROLES.map(async (role) => [
     role,

@@ -22,5 +22,8 @@ jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual<typeof import("react-native")>("react-native").FlatList,
 }));
 
-// The router's testing library installs a partial mock, on which the bottom sheet cannot run.
-jest.dontMock("react-native-reanimated");
+// The router's testing library mocks Reanimated, on which the real sheet cannot run.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
+}));

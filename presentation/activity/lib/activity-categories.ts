@@ -10,7 +10,12 @@ export interface ActivityCategory {
 }
 
 export const ACTIVITY_CATEGORIES: ActivityCategory[] = [
-  { name: "voids", icon: "close-circle-outline", tone: "danger", types: ["orders.voidLine"] },
+  {
+    name: "voids",
+    icon: "close-circle-outline",
+    tone: "danger",
+    types: ["orders.voidLine", "delivery.cancelOrder"],
+  },
   { name: "comps", icon: "gift-outline", tone: "info", types: ["orders.compLine"] },
   {
     name: "discounts",

@@ -29,11 +29,13 @@ export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
   const { icon, tone } = STATUS_APPEARANCE[ticket.status];
   const title = formatTabTitle(ticket.tabType, ticket.tabLabel);
   const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title";
+  // A delivery ticket's title already has the platform and its order number.
+  const isDelivery = ticket.tabType === "delivery";
   const details = compact([
-    `#${ticket.ticketNumber}`,
+    !isDelivery && `#${ticket.ticketNumber}`,
     ticket.station,
     ticket.course > 1 && t("common:course", { course: ticket.course }),
-    ticket.waiterName,
+    !isDelivery && ticket.waiterName,
     isTicketPrinted(ticket) && t("print.sent"),
   ]);
   return (

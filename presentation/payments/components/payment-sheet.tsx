@@ -19,7 +19,7 @@ import { formatPartName } from "../lib/payment-text";
 import { AmountChangedNotice } from "./amount-changed-notice";
 import { CardFields } from "./card-fields";
 import { CashFields } from "./cash-fields";
-import { GuardedSheet } from "./guarded-sheet";
+import { GuardedSheet } from "@/presentation/shared/forms/guarded-sheet";
 import { HeroAmount } from "./hero-amount";
 import { ManualUpiFields } from "./manual-upi-fields";
 import { MethodPicker } from "./method-picker";

@@ -14,7 +14,7 @@ import { Notice } from "@/presentation/theme/components/notice";
 import { Segments } from "@/presentation/theme/components/segments";
 import { StepperRow } from "@/presentation/theme/components/stepper";
 import { EqualSplitFields } from "./equal-split-fields";
-import { GuardedSheet } from "./guarded-sheet";
+import { GuardedSheet } from "@/presentation/shared/forms/guarded-sheet";
 import { LineAssigner } from "./line-assigner";
 
 const SPLIT_MODES = ["equal", "byLine"] as const;

@@ -1,11 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, type ButtonVariant } from "@/presentation/theme/components/button";
-import { Sheet } from "@/presentation/theme/components/sheet/sheet";
 import { ErrorNotice } from "../components/error-notice";
 import { useAsyncAction } from "../hooks/use-async-action";
-import { DiscardSheet } from "./discard-sheet";
+import { GuardedSheet } from "./guarded-sheet";
 import type { ZodForm } from "./use-zod-form";
 
 interface FormSheetProps<Input extends FieldValues, Output> {
@@ -31,7 +30,6 @@ export function FormSheet<Input extends FieldValues, Output>({
 }: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { runAction, isPending, error } = useAsyncAction(() =>
     form.handleSubmit(async (values) => {
       await onSubmit(values);
@@ -51,18 +49,8 @@ export function FormSheet<Input extends FieldValues, Output>({
     </>
   );
   return (
-    <>
-      <Sheet
-        title={title}
-        footer={footer}
-        canSwipeToClose={!isDirty}
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      >
-        {children}
-      </Sheet>
-      {isConfirmingDiscard && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
-    </>
+    <GuardedSheet title={title} footer={footer} hasUnsavedChanges={isDirty} onClose={onClose}>
+      {children}
+    </GuardedSheet>
   );
 }

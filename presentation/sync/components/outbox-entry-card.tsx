@@ -24,11 +24,15 @@ function RejectionActions({ entry }: { entry: OutboxEntry }): ReactElement {
   const client = useRestaurantClient();
   const { outbox } = useSession();
   const isEditableSend = entry.type === sendOrderCommand.type && entry.restaurantId === client.restaurantId;
+  // The server holds the money of deactivated staff, so this code means that the restaurant was deleted.
+  const isRestaurantGone =
+    entry.outcome?.status === "rejected" && entry.outcome.rejection.code === "common.noStaffAccess";
+  const canDismiss = isRestaurantGone || !findCommand(entry.type)?.recordsMoney;
   const dismissEntry = (): Promise<void> =>
     outbox.deleteEntries(({ sequence }) => sequence === entry.sequence);
   return (
     <>
-      {!findCommand(entry.type)?.recordsMoney && (
+      {canDismiss && (
         <Button
           variant="text"
           label={t("actions.dismiss")}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -11,7 +11,7 @@ import { tableDetailsSchema, type Table } from "@/core/tables/models/table.model
 import { tablesQuery } from "@/core/tables/queries/table.queries";
 import { createLabelRun, listAreas, suggestNextLabel } from "@/core/tables/rules/table-labels";
 import { createId } from "@/helpers/adapters/create-id";
-import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
+import { DeleteButton } from "@/presentation/shared/components/delete-button";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { createNumberTextSchema } from "@/presentation/shared/forms/text-schemas";
@@ -19,7 +19,6 @@ import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { formatTableTitle } from "@/presentation/shared/lib/tab-title";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
-import { Button } from "@/presentation/theme/components/button";
 import { StepperRow } from "@/presentation/theme/components/stepper";
 
 const countSchema = createNumberTextSchema().pipe(z.number().min(1).max(LIMITS.tables));
@@ -37,7 +36,6 @@ export function TableFormSheet({
   const { t } = useTranslation("tables");
   const client = useRestaurantClient();
   const tables = useDocuments(tablesQuery);
-  const [isRemoving, setIsRemoving] = useState(false);
   const form = useZodForm(formSchema, {
     label: table?.label ?? suggestNextLabel(tables),
     seats: table?.seats ?? DEFAULT_SEATS,
@@ -77,52 +75,34 @@ export function TableFormSheet({
   };
 
   return (
-    <>
-      <FormSheet
+    <FormSheet
+      form={form}
+      title={table ? formatTableTitle(table.label) : t("add")}
+      onSubmit={saveTables}
+      onClose={onClose}
+    >
+      <FormTextField form={form} name="label" label={t("form.label")} />
+      {!table && (
+        <FormTextField form={form} name="count" label={t("form.count")} hint={runHint} inputMode="numeric" />
+      )}
+      <FormField form={form} name="seats">
+        {(binding) => <StepperRow {...binding} label={t("form.seats")} min={1} max={LIMITS.covers} />}
+      </FormField>
+      <FormTextField
         form={form}
-        title={table ? formatTableTitle(table.label) : t("add")}
-        onSubmit={saveTables}
-        onClose={onClose}
-      >
-        <FormTextField form={form} name="label" label={t("form.label")} />
-        {!table && (
-          <FormTextField
-            form={form}
-            name="count"
-            label={t("form.count")}
-            hint={runHint}
-            inputMode="numeric"
-          />
-        )}
-        <FormField form={form} name="seats">
-          {(binding) => <StepperRow {...binding} label={t("form.seats")} min={1} max={LIMITS.covers} />}
-        </FormField>
-        <FormTextField
-          form={form}
-          name="area"
-          label={t("form.area")}
-          placeholder={t("form.areaPlaceholder")}
-          autoCapitalize="words"
-        />
-        {table && (
-          <Button
-            variant="destructive"
-            icon="trash-outline"
-            label={t("remove.action")}
-            onPress={() => setIsRemoving(true)}
-          />
-        )}
-      </FormSheet>
-      {table && isRemoving && (
-        <ConfirmSheet
-          isDestructive
-          title={t("remove.title", { table: formatTableTitle(table.label) })}
-          message={t("remove.message")}
-          confirmLabel={t("remove.action")}
-          onConfirm={() => removeTable(table.id)}
-          onClose={() => setIsRemoving(false)}
+        name="area"
+        label={t("form.area")}
+        placeholder={t("form.areaPlaceholder")}
+        autoCapitalize="words"
+      />
+      {table && (
+        <DeleteButton
+          label={t("remove.action")}
+          confirmationTitle={t("remove.title", { table: formatTableTitle(table.label) })}
+          confirmationMessage={t("remove.message")}
+          onDelete={() => removeTable(table.id)}
         />
       )}
-    </>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { DiscardSheet } from "@/presentation/shared/forms/discard-sheet";
+import { DiscardSheet } from "./discard-sheet";
 import { Sheet, type SheetProps } from "@/presentation/theme/components/sheet/sheet";
 
 /** A sheet with a custom footer that asks before it discards input. */
