@@ -6,13 +6,7 @@ import { expectNoAccessibilityViolations, getButton, getText, openFromHub } from
 import { getTable } from "./screens/floor";
 import { submitSheet } from "./screens/forms";
 import { signInWithMailedCode } from "./screens/sign-in";
-import {
-  changeRole,
-  expectNavigationTabs,
-  openTeamMember,
-  sendInvitation,
-  submitSheet,
-} from "./screens/team";
+import { changeRole, expectNavigationTabs, openTeamMember, sendInvitation } from "./screens/team";
 
 function countSavedQueries(page: Page) {
   return page.evaluate(

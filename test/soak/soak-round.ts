@@ -1,5 +1,5 @@
 import { delay, range, sumBy } from "es-toolkit";
-import { shiftCollection } from "@/core/ledger/models/shift.model";
+import { currentShiftCollection, shiftCollection } from "@/core/ledger/models/shift.model";
 import { stockItemCollection } from "@/core/menu/models/stock-item.model";
 import { EmulatorRestaurant } from "../support/emulator-restaurant";
 import { addTable, linkStock } from "../support/sample-data";
