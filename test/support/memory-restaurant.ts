@@ -19,6 +19,8 @@ export class MemoryRestaurant extends MemorySource {
   readonly id = "restaurant";
   /** Friday 8 January 2027, 13:00 in Mumbai. */
   now = Date.parse("2027-01-08T13:00:00+05:30");
+  /** Stands in for the precondition with which Firestore refuses to create an existing document. */
+  checksCreatedIds = true;
   private sequence = 0;
 
   constructor(fields: Partial<Restaurant> = {}) {
@@ -46,7 +48,11 @@ export class MemoryRestaurant extends MemorySource {
       payload,
       issuedAt,
     };
-    const { result, changes } = createDeviceCommandPlanner(userId, envelope, this.now)(this, true);
+    const { result, changes } = createDeviceCommandPlanner(
+      userId,
+      envelope,
+      this.now,
+    )(this, this.checksCreatedIds);
     this.applyChanges(changes);
     return result as Outcome<Result>;
   }

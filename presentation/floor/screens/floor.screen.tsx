@@ -1,5 +1,6 @@
-import { router } from "expo-router";
-import { useCallback, useMemo, useState, type ReactElement } from "react";
+import { router, useNavigation } from "expo-router";
+import { CommonActions } from "expo-router/react-navigation";
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import type { Table } from "@/core/tables/models/table.model";
@@ -21,6 +22,8 @@ import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { CoversSheet } from "../components/covers-sheet";
 import { TableGrid } from "../components/table-grid";
 
+const POS_PRELOAD_DELAY_MS = 1500;
+
 function EmptyFloor(): ReactElement {
   const { t } = useTranslation("floor");
   const canManageTables = usePermission("tables.manage");
@@ -40,6 +43,7 @@ function EmptyFloor(): ReactElement {
 function FloorPlan({ tables }: { tables: Table[] }): ReactElement {
   const { t } = useTranslation(["tables", "common"]);
   const actor = useActor();
+  const navigation = useNavigation();
   const posStore = usePosStore();
   const openTable = useEnqueueCommand(openTableCommand);
   const [chosenArea, setChosenArea] = useState<string | null>(null);
@@ -47,6 +51,12 @@ function FloorPlan({ tables }: { tables: Table[] }): ReactElement {
   const areas = listAreas(tables);
   const area = areas.find((candidate) => candidate === chosenArea) ?? null;
   const visibleTables = tables.filter((table) => area === null || table.area === area);
+
+  // Mounting POS in advance makes the first order of a session open as fast as the rest.
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.dispatch(CommonActions.preload("pos")), POS_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
 
   const handleTablePress = useCallback(
     (table: Table) => {
