@@ -16,6 +16,9 @@ export interface Clock {
 
 export const systemClock: Clock = { getTime: () => Date.now() };
 
+/** India has no daylight saving, and some Hermes builds for iOS reject the name `Asia/Kolkata`. */
+const INDIA_OFFSET_MS = 330 * MINUTE_MS;
+
 const getZoneFormat = memoize(
   (timeZone: string): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat("en-US", {
@@ -31,7 +34,7 @@ const getZoneFormat = memoize(
 
 export function isValidTimezone(timezone: string): boolean {
   try {
-    getZoneFormat(timezone);
+    getZoneOffsetMs(0, timezone);
     return true;
   } catch {
     return false;
@@ -40,6 +43,7 @@ export function isValidTimezone(timezone: string): boolean {
 
 /** The dayjs timezone plugin parses `toLocaleString` output, which is wrong on Hermes, so this reads parts. */
 function getZoneOffsetMs(timestamp: number, timezone: string): number {
+  if (timezone === "Asia/Kolkata") return INDIA_OFFSET_MS;
   const parts = getZoneFormat(timezone).formatToParts(timestamp);
   const getPart = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
   const hour = getPart("hour") % 24;

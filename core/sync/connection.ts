@@ -46,13 +46,15 @@ export class Connection {
   }
 
   async sendCommands(commands: CommandEnvelope[]): Promise<CommandResponse> {
-    const startedAt = performance.now();
+    // `performance.now()` stops while a phone sleeps, which would understate the round trip.
+    const { deviceClock } = this.environment;
+    const startedAt = deviceClock.getTime();
     const response = await withTimeout(
       () => this.environment.backend.sendCommands({ userId: this.userId, commands }),
       REQUEST_TIMEOUT_MS + commands.length * TIMEOUT_PER_COMMAND_MS,
     );
     this.responseCount += 1;
-    this.clock.recordServerTime(response.serverTime, performance.now() - startedAt);
+    this.clock.recordServerTime(response.serverTime, Math.max(0, deviceClock.getTime() - startedAt));
     this.setOnline(true);
     this.scheduleHeartbeat();
     return response;
