@@ -46,7 +46,7 @@ const advanceLines: Action = (device, random) => {
     .readDocuments(liveLinesQuery)
     .filter(({ status, voided }) => status !== "served" && !voided);
   const status = random.drawItem(["preparing", "ready", "served", "served"]);
-  const lineIds = lines.slice(0, 12).map(({ id }) => id);
+  const lineIds = lines.slice(0, 60).map(({ id }) => id);
   return lineIds.length > 0 ? { command: advanceLinesCommand, payload: { lineIds, status } } : undefined;
 };
 
