@@ -7,7 +7,7 @@ import { runScheduledJobs } from "@/functions/scheduled-jobs";
 import { ROOT_DIRECTORY } from "@/scripts/bundle-functions";
 import { seedDemoRestaurant } from "./demo/seed-demo";
 import { waitForShutdownSignal } from "./stack/shutdown-signal";
-import { startStack } from "./stack/start-stack";
+import { startStack, type Stack } from "./stack/start-stack";
 
 function startBundler(port: number, isLan: boolean): ChildProcess {
   const expoArguments = ["start", "dev", "--port", String(port), isLan ? "--lan" : "--localhost"];
@@ -24,28 +24,44 @@ function startBundler(port: number, isLan: boolean): ChildProcess {
   });
 }
 
+async function serveApp(
+  { ports, services }: Stack,
+  isLan: boolean,
+  shutdownSignal: Promise<void>,
+): Promise<void> {
+  // The emulator never fires a scheduled Function.
+  const scheduler = setInterval(() => runScheduledJobs(services), MINUTE_MS);
+  const bundler = startBundler(ports.app, isLan);
+  console.log(
+    `App:      http://localhost:${ports.app} (the first load builds it, which takes a minute or two)`,
+  );
+  console.log(`Dev page: http://localhost:${ports.devServer} (sign-in codes and the fake services)`);
+  if (isLan) console.log("Anyone on this network can read the dev data and sign in without a code.");
+  await Promise.race([shutdownSignal, once(bundler, "exit")]);
+  clearInterval(scheduler);
+  bundler.kill();
+}
+
 async function runDev(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: "boolean", default: false } } });
-  const shutdownSignal = waitForShutdownSignal();
+  let isStopping = false;
+  const shutdownSignal = waitForShutdownSignal().then(() => {
+    isStopping = true;
+    console.log("\nSaving data and stopping…");
+  });
   console.log("Starting the Firebase emulators…");
-  const { ports, services, stopStack } = await startStack({
+  // A signal does not interrupt this: emulators that stop during their import would export incomplete data.
+  const stack = await startStack({
     portOffset: Number(process.env.PAROSA_PORT_OFFSET ?? 0),
     host: values.lan ? "0.0.0.0" : "127.0.0.1",
     dataDirectory: path.join(ROOT_DIRECTORY, ".dev-data"),
     watchesFunctions: true,
   });
   try {
-    await seedDemoRestaurant(services);
-    // The emulator never fires a scheduled Function.
-    const scheduler = setInterval(() => runScheduledJobs(services), MINUTE_MS);
-    const bundler = startBundler(ports.app, values.lan);
-    console.log(`App:      http://localhost:${ports.app}\nDev page: http://localhost:${ports.devServer}`);
-    await Promise.race([shutdownSignal, once(bundler, "exit")]);
-    clearInterval(scheduler);
-    bundler.kill();
+    if (!isStopping) await seedDemoRestaurant(stack.services);
+    if (!isStopping) await serveApp(stack, values.lan, shutdownSignal);
   } finally {
-    console.log("Saving data and stopping…");
-    await stopStack();
+    await stack.stopStack();
   }
 }
 

@@ -14,6 +14,7 @@ import { DEMO_RESTAURANT_ID } from "./demo-logins";
 import { DEMO_MENU } from "./demo-menu";
 import { seedDemoDeliveryLinks } from "./seed-delivery";
 import { seedDemoHistory } from "./seed-history";
+import { createDemoProfile } from "./seed-profile";
 import { createDemoReservations } from "./seed-reservations";
 import { seedRestaurant } from "./seed-restaurant";
 
@@ -83,6 +84,7 @@ export async function seedDemoRestaurant(services: FunctionServices): Promise<vo
   if (existing) return;
   const userIds = await seedRestaurant(services, { id: DEMO_RESTAURANT_ID, name: "Saffron Courtyard" });
   await runTransaction(services, DEMO_RESTAURANT_ID, (transaction) => {
+    createDemoProfile(transaction, userIds);
     createMenu(transaction);
     createTables(transaction);
     createDemoReservations(transaction, services.clock.getTime());

@@ -11,6 +11,7 @@ import { getBusinessDayStart, listDates } from "@/core/ledger/rules/date-range";
 import { calculateExpectedCash } from "@/core/ledger/rules/shift-cash";
 import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import { priceRulesQuery } from "@/core/offers/queries/offer.queries";
+import { billSettingsQuery } from "@/core/payments/queries/payment.queries";
 import { restaurantCollection, type Restaurant } from "@/core/restaurant/models/restaurant.model";
 import { getRestaurantQuery } from "@/core/restaurant/queries/restaurant.queries";
 import { staffQuery } from "@/core/staff/queries/staff.queries";
@@ -93,6 +94,7 @@ async function loadSetup(services: FunctionServices, recorder: HistoryRecorder):
     tablesQuery,
     menuItemsQuery,
     priceRulesQuery,
+    billSettingsQuery,
   ];
   for (const query of queries) {
     const documents = await readQuery(services, DEMO_RESTAURANT_ID, query);

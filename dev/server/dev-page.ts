@@ -1,12 +1,15 @@
 import { html } from "hono/html";
 import type { DevPanel } from "./dev-panel";
 
-export function renderDevPage(panels: DevPanel[], appUrl: string): ReturnType<typeof html> {
+export function renderDevPage(panels: DevPanel[], appUrl: URL): ReturnType<typeof html> {
+  // A browser keeps separate storage for each origin.
+  const secondDeviceUrl = `http://${appUrl.hostname === "localhost" ? "127.0.0.1" : "localhost"}:${appUrl.port}`;
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />
       <meta name="viewport" content="width=device-width, initial-scale=1" />
       <title>Parosa dev page</title>
+      <link rel="icon" href="data:," />
       <style>
         body {
           font: 16px/1.4 system-ui;
@@ -49,7 +52,11 @@ export function renderDevPage(panels: DevPanel[], appUrl: string): ReturnType<ty
         }
       </style>
       <h1>Parosa dev page</h1>
-      <p><a href="${appUrl}">Open the app</a> · <a href="/">Refresh</a></p>
+      <p>
+        <a href="${appUrl.href}" target="_blank">Open the app</a> ·
+        <a href="${secondDeviceUrl}" target="_blank">Open it as a second device</a> (with its own sign-in) ·
+        <a href="/">Refresh</a>
+      </p>
       ${panels.map(
         (panel) =>
           html`<section>

@@ -31,7 +31,7 @@ export async function startDevServer(
   const app = new Hono().use(cors());
   for (const { routes } of panels) app.route("/", routes);
   app.get("/", (context) =>
-    context.html(renderDevPage(panels, `http://${new URL(context.req.url).hostname}:${ports.app}`)),
+    context.html(renderDevPage(panels, new URL(`http://${new URL(context.req.url).hostname}:${ports.app}`))),
   );
   app.get("/api/token", async (context) => {
     const userId = await getOrCreateUser(services, emailSchema.parse(context.req.query("email")));

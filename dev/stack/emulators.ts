@@ -1,5 +1,4 @@
 import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { createWriteStream, existsSync } from "node:fs";
 import { mkdir, rm, symlink, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -8,6 +7,7 @@ import { createInterface } from "node:readline";
 import { mapValues, pick } from "es-toolkit";
 import { ROOT_DIRECTORY } from "@/scripts/bundle-functions";
 import { EMULATOR_PROJECT_ID, getStackPorts } from "../stack-address";
+import { waitForProcessGroup } from "./process-group";
 
 interface EmulatorOptions {
   host: string;
@@ -88,11 +88,13 @@ export async function startEmulators(options: EmulatorOptions): Promise<() => Pr
   cli.stdout.pipe(log, { end: false });
   cli.stderr.pipe(log, { end: false });
 
-  const exit = once(cli, "exit");
+  const exit = waitForProcessGroup(cli);
   const stopEmulators = async (): Promise<void> => {
     if (!cli.killed) cli.kill("SIGINT");
     await exit;
   };
+  // An uncaught error in this process must not leave the detached CLI running.
+  process.once("exit", stopEmulators);
   await new Promise<void>((resolve, reject) => {
     createInterface(cli.stdout).on("line", (line) => line.includes("All emulators ready") && resolve());
     exit.then(() => reject(new Error(`The emulators exited during startup. See ${logFile}`)), reject);

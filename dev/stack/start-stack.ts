@@ -61,9 +61,9 @@ export async function startStack({
   try {
     const buildContext = await bundleFunctions(functionsEntry, path.join(stackDirectory, "functions"));
     cleanups.push(() => buildContext.dispose());
+    if (watchesFunctions) await buildContext.watch();
     cleanups.push(await startDevServer(host, ports, services));
     cleanups.push(await startEmulators({ host, portOffset, stackDirectory, dataDirectory }));
-    if (watchesFunctions) await buildContext.watch();
     await warmFunctions(ports);
   } catch (error) {
     await stopStack();

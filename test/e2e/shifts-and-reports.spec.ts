@@ -46,6 +46,8 @@ test("acceptance 1: a new address creates a restaurant, and Home shows zeros and
   }
   await expect(getText(page, "Nothing needs a manager right now.")).toBeVisible();
   await expect(getText(page, /^No sales yet today/)).toBeVisible();
+  await expect(getTodayRevenue(page)).not.toContainText("Last ");
+  await expect(getButton(page, /^Set up your bill/)).toBeVisible();
   await expectNoAccessibilityViolations(page);
   await getButton(page, /^Add your tables/).click();
   await expect(page).toHaveURL("/tables");

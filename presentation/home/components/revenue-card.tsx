@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatMinuteOfDay, getLocalTime } from "@/core/common/time";
-import { EMPTY_TOTALS, type SalesTotals } from "@/core/ledger/models/sales-totals.model";
+import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
 import { getLastWeekTotalsQuery } from "@/core/ledger/queries/report.queries";
 import { calculatePercentChange, sumRevenueThroughHour } from "@/core/ledger/rules/report-figures";
 import { HeroAmount } from "@/presentation/payments/components/hero-amount";
@@ -12,7 +12,7 @@ import { useClockValue } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatLocalDate } from "@/presentation/shared/lib/format-time";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
-import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Card } from "@/presentation/theme/components/card";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
@@ -28,16 +28,15 @@ function TrendPill({ percentChange, weekday }: { percentChange: number; weekday:
   return <StatusPill tone="neutral" icon="remove" label={t("revenue.level", params)} />;
 }
 
-/** Compares `revenue` with the same weekday last week, up to the end of the current hour. */
+/** Compares `revenue` with the same weekday last week, up to the end of the current hour, if that day had service. */
 function LastWeekComparison({ today, revenue }: { today: string; revenue: number }): ReactElement | null {
   const { t } = useTranslation("home");
   const { timezone, dayEndHour } = useRestaurant();
   const formatMoney = useFormatMoney();
   const hour = useClockValue((now) => getLocalTime(now, timezone).hour());
-  const { documents, status } = useLiveQuery(getLastWeekTotalsQuery(today));
-  if (status !== "ready") return null;
+  const totals = useDocuments(getLastWeekTotalsQuery(today))[0]?.totals;
+  if (!totals) return null;
 
-  const totals = documents[0]?.totals ?? EMPTY_TOTALS;
   const baseline = sumRevenueThroughHour(totals, hour, dayEndHour);
   const percentChange = calculatePercentChange(revenue, baseline);
   const weekday = formatLocalDate(today, "dddd");
@@ -66,6 +65,7 @@ export function RevenueCard({ today, totals }: { today: string; totals: SalesTot
   if (!totals)
     return (
       <View
+        accessible
         role="progressbar"
         aria-label={t("common:states.loading")}
         style={tw`h-44 rounded-3xl bg-surface`}

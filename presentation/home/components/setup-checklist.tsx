@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Query } from "@/core/common/query";
 import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import { openTabsQuery } from "@/core/orders/queries/order.queries";
+import { billSettingsQuery } from "@/core/payments/queries/payment.queries";
 import { staffQuery } from "@/core/staff/queries/staff.queries";
 import { tablesQuery } from "@/core/tables/queries/table.queries";
 import { useLiveValue } from "@/presentation/sync/hooks/use-live-query";
@@ -14,7 +15,7 @@ import { Section } from "@/presentation/theme/components/section";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
 
 interface SetupStep {
-  name: "tables" | "menu" | "team" | "order";
+  name: "tables" | "menu" | "bill" | "team" | "order";
   icon: IconName;
   href: Href;
   isDone: boolean;
@@ -29,6 +30,12 @@ export function SetupChecklist(): ReactElement {
   const steps: SetupStep[] = [
     { name: "tables", icon: "grid-outline", href: "/tables", isDone: useDocumentCount(tablesQuery) > 0 },
     { name: "menu", icon: "book-outline", href: "/menu", isDone: useDocumentCount(menuItemsQuery) > 0 },
+    {
+      name: "bill",
+      icon: "document-text-outline",
+      href: "/bill-settings",
+      isDone: useDocumentCount(billSettingsQuery) > 0,
+    },
     { name: "team", icon: "people-outline", href: "/team", isDone: useDocumentCount(staffQuery) > 1 },
     {
       name: "order",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { MenuCsvProblem } from "@/core/menu/rules/csv/problem";
 import type { ImportPlan, PlannedDish } from "@/core/menu/rules/plan-import";
+import { WrappingRow } from "@/presentation/reports/components/wrapping-row";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { CardList } from "@/presentation/theme/components/card-list";
@@ -32,7 +33,16 @@ function PlannedDishRow({ dish, item, changedFields }: PlannedDish): ReactElemen
       <AppText weight="bold">{formatMoney(dish.basePrice)}</AppText>
     </View>
   );
-  return <ListRow title={dish.name} subtitle={lines.join("\n")} trailing={prices} />;
+  return (
+    <View style={tw`px-4 py-3`}>
+      <WrappingRow trailing={prices}>
+        <AppText weight="medium">{dish.name}</AppText>
+        <AppText variant="secondary" color="muted">
+          {lines.join("\n")}
+        </AppText>
+      </WrappingRow>
+    </View>
+  );
 }
 
 function ProblemRow({ row, cause, value }: MenuCsvProblem): ReactElement {

@@ -11,6 +11,7 @@ import { getErrorMessage } from "@/presentation/shared/lib/error-message";
 import { Button } from "@/presentation/theme/components/button";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { Notice } from "@/presentation/theme/components/notice";
+import { HeaderButton } from "./header-button";
 import { ImportPlanList } from "./import-plan-list";
 
 function ImportRefusal({ message, onStartOver }: { message: string; onStartOver: () => void }): ReactElement {
@@ -73,7 +74,7 @@ export function ImportPreviewStep({
     <Screen
       layout="list"
       title={t("import.preview")}
-      headerActions={<Button variant="secondary" label={t("import.startOver")} onPress={onStartOver} />}
+      headerActions={<HeaderButton icon="refresh" label={t("import.startOver")} onPress={onStartOver} />}
       footer={footer}
     >
       <ImportPlanList plan={plan} problems={csv.problems} />

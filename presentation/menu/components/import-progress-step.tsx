@@ -16,6 +16,7 @@ export function ImportProgressStep({ savedCount, totalCount }: ImportProgress): 
         message={t("import.progressHint")}
       >
         <View
+          accessible
           role="progressbar"
           aria-label={t("import.title")}
           aria-valuemin={0}

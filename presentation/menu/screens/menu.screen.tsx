@@ -10,6 +10,7 @@ import { Button } from "@/presentation/theme/components/button";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { tw } from "@/presentation/theme/lib/tw";
 import { DishList } from "../components/dish-list";
+import { HeaderButton } from "../components/header-button";
 import { MenuToolsSheet } from "../components/menu-tools-sheet";
 import { useMenu } from "../hooks/use-menu";
 
@@ -25,7 +26,7 @@ function AddDishButtons({ categoryId }: { categoryId: string | null }): ReactEle
           icon="camera-outline"
           label={t("photo:title")}
           onPress={() => router.navigate("/menu/photo")}
-          style={tw`grow px-2`}
+          style={tw`shrink grow px-2`}
         />
       )}
       <OnlineButton
@@ -80,12 +81,7 @@ export function MenuScreen(): ReactElement {
       title={t("title")}
       subtitle={items.length > 0 ? t("dishCount", { count: items.length }) : undefined}
       headerActions={
-        <Button
-          variant="secondary"
-          icon="options-outline"
-          label={t("list.tools")}
-          onPress={() => setAreToolsOpen(true)}
-        />
+        <HeaderButton icon="options-outline" label={t("list.tools")} onPress={() => setAreToolsOpen(true)} />
       }
       footer={<AddDishButtons categoryId={categoryId} />}
     >

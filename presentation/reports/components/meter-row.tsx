@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { tw } from "@/presentation/theme/lib/tw";
+import { WrappingRow } from "./wrapping-row";
 
 interface MeterRowProps {
   title: string;
@@ -19,12 +20,9 @@ export function MeterRow({ title, detail, amount, value, maxValue }: MeterRowPro
   return (
     <View accessible style={tw`gap-2`}>
       <View>
-        <View style={tw`flex-row gap-4`}>
-          <AppText weight="medium" style={tw`flex-1`}>
-            {title}
-          </AppText>
-          <AppText weight="medium">{formatMoney(amount)}</AppText>
-        </View>
+        <WrappingRow trailing={<AppText weight="medium">{formatMoney(amount)}</AppText>}>
+          <AppText weight="medium">{title}</AppText>
+        </WrappingRow>
         {detail ? (
           <AppText variant="secondary" color="muted">
             {detail}

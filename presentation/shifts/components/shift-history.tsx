@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { Shift } from "@/core/ledger/models/shift.model";
 import { getShiftHistoryQuery } from "@/core/ledger/queries/shift.queries";
 import type { DateRange } from "@/core/ledger/rules/date-range";
 import { calculateVariance } from "@/core/ledger/rules/shift-cash";
 import { EmptyCard } from "@/presentation/reports/components/empty-card";
+import { WrappingRow } from "@/presentation/reports/components/wrapping-row";
 import { HistoryFooter } from "@/presentation/shared/components/history-footer";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatDateTime } from "@/presentation/shared/lib/format-time";
@@ -27,18 +27,14 @@ function ShiftRow({ shift }: { shift: Shift }): ReactElement {
       style={tw`gap-1 px-4 py-3`}
       onPress={() => router.navigate({ pathname: "/shifts/[shiftId]", params: { shiftId: shift.id } })}
     >
-      <View style={tw`flex-row gap-3`}>
-        <AppText weight="medium" style={tw`flex-1`}>
-          {formatDateTime(shift.closedAt ?? shift.openedAt, timezone)}
-        </AppText>
-        <AppText weight="medium">{formatMoney(shift.totals.revenue)}</AppText>
-      </View>
-      <View style={tw`flex-row items-center gap-3`}>
-        <AppText variant="secondary" color="muted" style={tw`flex-1`}>
+      <WrappingRow trailing={<AppText weight="medium">{formatMoney(shift.totals.revenue)}</AppText>}>
+        <AppText weight="medium">{formatDateTime(shift.closedAt ?? shift.openedAt, timezone)}</AppText>
+      </WrappingRow>
+      <WrappingRow trailing={<VariancePill variance={calculateVariance(shift)} />}>
+        <AppText variant="secondary" color="muted">
           {t("orderCount", { count: shift.totals.orders })} · {shift.closedByName}
         </AppText>
-        <VariancePill variance={calculateVariance(shift)} />
-      </View>
+      </WrappingRow>
     </Touchable>
   );
 }

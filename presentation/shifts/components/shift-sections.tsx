@@ -6,12 +6,13 @@ import type { CashMovement, Shift } from "@/core/ledger/models/shift.model";
 import { calculateExpectedCash, calculateVariance } from "@/core/ledger/rules/shift-cash";
 import { AmountList } from "@/presentation/reports/components/amount-list";
 import { MethodsSection } from "@/presentation/reports/components/methods-section";
+import { WrappingRow } from "@/presentation/reports/components/wrapping-row";
 import { listAdjustmentRows } from "@/presentation/reports/lib/amount-rows";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatClockTime } from "@/presentation/shared/lib/format-time";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Card } from "@/presentation/theme/components/card";
-import { Divider, ListGroup, ListRow } from "@/presentation/theme/components/list-row";
+import { Divider, ListGroup } from "@/presentation/theme/components/list-row";
 import { Section } from "@/presentation/theme/components/section";
 import { ValueRow } from "@/presentation/theme/components/value-row";
 import { tw } from "@/presentation/theme/lib/tw";
@@ -62,13 +63,20 @@ export function CashMovementsSection({ movements }: { movements: CashMovement[] 
     <Section title={t("movement.title")}>
       <ListGroup>
         {movements.map((movement) => (
-          <ListRow
-            key={movement.id}
-            icon={movement.kind === "payIn" ? "add" : "remove"}
-            title={movement.reason}
-            subtitle={`${formatClockTime(movement.createdAt, timezone)} · ${movement.actorName}`}
-            trailing={<AppText weight="medium">{formatMoney(getSignedAmount(movement))}</AppText>}
-          />
+          <View key={movement.id} accessible style={tw`px-4 py-3`}>
+            <WrappingRow
+              trailing={<AppText weight="medium">{formatMoney(getSignedAmount(movement))}</AppText>}
+            >
+              <AppText weight="medium">{movement.reason}</AppText>
+              <AppText variant="secondary" color="muted">
+                {[
+                  t(`movement.${movement.kind}`),
+                  formatClockTime(movement.createdAt, timezone),
+                  movement.actorName,
+                ].join(" · ")}
+              </AppText>
+            </WrappingRow>
+          </View>
         ))}
       </ListGroup>
     </Section>
