@@ -1,6 +1,7 @@
 import { setAvailabilityCommand } from "@/core/menu/commands/set-availability.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { tabCollection, tabContactCollection } from "@/core/orders/models/tab.model";
+import { linkStock } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import {
   expectNoAccessibilityViolations,
@@ -93,4 +94,17 @@ test("a dish that sold out in the draft comes back to the waiter while the rest 
 
   await expect(getText(waiter, /^Table 1: 1 not sent. Paneer Tikka is sold out/)).toBeVisible();
   await expect(getTable(waiter, "1")).toContainText("₹63.00");
+});
+
+test("a draft takes no more portions than are in stock", async ({ restaurant, openDevice }) => {
+  await restaurant.writeDocuments((transaction) => linkStock(transaction, "tikka", 1));
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await openNavigationTab(waiter, "POS");
+  await expect(getDishCard(waiter, "Paneer Tikka")).toContainText("1 left");
+
+  await addDish(waiter, "Paneer Tikka");
+  await addDish(waiter, "Paneer Tikka");
+
+  await expect(getText(waiter, "1 × Paneer Tikka not added. No more is in stock.")).toBeVisible();
+  await expect(getDraftTotal(waiter)).toContainText("₹200.00");
 });

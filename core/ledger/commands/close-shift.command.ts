@@ -4,20 +4,23 @@ import { assertPermission, defineCommand } from "@/core/common/command";
 import { amountSchema, idSchema, reasonSchema } from "@/core/common/fields";
 import { createDocumentQuery, type Query } from "@/core/common/query";
 import { RejectionError } from "@/core/common/rejection";
+import { HOUR_MS } from "@/core/common/time";
 import type { Transaction } from "@/core/common/transaction";
 import { tabCollection } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
+import { isLineReady } from "@/core/orders/rules/line-progress";
 import { updateLine } from "@/core/orders/rules/update-line";
 import { closeTab } from "@/core/orders/rules/update-tab";
 import { releaseOverpayment } from "@/core/payments/rules/release-overpayment";
 import { tableCollection } from "@/core/tables/models/table.model";
 import { currentShiftCollection, shiftIdSchema } from "../models/shift.model";
-import { currentShiftQuery, readyLinesOfEndedTabsQuery } from "../queries/shift.queries";
+import { currentShiftQuery, liveLinesOfEndedTabsQuery } from "../queries/shift.queries";
 import { getOpenShiftOrReject } from "../rules/current-shift";
 import { calculateExpectedCash } from "../rules/shift-cash";
 import { getWriteOff } from "../rules/write-off";
 
 const MAX_FORCE_CLOSED_TABS = 1000;
+const STALE_LINE_AGE_MS = 3 * HOUR_MS;
 
 /** `tabIds` are the tabs that the owner saw. A tab opened since then still blocks the close. */
 const forceCloseSchema = z.strictObject({
@@ -39,6 +42,19 @@ function forceCloseTabs(transaction: Transaction, tabIds: string[], closedAt: nu
   return sumBy(tabs, getWriteOff);
 }
 
+/** Ends ready lines and stale ones. A kitchen that works from printed tickets never advances a line. */
+function finishLinesOfEndedTabs(transaction: Transaction, now: number): void {
+  for (const line of transaction.query(liveLinesOfEndedTabsQuery)) {
+    const isStale = now - (line.firedAt ?? line.createdAt) >= STALE_LINE_AGE_MS;
+    if (!isStale && !isLineReady(line)) continue;
+    updateLine(
+      transaction,
+      line.id,
+      line.voided ? { isVoidUnacknowledged: false } : { status: "served", held: false },
+    );
+  }
+}
+
 /** Sets `closedAt`. The ledger then adds this command's write-offs and archives the shift. */
 export const closeShiftCommand = defineCommand({
   type: "shifts.closeShift",
@@ -49,7 +65,7 @@ export const closeShiftCommand = defineCommand({
   }),
   permission: "shifts.manage",
   canQueueOffline: false,
-  getPrefetchQueries: () => [currentShiftQuery, readyLinesOfEndedTabsQuery],
+  getPrefetchQueries: () => [currentShiftQuery, liveLinesOfEndedTabsQuery],
   execute(transaction, { shiftId, cashCounted, forceClose }, context): void {
     if (forceClose) assertPermission(context.actor, "shifts.forceClose");
     const shift = getOpenShiftOrReject(transaction, shiftId);
@@ -58,9 +74,7 @@ export const closeShiftCommand = defineCommand({
 
     const forceCloseReason = forceClose && shift.openTabIds.length > 0 ? forceClose.reason : null;
     const writeOff = forceCloseTabs(transaction, shift.openTabIds, context.now);
-    for (const line of transaction.query(readyLinesOfEndedTabsQuery)) {
-      updateLine(transaction, line.id, { status: "served" });
-    }
+    finishLinesOfEndedTabs(transaction, context.now);
     transaction.set(currentShiftCollection, {
       ...shift,
       closedAt: context.now,

@@ -13,11 +13,10 @@ const SHIFTS_PER_PAGE = 10;
 
 export const currentShiftQuery = createDocumentQuery(currentShiftCollection, SINGLETON_ID, "currentShift");
 
-export const readyLinesOfEndedTabsQuery = createQuery(orderLineCollection, {
+export const liveLinesOfEndedTabsQuery = createQuery(orderLineCollection, {
   where: [
-    ["status", "==", "ready"],
+    ["isLive", "==", true],
     ["isTabOpen", "==", false],
-    ["voided", "==", false],
   ],
   limit: MAX_LINES_SERVED_ON_CLOSE,
 });

@@ -50,7 +50,8 @@ export function addDraftLine(
     (candidate) =>
       isEqual(getIdentity(candidate), getIdentity(line)) &&
       candidate.qty + line.qty <= LIMITS.lineQuantity &&
-      getDraftUnitPrice(candidate, pricing) === getDraftUnitPrice(line, pricing),
+      getDraftUnitPrice(refreshDraftLine(candidate, line.addedAt), pricing) ===
+        getDraftUnitPrice(line, pricing),
   );
   if (match)
     return lines.map((candidate) =>
@@ -59,4 +60,27 @@ export function addDraftLine(
   if (lines.length >= LIMITS.linesPerSend)
     throw new RejectionError("pos.draftFull", { limit: LIMITS.linesPerSend });
   return [...lines, line];
+}
+
+/**
+ * Replaces the line that has the id of `editedLine`, or removes it at quantity 0. Additional units are priced
+ * at `addition.addedAt`, and become the line `addition.id` if that price differs.
+ */
+export function replaceDraftLine(
+  lines: readonly LineRequest[],
+  editedLine: LineRequest,
+  addition: Pick<LineRequest, "id" | "addedAt">,
+  pricing: DraftPricing,
+): LineRequest[] {
+  const setQuantity = (qty: number): LineRequest[] =>
+    lines
+      .map((line) => (line.id === editedLine.id ? { ...editedLine, qty } : line))
+      .filter((line) => line.qty > 0);
+  const previousQty = lines.find(({ id }) => id === editedLine.id)?.qty ?? editedLine.qty;
+  const addedLine = { ...editedLine, ...addition, qty: editedLine.qty - previousQty };
+  const isPriceUnchanged =
+    getDraftUnitPrice(refreshDraftLine(editedLine, addition.addedAt), pricing) ===
+    getDraftUnitPrice(addedLine, pricing);
+  if (addedLine.qty <= 0 || isPriceUnchanged) return setQuantity(editedLine.qty);
+  return addDraftLine(setQuantity(previousQty), addedLine, pricing);
 }

@@ -23,7 +23,9 @@ const paymentSchema = z.object({
   /** True while `excess` waits for a manager. */
   needsReview: z.boolean().default(false),
   /** Why there is an `excess`. It has no meaning while `excess` is 0. */
-  reviewCause: z.enum(["overpaid", "alreadyPaid", "tabMissing", "accessLost"]).default("overpaid"),
+  reviewCause: z
+    .enum(["overpaid", "alreadyPaid", "nothingOwed", "tabMissing", "accessLost"])
+    .default("overpaid"),
   /** The part of `excess` that was returned. */
   excessRefunded: z.int().default(0),
   /** The part of the applied amount that was returned under a credit note. */

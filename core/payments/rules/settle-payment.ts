@@ -54,7 +54,7 @@ export function settlePayment(transaction: Transaction, payment: Payment, paidAt
   const tab = resolveLatestTab(transaction, payment.tabId);
   if (!tab) return holdPayment(transaction, payment, "tabMissing", paidAt);
   if (tab.state !== "open" || tab.balance <= 0)
-    return holdPayment(transaction, payment, "alreadyPaid", paidAt);
+    return holdPayment(transaction, payment, tab.paid > 0 ? "alreadyPaid" : "nothingOwed", paidAt);
 
   const tabPayment = attachToTab(payment, tab);
   const parts = calculateSplitParts(tab, transaction.query(getTabLinesQuery(tab.id)));

@@ -54,6 +54,13 @@ s {
 small {
   display: block;
 }
+s {
+  position: relative;
+}
+.visually-hidden {
+  position: absolute;
+  clip-path: inset(50%);
+}
 ul {
   list-style: none;
 }

@@ -32,10 +32,15 @@ export function getPageImageUrl({ menu }: GuestContext, imageId: string): string
   return getImageUrl(FUNCTIONS_URL_FROM_PAGE, menu.restaurant.id, imageId);
 }
 
+function renderFormerPrice(guest: GuestContext, amount: number): Markup {
+  const label = html`<span class="visually-hidden">${guest.t("page.wasPrice")} </span>`;
+  return html` <s>${label}${formatPrice(guest, amount)}</s>`;
+}
+
 /** The current price, followed by the base price struck out if an offer lowers it. */
 export function renderDishPrice(guest: GuestContext, dish: GuestDish): Markup {
   const price = getEffectivePrice(dish, guest.menu.activeRules);
-  const basePrice = price < dish.basePrice && html` <s>${formatPrice(guest, dish.basePrice)}</s>`;
+  const basePrice = price < dish.basePrice && renderFormerPrice(guest, dish.basePrice);
   const dietMark =
     dish.diet &&
     html`<i class="${dish.diet}" role="img" aria-label="${guest.t(`common:diet.${dish.diet}`)}"></i>`;

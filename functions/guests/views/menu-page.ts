@@ -1,11 +1,17 @@
 import { html } from "hono/html";
 import { callKindSchema } from "@/core/guests/models/guest-call.model";
 import { GUEST_ORDER_LIMITS } from "@/core/guests/models/guest-order.model";
+import { isTableCode } from "@/core/tables/rules/table-code";
 import type { GuestContext, PageAssets } from "../guest-context";
 import type { GuestDish } from "../guest-menu";
 import { renderDocument } from "./document";
 import { getPageImageUrl, renderDishPrice, renderIcon, renderTaxNote, type Markup } from "./elements";
 import { renderOpeningHours } from "./opening-hours";
+
+function formatSubtitle({ table, t }: GuestContext): string {
+  if (!table) return t("page.menu");
+  return isTableCode(table.label) ? t("common:tabTitle.table", { label: table.label }) : table.label;
+}
 
 function renderPromos(guest: GuestContext): Markup {
   const images = guest.menu.promos.map(
@@ -25,7 +31,7 @@ function renderHeader(guest: GuestContext): Markup {
       ${menu.logoImageId && html`<img src="${getPageImageUrl(guest, menu.logoImageId)}" alt="" />`}
       <div>
         <h1>${menu.restaurant.name}</h1>
-        <p>${table ? t("common:tabTitle.table", { label: table.label }) : t("page.menu")}</p>
+        <p>${formatSubtitle(guest)}</p>
       </div>
       <a class="chip" href="?lang=${otherLanguage}" lang="${otherLanguage}"
         >${t("page.languageName", { lng: otherLanguage })}</a

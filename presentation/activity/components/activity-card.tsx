@@ -39,7 +39,7 @@ export function ActivityCard({ receipt }: { receipt: Receipt }): ReactElement {
       <IconTile icon={category?.icon ?? "document-text-outline"} tone={category?.tone} />
       <View style={tw`flex-1 gap-1`}>
         <View style={tw`flex-row flex-wrap gap-x-3`}>
-          <AppText variant="heading" style={tw`min-w-28 flex-1`}>
+          <AppText variant="heading" style={tw`shrink grow`}>
             {type === "pos.sendOrder" ? t("activity.hoursOverride") : getCommandLabel(type)}
           </AppText>
           {audit && audit.amount !== null && (

@@ -12,26 +12,22 @@ function PreviewRow({ text, value, caption, size, isBold }: PrintoutRow): ReactE
   const variant = size ? TEXT_VARIANTS[size] : "secondary";
   const weight = isBold || size === "large" ? "bold" : undefined;
   return (
-    <View accessible>
-      <View style={tw`flex-row gap-3`}>
-        <AppText
-          variant={variant}
-          weight={weight}
-          style={[tw`flex-1`, value === undefined && tw`text-center`]}
-        >
+    <View accessible style={tw`flex-row flex-wrap justify-end gap-x-3`}>
+      <View style={tw`shrink grow`}>
+        <AppText variant={variant} weight={weight} style={value === undefined && tw`text-center`}>
           {text}
         </AppText>
-        {value !== undefined && (
-          <AppText variant={variant} weight={weight} style={tw`max-w-2/3 text-right`}>
-            {value}
+        {caption ? (
+          <AppText variant="small" color="muted">
+            {caption}
           </AppText>
-        )}
+        ) : null}
       </View>
-      {caption ? (
-        <AppText variant="small" color="muted">
-          {caption}
+      {value !== undefined && (
+        <AppText variant={variant} weight={weight} style={tw`shrink text-right`}>
+          {value}
         </AppText>
-      ) : null}
+      )}
     </View>
   );
 }

@@ -20,15 +20,17 @@ export function DeliveryCardHeader({
   children,
 }: DeliveryCardHeaderProps): ReactElement {
   return (
-    <View style={tw`flex-row flex-wrap items-center gap-3`}>
+    <View style={tw`flex-row items-center gap-3`}>
       <IconTile icon="bicycle-outline" tone={tone} />
-      <View style={tw`min-w-24 flex-1`}>
-        <AppText weight="bold">{title}</AppText>
-        <AppText variant="secondary" color="muted">
-          {subtitle}
-        </AppText>
+      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
+        <View style={tw`shrink grow`}>
+          <AppText weight="bold">{title}</AppText>
+          <AppText variant="secondary" color="muted">
+            {subtitle}
+          </AppText>
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }

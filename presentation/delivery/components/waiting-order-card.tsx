@@ -85,19 +85,19 @@ export function WaitingOrderCard({ order }: { order: DeliveryOrder }): ReactElem
       {isOffline && (
         <Notice tone="neutral" icon="cloud-offline-outline" message={t("common:rejections.offline")} />
       )}
-      <View style={tw`flex-row gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <Button
           variant="secondary"
           label={t("request.decline")}
           disabled={isOffline}
           onPress={() => setIsDeclining(true)}
-          style={tw`flex-1`}
+          style={tw`grow`}
         />
         <Button
           label={t(details ? "request.accept" : "request.dismiss")}
           disabled={isOffline}
           onPress={() => decideOrder(details ? acceptDeliveryOrderCommand : dismissDeliveryOrderCommand)}
-          style={tw`flex-1`}
+          style={tw`grow`}
         />
       </View>
       {isDeclining && (

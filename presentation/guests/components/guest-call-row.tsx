@@ -21,7 +21,7 @@ export function GuestCallRow({ call }: { call: GuestCall }): ReactElement {
       testID="guest-call"
       style={tw`flex-row flex-wrap items-center justify-end gap-2 rounded-3xl bg-danger-fill py-2.5 pl-4 pr-2.5`}
     >
-      <View style={tw`min-w-32 flex-1`}>
+      <View style={tw`shrink grow`}>
         <AppText weight="bold">{formatTableTitle(call.tableLabel)}</AppText>
         <AppText variant="secondary" weight="medium" color="danger">
           <Icon name={CALL_ICONS[call.kind]} size={14} color="danger" /> {t(`calls.kind.${call.kind}`)} ·{" "}

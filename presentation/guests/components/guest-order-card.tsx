@@ -25,17 +25,19 @@ function OrderHeader({ order }: { order: GuestOrder }): ReactElement {
   const formatMoney = useFormatMoney();
   const waitingTime = useWaitingTime(order.createdAt);
   return (
-    <View style={tw`flex-row flex-wrap items-center gap-3`}>
+    <View style={tw`flex-row items-center gap-3`}>
       <IconTile icon="qr-code-outline" tone="warning" />
-      <View style={tw`min-w-28 flex-1`}>
-        <AppText weight="bold">{formatTableTitle(order.tableLabel)}</AppText>
-        <AppText variant="secondary" color="muted">
-          {t("orders.title")} · {waitingTime}
+      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3`}>
+        <View style={tw`shrink grow`}>
+          <AppText weight="bold">{formatTableTitle(order.tableLabel)}</AppText>
+          <AppText variant="secondary" color="muted">
+            {t("orders.title")} · {waitingTime}
+          </AppText>
+        </View>
+        <AppText variant="heading" weight="bold">
+          {formatMoney(order.subtotal)}
         </AppText>
       </View>
-      <AppText variant="heading" weight="bold">
-        {formatMoney(order.subtotal)}
-      </AppText>
     </View>
   );
 }
@@ -69,7 +71,7 @@ export function GuestOrderCard({
   order: GuestOrder;
   table: Table | undefined;
 }): ReactElement {
-  const { t } = useTranslation(["guests", "common"]);
+  const { t } = useTranslation("guests");
   const client = useRestaurantClient();
   const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<"covers" | "decline" | null>(null);
@@ -92,22 +94,20 @@ export function GuestOrderCard({
       </View>
       {opensTab && <Notice tone="neutral" message={t("orders.freeTable")} />}
       {hasPartyLeft && <Notice tone="warning" message={t("orders.partyLeft")} />}
-      {!isOnline && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={t("common:rejections.offline")} />
-      )}
-      <View style={tw`flex-row gap-2`}>
+      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t("orders.offline")} />}
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <Button
           variant="secondary"
           label={t("orders.decline")}
           disabled={!isOnline}
           onPress={() => setOpenSheet("decline")}
-          style={tw`flex-1`}
+          style={tw`grow`}
         />
         <Button
           label={t("orders.accept")}
           disabled={!isOnline}
           onPress={() => (opensTab ? setOpenSheet("covers") : acceptOrder())}
-          style={tw`flex-1`}
+          style={tw`grow`}
         />
       </View>
       {table && openSheet === "covers" && (

@@ -60,7 +60,7 @@ function OrderHeading({ order }: { order: InboxOrder }): ReactElement {
       <IconTile icon={CHANNEL_ICONS[getOrderChannel(order)]} />
       <View style={tw`flex-1`}>
         <View style={tw`flex-row flex-wrap gap-x-3`}>
-          <AppText variant="heading" numberOfLines={2} style={tw`min-w-28 flex-1`}>
+          <AppText variant="heading" numberOfLines={2} style={tw`shrink grow`}>
             {order.type === "dineIn" ? formatTableTitle(order.label) : order.label}
           </AppText>
           {order.tab && (

@@ -34,11 +34,11 @@ function LineDetails({ line, isPending }: { line: OrderLine; isPending: boolean 
   ].filter(Boolean);
   return (
     <>
-      <View style={tw`flex-row gap-3`}>
+      <View style={tw`flex-row flex-wrap justify-end gap-x-3`}>
         <AppText
           weight="medium"
           color={line.voided ? "muted" : "default"}
-          style={[tw`flex-1`, line.voided && tw`line-through`]}
+          style={[tw`shrink grow`, line.voided && tw`line-through`]}
         >
           {formatLineTitle(line)}
         </AppText>

@@ -7,6 +7,7 @@ import type { Tab } from "@/core/orders/models/tab.model";
 import { isLineHeld, isLineReady, needsManagerReview } from "@/core/orders/rules/line-progress";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command";
+import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
@@ -14,6 +15,7 @@ import { ListGroup } from "@/presentation/theme/components/list-row";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useTabLines } from "../hooks/use-tab-lines";
 import { LineActionsSheet } from "./line-actions-sheet";
+import { QueuedTicketsNotice } from "./queued-tickets-notice";
 import { ReviewNotice } from "./review-notice";
 import { ServeReadyBar } from "./serve-ready-bar";
 import { TabLineRow } from "./tab-line-row";
@@ -21,6 +23,7 @@ import { TabLineRow } from "./tab-line-row";
 export function TabLines({ tab }: { tab: Tab }): ReactElement {
   const { t } = useTranslation(["orders", "common"]);
   const { documents: lines, pendingIds, status } = useTabLines(tab.id);
+  const isOnline = useIsOnline();
   const fireCourse = useEnqueueCommand(fireCourseCommand);
   const [selectedLineId, setSelectedLineId] = useState<string | null>(null);
   const selectedLine = lines.find(({ id }) => id === selectedLineId);
@@ -65,6 +68,7 @@ export function TabLines({ tab }: { tab: Tab }): ReactElement {
   return (
     <View style={tw`gap-4`}>
       {needsManagerReview(tab, lines) && <ReviewNotice tab={tab} />}
+      {!isOnline && <QueuedTicketsNotice lines={lines} />}
       {readyLines.length > 0 && <ServeReadyBar readyLines={readyLines} />}
       {courses.map(renderCourse)}
       {tab.lineCount === 0 && (

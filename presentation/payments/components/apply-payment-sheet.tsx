@@ -33,7 +33,7 @@ export function ApplyPaymentSheet({ payment, onClose }: PaymentActionProps): Rea
     <FormSheet
       form={form}
       title={t("commands.applyExcess")}
-      submitLabel={t("review.apply")}
+      submitLabel={t("review.applySubmit")}
       onSubmit={(values) => client.executeCommand(applyExcessCommand, values)}
       onClose={onClose}
     >

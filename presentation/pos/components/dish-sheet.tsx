@@ -19,8 +19,10 @@ import { StepperRow } from "@/presentation/theme/components/stepper";
 import { tw } from "@/presentation/theme/lib/tw";
 import { DEFAULT_LINE_OPTIONS, type LineOptions } from "../hooks/use-add-to-draft";
 import { useDraftPricing } from "../hooks/use-draft-pricing";
+import { usePortionLimit } from "../hooks/use-portion-limit";
 import { AvailabilityButton } from "./availability-button";
 import { ModifierPicker } from "./modifier-picker";
+import { StockLimitPill } from "./stock-limit-pill";
 
 const lineOptionsSchema = lineRequestSchema
   .pick({ qty: true, course: true, selections: true, note: true })
@@ -48,10 +50,14 @@ function DishOptionsSheet({ item, line, onSubmit, onClose }: DishSheetProps): Re
   );
   const form = useZodForm(schema, { ...initialOptions, selections: knownSelections });
   const [qty, selections] = useWatch({ control: form.control, name: ["qty", "selections"] });
-  const addedAt = line ? refreshDraftLine(line, now).addedAt : now;
-  const amount = formatMoney(
-    qty * getDraftUnitPrice({ itemId: item.id, selections, addedAt }, useDraftPricing()),
-  );
+  const pricing = useDraftPricing();
+  const portionLimit = usePortionLimit(item, line?.id, pricing.itemsById);
+  const getUnitPrice = (addedAt: number): number =>
+    getDraftUnitPrice({ itemId: item.id, selections, addedAt }, pricing);
+  // Units that are already in the draft keep their price.
+  const keptQty = Math.min(qty, line?.qty ?? 0);
+  const keptAmount = line ? keptQty * getUnitPrice(refreshDraftLine(line, now).addedAt) : 0;
+  const amount = formatMoney(keptAmount + (qty - keptQty) * getUnitPrice(now));
 
   return (
     <FormSheet
@@ -76,9 +82,15 @@ function DishOptionsSheet({ item, line, onSubmit, onClose }: DishSheetProps): Re
       </FormField>
       <FormField form={form} name="qty">
         {(binding) => (
-          <StepperRow {...binding} label={t("dish.quantity")} min={1} max={LIMITS.lineQuantity} />
+          <StepperRow
+            {...binding}
+            label={t("dish.quantity")}
+            min={1}
+            max={Math.min(LIMITS.lineQuantity, portionLimit)}
+          />
         )}
       </FormField>
+      <StockLimitPill qty={qty} portionLimit={portionLimit} />
       <FormField form={form} name="course">
         {(binding) => <StepperRow {...binding} label={t("dish.course")} min={1} max={LIMITS.courses} />}
       </FormField>

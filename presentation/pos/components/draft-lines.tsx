@@ -8,10 +8,14 @@ import {
   getDraftUnitPrice,
   isDraftPriceExpired,
   refreshDraftLine,
+  replaceDraftLine,
   type DraftPricing,
 } from "@/core/orders/rules/draft";
+import { createId } from "@/helpers/adapters/create-id";
 import { useNow } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
+import { showErrorToast } from "@/presentation/shared/lib/toast";
+import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { ListGroup } from "@/presentation/theme/components/list-row";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
@@ -20,27 +24,33 @@ import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
 import type { LineOptions } from "../hooks/use-add-to-draft";
 import { useDraftPricing } from "../hooks/use-draft-pricing";
+import { usePortionLimit } from "../hooks/use-portion-limit";
 import { selectDraft, updateDraft, usePosState, usePosStore } from "../store/pos.store";
 import { DishSheet } from "./dish-sheet";
+import { StockLimitPill } from "./stock-limit-pill";
 
 function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPricing }): ReactElement {
   const { t } = useTranslation(["pos", "common"]);
   const store = usePosStore();
   const formatMoney = useFormatMoney();
+  const { clock } = useSyncClient();
   const now = useNow();
   const [isEditing, setIsEditing] = useState(false);
   const item = pricing.itemsById.get(line.itemId);
+  const portionLimit = usePortionLimit(item, line.id, pricing.itemsById);
   const details = [
     ...line.selections.map(({ optionName }) => optionName),
     line.course > 1 && t("common:course", { course: line.course }),
     line.note,
   ].filter(Boolean);
-  const updateLine = (options: Partial<LineOptions>): void =>
-    updateDraft(store, (lines) =>
-      lines
-        .map((candidate) => (candidate.id === line.id ? { ...candidate, ...options } : candidate))
-        .filter(({ qty }) => qty > 0),
-    );
+  const updateLine = (options: Partial<LineOptions>): void => {
+    const addition = { id: createId(), addedAt: clock.getTime() };
+    try {
+      updateDraft(store, (lines) => replaceDraftLine(lines, { ...line, ...options }, addition, pricing));
+    } catch (error) {
+      showErrorToast(error);
+    }
+  };
 
   return (
     <View testID="draft-line" style={tw`flex-row items-center gap-2 py-3 pl-4 pr-3`}>
@@ -55,6 +65,7 @@ function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPric
           {formatMoney(line.qty * getDraftUnitPrice(refreshDraftLine(line, now), pricing))}
         </AppText>
         {!item?.available && <StatusPill tone="danger" icon="ban-outline" label={t("dish.soldOut")} />}
+        {item?.available && <StockLimitPill qty={line.qty} portionLimit={portionLimit} />}
         {isDraftPriceExpired(line, now) && (
           <StatusPill
             tone="warning"
@@ -67,7 +78,7 @@ function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPric
         label={line.name}
         value={line.qty}
         min={0}
-        max={LIMITS.lineQuantity}
+        max={Math.min(LIMITS.lineQuantity, portionLimit)}
         onChange={(qty) => updateLine({ qty })}
       />
       {isEditing && item && (

@@ -85,14 +85,16 @@ export function ReservationCard({
   const titleColor = status === "booked" ? "default" : "muted";
   return (
     <Card testID="reservation">
-      <View style={tw`flex-row gap-3`}>
-        <AppText variant="heading" weight="bold" color={titleColor} style={tw`min-w-13`}>
-          {formatClockTime(at, timezone)}
-        </AppText>
+      <View style={tw`flex-row gap-1`}>
         <View style={tw`flex-1`}>
-          <AppText variant="heading" color={titleColor}>
-            {name}
-          </AppText>
+          <View style={tw`flex-row flex-wrap gap-x-3`}>
+            <AppText variant="heading" weight="bold" color={titleColor}>
+              {formatClockTime(at, timezone)}
+            </AppText>
+            <AppText variant="heading" color={titleColor} style={tw`max-w-full`}>
+              {name}
+            </AppText>
+          </View>
           <AppText variant="secondary" color="muted">
             {details.filter(Boolean).join(" · ")}
           </AppText>

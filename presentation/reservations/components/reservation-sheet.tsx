@@ -76,13 +76,13 @@ export function ReservationSheet({
       <FormField form={form} name="partySize">
         {(binding) => <StepperRow {...binding} label={t("form.partySize")} min={1} max={LIMITS.covers} />}
       </FormField>
-      <View style={tw`flex-row gap-2`}>
-        <View style={tw`flex-1`}>
+      <View style={tw`flex-row flex-wrap gap-x-2 gap-y-4`}>
+        <View style={tw`grow`}>
           <FormField form={form} name="date">
             {(binding) => <DateField {...binding} label={t("form.date")} />}
           </FormField>
         </View>
-        <View style={tw`flex-1`}>
+        <View style={tw`grow`}>
           <FormField form={form} name="minuteOfDay">
             {(binding) => <TimeField {...binding} label={t("form.time")} />}
           </FormField>

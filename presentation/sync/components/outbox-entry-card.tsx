@@ -48,7 +48,7 @@ function RejectionActions({ entry }: { entry: OutboxEntry }): ReactElement {
 export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { timezone } = useRestaurant();
   const formatMoney = useFormatMoney();
-  const { tabTitle, amount, dishes } = describeEntry(entry);
+  const { tabTitle, amount, details } = describeEntry(entry);
   return (
     <Card testID="outbox-entry">
       <View style={tw`flex-row items-start gap-3`}>
@@ -61,7 +61,7 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement
         {entry.outcome === null && <PendingBadge />}
       </View>
       {amount !== null && <AppText variant="title">{formatMoney(amount)}</AppText>}
-      {dishes !== "" && <AppText>{dishes}</AppText>}
+      {details !== "" && <AppText>{details}</AppText>}
       {entry.outcome?.status === "rejected" && (
         <Notice tone="danger" message={getRejectionMessage(entry.outcome.rejection)}>
           <RejectionActions entry={entry} />

@@ -51,6 +51,7 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
   const closeSheet = (): void => setSheet(null);
+  const scrollToSummary = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
   const openPaymentSheet = (splitIndex: number | null): void => {
     blockTouches();
     setChangeAmount(0);
@@ -59,13 +60,15 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
   const handleSplitSaved = (): void => {
     blockTouches();
     closeSheet();
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollToSummary();
   };
   const handlePaid = (change: number): void => {
     blockTouches();
     closeSheet();
     setChangeAmount(change);
     playHaptic();
+    // A split keeps its scroll position, where the next part is.
+    if (!tab.split) scrollToSummary();
   };
 
   return (

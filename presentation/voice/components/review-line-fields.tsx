@@ -5,7 +5,9 @@ import { LIMITS } from "@/core/common/limits";
 import { getDraftUnitPrice } from "@/core/orders/rules/draft";
 import type { ResolvedLine, ReviewLine } from "@/core/voice/rules/review-entries";
 import { ModifierPicker } from "@/presentation/pos/components/modifier-picker";
+import { StockLimitPill } from "@/presentation/pos/components/stock-limit-pill";
 import { useDraftPricing } from "@/presentation/pos/hooks/use-draft-pricing";
+import { usePortionLimit } from "@/presentation/pos/hooks/use-portion-limit";
 import { useNow } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
@@ -23,7 +25,9 @@ export function ReviewLineFields({ line: { item, ...line }, onChange }: ReviewLi
   const { t } = useTranslation("pos");
   const formatMoney = useFormatMoney();
   const [spokenLine] = useState(line);
-  const unitPrice = getDraftUnitPrice({ ...line, addedAt: useNow() }, useDraftPricing());
+  const pricing = useDraftPricing();
+  const unitPrice = getDraftUnitPrice({ ...line, addedAt: useNow() }, pricing);
+  const portionLimit = usePortionLimit(item, undefined, pricing.itemsById);
   const groups = item.modifierGroups.filter(
     ({ id, required }) => required || spokenLine.selections.some(({ groupId }) => groupId === id),
   );
@@ -43,6 +47,7 @@ export function ReviewLineFields({ line: { item, ...line }, onChange }: ReviewLi
           onChangeText={(note) => onChange({ ...line, note })}
         />
       )}
+      <StockLimitPill qty={line.qty} portionLimit={portionLimit} />
       <View style={tw`flex-row items-center gap-2`}>
         <AppText weight="bold" style={tw`flex-1`}>
           {formatMoney(line.qty * unitPrice)}
@@ -51,7 +56,7 @@ export function ReviewLineFields({ line: { item, ...line }, onChange }: ReviewLi
           label={item.name}
           value={line.qty}
           min={1}
-          max={LIMITS.lineQuantity}
+          max={Math.min(LIMITS.lineQuantity, portionLimit)}
           onChange={(qty) => onChange({ ...line, qty })}
         />
       </View>

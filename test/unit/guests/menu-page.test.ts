@@ -41,6 +41,14 @@ function renderPage(tableId: string | null = "table-1") {
 }
 
 describe("the guest menu page", () => {
+  it.each([
+    ["T4", "Table T4"],
+    ["Patio 2", "Patio 2"],
+  ])("titles the table %s as %s", (label, expected) => {
+    restaurant.writeDocuments((transaction) => transaction.update(tableCollection, "table-1", { label }));
+    expect(renderPage()).toContain(`<p>${expected}</p>`);
+  });
+
   it("shows an offer price beside the base price", () => {
     setDocument(priceRuleCollection, {
       id: "lunch",
@@ -52,7 +60,7 @@ describe("the guest menu page", () => {
       kind: "fixed",
       value: 16_050,
     });
-    expect(renderPage()).toContain("₹160.50 <s>₹200</s>");
+    expect(renderPage()).toContain('₹160.50 <s><span class="visually-hidden">was </span>₹200</s>');
   });
 
   it("shows only active promos, in their order", () => {

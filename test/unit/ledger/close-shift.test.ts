@@ -1,16 +1,18 @@
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { compLineCommand } from "@/core/adjustments/commands/comp-line.command";
+import { voidLineCommand } from "@/core/adjustments/commands/void-line.command";
 import { receiptCollection } from "@/core/common/receipt";
 import { HOUR_MS } from "@/core/common/time";
 import { closeShiftCommand } from "@/core/ledger/commands/close-shift.command";
 import { shiftCollection } from "@/core/ledger/models/shift.model";
 import { advanceLinesCommand } from "@/core/orders/commands/advance-lines.command";
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
+import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { paymentCollection } from "@/core/payments/models/payment.model";
 import { tableCollection } from "@/core/tables/models/table.model";
-import { buildCashPayment } from "../../support/sample-data";
+import { buildCashPayment, buildLine, buildTakeawayOrder } from "../../support/sample-data";
 import { LedgerRestaurant } from "./ledger-restaurant";
 
 let restaurant: LedgerRestaurant;
@@ -112,6 +114,34 @@ test.each([
   restaurant.closeShift();
 
   expect(restaurant.getDocument(orderLineCollection, lineId)).toMatchObject(expected);
+});
+
+describe("with a paid tab whose tickets the kitchen never moved", () => {
+  beforeEach(() => {
+    const lines = [
+      buildLine("tikka", { id: "pending" }),
+      buildLine("tikka", { id: "held", course: 2 }),
+      buildLine("naan", { id: "voided" }),
+    ];
+    restaurant.runCommand("waiter", sendOrderCommand, buildTakeawayOrder("tab", lines));
+    restaurant.runCommand("manager", voidLineCommand, { lineId: "voided", qty: 1, reason: "Mistake" });
+    restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment("tab", 42_000));
+  });
+
+  test.each(["pending", "held", "voided"])("a close after 3 hours ends the %s line", (lineId) => {
+    restaurant.now += 3 * HOUR_MS;
+    restaurant.closeShift();
+
+    expect(restaurant.getDocument(orderLineCollection, lineId).isLive).toBe(false);
+  });
+
+  test("a close within 3 hours leaves every line with the kitchen", () => {
+    const expectedLines = restaurant.listDocuments(orderLineCollection);
+    restaurant.now += 2.9 * HOUR_MS;
+    restaurant.closeShift();
+
+    expect(restaurant.listDocuments(orderLineCollection)).toEqual(expectedLines);
+  });
 });
 
 test("the bill after bill 41 and a shift close is bill 42", () => {

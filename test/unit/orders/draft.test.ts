@@ -2,7 +2,12 @@ import { expect, test } from "vitest";
 import { MINUTE_MS } from "@/core/common/time";
 import { menuItemCollection } from "@/core/menu/models/menu-item.model";
 import { priceRuleCollection } from "@/core/offers/models/price-rule.model";
-import { addDraftLine, getDraftUnitPrice, refreshDraftLine } from "@/core/orders/rules/draft";
+import {
+  addDraftLine,
+  getDraftUnitPrice,
+  refreshDraftLine,
+  replaceDraftLine,
+} from "@/core/orders/rules/draft";
 import { MemoryRestaurant } from "../../support/memory-restaurant";
 import { buildLine } from "../../support/sample-data";
 
@@ -48,4 +53,33 @@ test.each([
 ])("after %i minutes a draft line costs %i", (ageMinutes, expected) => {
   const line = refreshDraftLine(discountedLine, discountedLine.addedAt + ageMinutes * MINUTE_MS);
   expect(getDraftUnitPrice(line, pricing)).toBe(expected);
+});
+
+test("a dish joins an expired line that is now priced the same", () => {
+  const laterLine = buildLine("tikka", { addedAt: HAPPY_HOUR_END + 40 * MINUTE_MS });
+  expect(addDraftLine([discountedLine], laterLine, pricing)).toMatchObject([{ qty: 2 }]);
+});
+
+function changeQuantity(qty: number, addedAt: number) {
+  return replaceDraftLine(
+    [discountedLine],
+    { ...discountedLine, qty },
+    { id: "added", addedAt },
+    pricing,
+  ).map((line) => ({ qty: line.qty, unitPrice: getDraftUnitPrice(line, pricing) }));
+}
+
+test("units added to a line during its offer get the offer", () => {
+  expect(changeQuantity(3, HAPPY_HOUR_END - 1)).toEqual([{ qty: 3, unitPrice: 16_000 }]);
+});
+
+test("units added to a line after its offer ends cost the full price", () => {
+  expect(changeQuantity(3, HAPPY_HOUR_END)).toEqual([
+    { qty: 1, unitPrice: 16_000 },
+    { qty: 2, unitPrice: 20_000 },
+  ]);
+});
+
+test("quantity 0 removes the line", () => {
+  expect(changeQuantity(0, HAPPY_HOUR_END)).toEqual([]);
 });

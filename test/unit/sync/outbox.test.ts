@@ -1,7 +1,9 @@
 import { sortBy } from "es-toolkit";
 import { beforeEach, describe, expect, test, vi } from "vitest";
+import { receiptCollection } from "@/core/common/receipt";
 import { MINUTE_MS } from "@/core/common/time";
 import { menuItemCollection } from "@/core/menu/models/menu-item.model";
+import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { tabCollection } from "@/core/orders/models/tab.model";
@@ -54,6 +56,25 @@ describe("with replies and snapshots in any order", () => {
     await device.waitForAnswers();
     await device.restartApp();
     expect(device.readQuery(liveLinesQuery).documents).toHaveLength(1);
+  });
+
+  test("a waiter's cash for a send whose rejection was lost is held for a manager", async () => {
+    await device.client.enqueueCommand(openTableCommand, { tabId: "tab", tableId: "table-1", covers: 2 });
+    await device.waitForAnswers();
+    device.backend.withholdsSnapshots = true;
+    device.backend.dropsReplies = true;
+    setAvailable("tikka", false);
+    await sendDish("tikka");
+    await waitUntil("the send is rejected", () =>
+      restaurant.listDocuments(receiptCollection).some(({ outcome }) => outcome.status === "rejected"),
+    );
+    device.setConnected(false);
+    await device.client.enqueueCommand(takePaymentCommand, buildCashPayment("tab", 21_000));
+    device.backend.dropsReplies = false;
+    await reconnectDevice();
+    expect(restaurant.listDocuments(paymentCollection)).toMatchObject([
+      { excess: 21_000, needsReview: true, reviewCause: "nothingOwed" },
+    ]);
   });
 
   test("an applied command leaves the outbox once its snapshot is saved", async () => {
