@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { memoize } from "es-toolkit";
 import { onCall, onRequest, type HttpsFunction } from "firebase-functions/https";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 import type { GlobalOptions } from "firebase-functions/options";
@@ -10,7 +10,7 @@ import { runScheduledJobs } from "./scheduled-jobs";
 import { getClientAddress } from "./security/client-address";
 import type { FunctionServices } from "./services";
 
-interface DeploymentOptions extends Pick<GlobalOptions, "region" | "secrets"> {
+interface DeploymentOptions extends Pick<GlobalOptions, "region" | "secrets" | "memory" | "maxInstances"> {
   /** Warm instances of `executeCommands`. */
   minInstances?: GlobalOptions["minInstances"];
 }
@@ -28,9 +28,10 @@ export function createFunctions(
   createServices: () => FunctionServices,
   { minInstances = 0, ...options }: DeploymentOptions,
 ): CloudFunctions {
-  const getServices = once(createServices);
-  const getImageHandler = once(() => createImageHandler(getServices()));
-  const getGuestHandler = once(() => createGuestHandler(getServices()));
+  // `memoize` caches no failure, so every request reports invalid settings. `once` would return `undefined`.
+  const getServices = memoize(createServices);
+  const getImageHandler = memoize(() => createImageHandler(getServices()));
+  const getGuestHandler = memoize(() => createGuestHandler(getServices()));
   return {
     executeCommands: onCall({ ...options, minInstances }, ({ auth, data }) =>
       executeDeviceCommands(getServices(), auth?.uid, data),

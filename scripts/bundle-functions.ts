@@ -1,7 +1,8 @@
+import { readFileSync } from "node:fs";
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { context, type BuildContext } from "esbuild";
-import { pickBy } from "es-toolkit";
+import { mapValues, pickBy } from "es-toolkit";
 import packageJson from "../package.json";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
@@ -11,6 +12,12 @@ const GUEST_PAGE_ENTRY_POINTS = {
   "guest-script": "functions/guests/browser/guest-page.web.ts",
   "guest-styles": "functions/guests/browser/guest-page.css",
 };
+
+/** The deployed directory has no lockfile, so its manifest pins the versions that the tests ran against. */
+function readInstalledVersion(packageName: string): string {
+  const manifestPath = path.join(ROOT_DIRECTORY, "node_modules", packageName, "package.json");
+  return (JSON.parse(readFileSync(manifestPath, "utf8")) as { version: string }).version;
+}
 
 /** Bundles `entryFile` into a deployable directory. The caller watches or disposes the returned context. */
 export async function bundleFunctions(entryFile: string, outputDirectory: string): Promise<BuildContext> {
@@ -38,7 +45,7 @@ export async function bundleFunctions(entryFile: string, outputDirectory: string
     type: "module",
     main: "index.js",
     engines: { node: "22" },
-    dependencies,
+    dependencies: mapValues(dependencies, (_range, name) => readInstalledVersion(name)),
   };
   await writeFile(path.join(outputDirectory, "package.json"), JSON.stringify(manifest, null, 2));
   return buildContext;

@@ -23,7 +23,10 @@ jest.mock("@shopify/flash-list", () => ({
 }));
 
 // The router's testing library mocks Reanimated, on which the real sheet cannot run.
-jest.mock("@gorhom/bottom-sheet", () => ({
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("./bottom-sheet-mock"));
+
+jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
-  ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
 }));

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import type { SpeechRecognizer } from "@/core/voice/models/speech-recognizer";
 import { startListeningSession, type SpeechModule } from "./listening-session";
 import { isSpeechModuleInstalled } from "./speech-module";
@@ -13,6 +14,8 @@ export function createSpeechRecognizer(): SpeechRecognizer | undefined {
     async getAccess() {
       const speechModule = await loadSpeechModule();
       if (!speechModule.isRecognitionAvailable()) return "unsupported";
+      // A browser reports a denied permission only when recognition starts.
+      if (Platform.OS === "web") return "available";
       const { granted, canAskAgain } = await speechModule.getPermissionsAsync();
       return granted || canAskAgain ? "available" : "denied";
     },

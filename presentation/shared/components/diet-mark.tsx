@@ -17,6 +17,7 @@ export function DietMark({ diet }: { diet: Diet }): ReactElement {
   const { icon, tone } = MARKS[diet];
   return (
     <View
+      accessible
       role="img"
       aria-label={t(`diet.${diet}`)}
       style={tw`h-4 w-4 items-center justify-center rounded-sm border border-${tone}`}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../hooks/use-announcement";
 import { tw } from "../lib/tw";
 import { AppText } from "./app-text";
 
@@ -18,6 +19,7 @@ export const FIELD_BOX_STYLE = tw`min-h-12 rounded-3xl border border-surface bg-
 
 /** A label above a control, and its error or hint beneath. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   const caption = error ?? hint;
   return (
     <View style={tw`gap-1.5`}>

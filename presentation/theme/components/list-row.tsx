@@ -27,11 +27,17 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const style = tw`min-h-14 flex-row items-center gap-3 px-4 py-3`;
+  // The subtitle keeps its contrast, because it says why the row is disabled.
+  const dimmedStyle = disabled && tw`opacity-40`;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : undefined} />}
+      {icon && (
+        <View style={dimmedStyle}>
+          <IconTile icon={icon} tone={isDestructive ? "danger" : undefined} />
+        </View>
+      )}
       <View style={tw`flex-1`}>
-        <AppText weight="medium" color={isDestructive ? "danger" : "default"}>
+        <AppText weight="medium" color={isDestructive ? "danger" : "default"} style={dimmedStyle}>
           {title}
         </AppText>
         {subtitle ? (
@@ -45,7 +51,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable disabled={disabled} onPress={onPress} style={style}>
+    <Touchable disabled={disabled} isDimmed={false} onPress={onPress} style={style}>
       {content}
     </Touchable>
   );

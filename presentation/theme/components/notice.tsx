@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "@/constants/theme";
+import { useAnnouncement } from "../hooks/use-announcement";
 import { tw } from "../lib/tw";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -22,6 +23,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone, icon = DEFAULT_ICONS[tone], children }: NoticeProps): ReactElement {
+  useAnnouncement(tone === "danger" ? message : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}

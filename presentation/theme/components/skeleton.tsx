@@ -13,7 +13,12 @@ export interface SkeletonProps {
 export function Skeleton({ rowCount = 4, columnCount = 1, itemHeight = 72 }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t("states.loading")} style={tw`shrink gap-3 overflow-hidden p-4`}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("states.loading")}
+      style={tw`shrink gap-3 overflow-hidden p-4`}
+    >
       {range(rowCount).map((rowIndex) => (
         <View key={rowIndex} style={tw`flex-row gap-3`}>
           {range(columnCount).map((columnIndex) => (

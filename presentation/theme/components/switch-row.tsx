@@ -18,6 +18,7 @@ export function SwitchRow({ label, hint, value, disabled, onChange }: SwitchRowP
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -4,15 +4,23 @@ import { tw } from "../lib/tw";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. */
+  isDimmed?: boolean | null;
 }
 
 /** The base of every tappable element. It dims while pressed or disabled. */
-export function Touchable({ style, disabled, role = "button", ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  disabled,
+  isDimmed = disabled,
+  role = "button",
+  ...props
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && tw`opacity-60`, disabled && tw`opacity-40`]}
+      style={({ pressed }) => [style, pressed && tw`opacity-60`, isDimmed && tw`opacity-40`]}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ import BottomSheet, {
 import { createContext, use, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsKeyboardVisible } from "../../hooks/use-is-keyboard-visible";
 import { tw } from "../../lib/tw";
 import { IsInBottomSheetContext } from "./sheet-context";
 import type { SheetFrameProps } from "./sheet-frame";
@@ -14,7 +15,8 @@ import type { SheetFrameProps } from "./sheet-frame";
 const ANIMATION_CONFIG = { duration: 180 };
 const ESTIMATED_FOOTER_HEIGHT = 84;
 
-// `footerComponent` must keep one identity or it remounts, so its content arrives through context.
+// `handleComponent` and `footerComponent` remount if their identity changes, so content arrives through context.
+const HeaderContext = createContext<ReactNode>(null);
 const FooterContext = createContext<ReactNode>(null);
 
 function Footer(props: BottomSheetFooterProps): ReactElement {
@@ -26,12 +28,19 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 function Handle(): ReactElement {
-  return <View style={tw`my-2 h-1 w-10 self-center rounded-full bg-outline`} />;
+  return (
+    <View style={tw`gap-2 px-4 py-2`}>
+      <View style={tw`h-1 w-10 self-center rounded-full bg-outline`} />
+      {use(HeaderContext)}
+    </View>
+  );
 }
 
 export function BottomFrame({ header, footer, children, onSwipeClose }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(ESTIMATED_FOOTER_HEIGHT + insets.bottom);
+  // The footer overlays the scroll view, and the system scrolls a focused input only to the scroll view's edge.
+  const scrollViewStyle = { marginBottom: useIsKeyboardVisible() && footer ? footerHeight : 0 };
   const footerContent = footer ? (
     <View
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -43,29 +52,35 @@ export function BottomFrame({ header, footer, children, onSwipeClose }: SheetFra
 
   return (
     <IsInBottomSheetContext value>
-      <FooterContext value={footerContent}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={insets.top + 16}
-          animationConfigs={ANIMATION_CONFIG}
-          enablePanDownToClose={onSwipeClose !== null}
-          onClose={onSwipeClose ?? undefined}
-          overDragResistanceFactor={0}
-          keyboardBlurBehavior="restore"
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          footerComponent={Footer}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[tw`gap-4 px-4`, { paddingBottom: footer ? footerHeight + 4 : insets.bottom + 16 }]}>
-              {header}
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </FooterContext>
+      <HeaderContext value={header}>
+        <FooterContext value={footerContent}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={insets.top + 16}
+            animationConfigs={ANIMATION_CONFIG}
+            enablePanDownToClose={onSwipeClose !== null}
+            onClose={onSwipeClose ?? undefined}
+            overDragResistanceFactor={0}
+            keyboardBlurBehavior="restore"
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            footerComponent={Footer}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={scrollViewStyle}>
+              <View
+                style={[
+                  tw`gap-4 px-4 pt-2`,
+                  { paddingBottom: footer ? footerHeight + 4 : insets.bottom + 16 },
+                ]}
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
+      </HeaderContext>
     </IsInBottomSheetContext>
   );
 }

@@ -1,16 +1,21 @@
 import type { ReactElement } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsKeyboardVisible } from "../../hooks/use-is-keyboard-visible";
 import { tw } from "../../lib/tw";
 import type { SheetFrameProps } from "./sheet-frame";
 
 export function PanelFrame({ header, footer, children }: SheetFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  // In landscape the keyboard takes half of the height, which leaves no room for wide margins.
+  const marginStyle = useIsKeyboardVisible() ? { marginTop: insets.top + 8, marginBottom: 8 } : tw`my-12`;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       pointerEvents="box-none"
       style={tw`flex-1 items-center justify-center`}
     >
-      <View style={tw`my-12 w-130 shrink rounded-3xl bg-canvas py-4`}>
+      <View style={[tw`w-130 shrink rounded-3xl bg-canvas py-4`, marginStyle]}>
         <View style={tw`px-4`}>{header}</View>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -39,7 +39,7 @@ export function Sheet({
 
   const header = (
     <View style={tw`flex-row items-center pl-11`}>
-      <AppText variant="heading" role="heading" style={tw`flex-1 text-center`}>
+      <AppText variant="heading" role="heading" numberOfLines={4} style={tw`min-w-0 flex-1 text-center`}>
         {title}
       </AppText>
       <IconButton icon="close" variant="text" label={t("actions.close")} onPress={onClose} />
@@ -47,7 +47,13 @@ export function Sheet({
   );
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={tw`absolute inset-0 overflow-hidden`}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={tw`absolute inset-0 overflow-hidden`}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={tw`absolute inset-0 bg-black/40`} />
         <Frame header={header} footer={footer} onSwipeClose={canSwipeToClose ? onClose : null}>
           {children}

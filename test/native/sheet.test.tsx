@@ -1,0 +1,45 @@
+import { PortalProvider } from "@gorhom/portal";
+import { expect, jest, test } from "@jest/globals";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Text } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { Sheet, type SheetProps } from "@/presentation/theme/components/sheet/sheet";
+import { TextField } from "@/presentation/theme/components/text-field";
+import "@/helpers/i18n";
+
+function renderSheet(props: Partial<SheetProps> = {}) {
+  render(
+    <SafeAreaInsetsContext value={{ top: 24, right: 0, bottom: 16, left: 0 }}>
+      <PortalProvider>
+        <Sheet title="Title" onClose={jest.fn()} {...props} />
+      </PortalProvider>
+    </SafeAreaInsetsContext>,
+  );
+}
+
+test("the Close button is outside the scrolling content", () => {
+  renderSheet();
+  expect(screen.getByLabelText("Close")).toBeTruthy();
+  expect(within(screen.getByTestId("sheet-scroll-view")).queryByLabelText("Close")).toBeNull();
+});
+
+test("the content ends above the footer while the keyboard is visible", () => {
+  renderSheet({ footer: <Text>Save</Text> });
+  fireEvent(screen.getByText("Save"), "layout", { nativeEvent: { layout: { height: 90 } } });
+  act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height: 300 } }));
+  expect(screen.getByTestId("sheet-scroll-view").props.style).toEqual({ marginBottom: 90 });
+});
+
+test("the back button closes the sheet and does not navigate", () => {
+  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  const onClose = jest.fn();
+  renderSheet({ onClose });
+  const handleBackPress = addEventListener.mock.lastCall![1] as () => boolean;
+  expect(handleBackPress()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("a field's error is announced to the screen reader", () => {
+  renderSheet({ children: <TextField label="Amount" error="Enter an amount" /> });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter an amount");
+});
