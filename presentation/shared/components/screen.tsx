@@ -13,6 +13,9 @@ import { navigateBack } from "../lib/navigate-back";
 /** Centres content at a readable width on tablets. Also use it as a list's wrapper. */
 export const CONTENT_WIDTH_STYLE = tw`w-full max-w-200 self-center`;
 
+/** The header does not scroll, so larger text would leave little height for the content. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -50,11 +53,21 @@ export function Screen({
         <View style={tw`min-h-16 flex-row items-center gap-2 px-4 py-2`}>
           {!isTab && <IconButton icon="arrow-back" label={t("actions.back")} onPress={navigateBack} />}
           <View style={tw`flex-1 pl-1`}>
-            <AppText variant="title" role="heading" numberOfLines={2}>
+            <AppText
+              variant="title"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="secondary" color="muted" numberOfLines={2}>
+              <AppText
+                variant="secondary"
+                color="muted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             ) : null}

@@ -16,8 +16,12 @@ interface ValueRowProps {
 export function ValueRow({ label, value, isEmphasized, valueColor, testID }: ValueRowProps): ReactElement {
   const variant = isEmphasized ? "heading" : "body";
   return (
-    <View accessible testID={testID} style={tw`flex-row items-baseline justify-between gap-4`}>
-      <AppText variant={variant} color={isEmphasized ? "default" : "muted"} style={tw`shrink`}>
+    <View accessible testID={testID} style={tw`flex-row flex-wrap items-baseline justify-end gap-x-4`}>
+      <AppText
+        variant={variant}
+        color={isEmphasized ? "default" : "muted"}
+        style={tw`min-w-0 grow basis-1/2`}
+      >
         {label}
       </AppText>
       <AppText
