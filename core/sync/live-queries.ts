@@ -6,7 +6,7 @@ import {
   type QueryCacheNotifyEvent,
   type SkipToken,
 } from "@tanstack/react-query";
-import { isEqual, throttle } from "es-toolkit";
+import { isEqual, partition, throttle } from "es-toolkit";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Entity } from "@/core/common/collection";
 import { createDocumentQuery, getQueryKey, type Query } from "@/core/common/query";
@@ -21,6 +21,8 @@ import { logBackgroundError } from "./sync-environment";
 
 /** How long a listener stays open after its last observer unmounts. */
 const LISTENER_RETENTION_MS = 30_000;
+/** The menu loads after the first screen's data, unless a screen asks for it sooner. */
+const LARGE_QUERY_DELAY_MS = 1500;
 const SAVE_INTERVAL_MS = 500;
 
 export interface LiveResult<T extends Entity = Entity> extends OptimisticView<T> {
@@ -77,6 +79,12 @@ export class LiveQueries implements DocumentSource {
   }
 
   startListening(sessionQueries: Query[]): Unsubscribe {
+    const [largeQueries, smallQueries] = partition(
+      sessionQueries,
+      ({ collection }) => collection.syncsIncrementally === true,
+    );
+    const keepQueriesOpen = (queries: Query[]): Unsubscribe[] =>
+      queries.map((query) => this.observeQuery(query, () => undefined));
     const unsubscribers = [
       this.queryClient.getQueryCache().subscribe((event) => this.handleCacheEvent(event)),
       this.dependencies.backend.subscribeToSnapshotsInSync(() => this.handleSnapshotsInSync()),
@@ -86,9 +94,14 @@ export class LiveQueries implements DocumentSource {
         this.markEntriesChanged(previous.entries.filter((entry) => !current.has(entry)));
         this.publishChanges();
       }),
-      ...[this.cursorQuery, ...sessionQueries].map((query) => this.observeQuery(query, () => undefined)),
+      ...keepQueriesOpen([this.cursorQuery, ...smallQueries]),
     ];
+    const timer = setTimeout(
+      () => unsubscribers.push(...keepQueriesOpen(largeQueries)),
+      LARGE_QUERY_DELAY_MS,
+    );
     return () => {
+      clearTimeout(timer);
       for (const unsubscribe of unsubscribers) unsubscribe();
       for (const query of this.subscriptions.getQueries()) this.subscriptions.removeQuery(query);
       this.scheduleSave.cancel();

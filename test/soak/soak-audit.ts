@@ -86,7 +86,9 @@ export class SoakAudit {
   }
 
   private async checkDeviceViews() {
-    const checks = this.devices.map(async ({ device }, index) => {
+    for (const [index, soakDevice] of this.devices.entries()) {
+      const { device } = soakDevice;
+      await soakDevice.setListening(true);
       const isCaughtUp = () => !device.client.liveQueries.isBehindServer();
       const hasRecovered = await waitUntil("the listeners recover", isCaughtUp, 90_000).catch(() => false);
       this.expectEqual(`Unaided recovery of device ${index}`, hasRecovered, true);
@@ -103,8 +105,7 @@ export class SoakAudit {
             ),
         );
       }
-    });
-    await Promise.all(checks);
+    }
   }
 
   private async checkCommandOrder() {

@@ -27,7 +27,7 @@ const MAX_BACKLOG = 20;
  * The emulator resends every listener's whole result on each commit, which limits twenty listening devices to
  * about two commands a second. So devices take turns to listen, and the others act on stale data.
  */
-const STEPS_PER_LISTENING_TURN = 25;
+const STEPS_PER_LISTENING_TURN = 50;
 const STEPS_PER_SHIFT = 150;
 const STEP_INTERVAL_MS = 20;
 const PROGRESS_TIMEOUT_MS = 180_000;
@@ -62,11 +62,12 @@ export async function runSoakRound(seed: string, commandCount: number) {
   };
 
   try {
+    const firstListenerIndex = random.drawInteger(0, DEVICE_COUNT - 1);
     let issuedCount = 0;
     for (let stepCount = 0; issuedCount < commandCount && stepCount < 20 * commandCount; stepCount += 1) {
       await waitUntil("the backlog shrinks", () => countBacklog() < MAX_BACKLOG, PROGRESS_TIMEOUT_MS);
       const turn = Math.floor(stepCount / STEPS_PER_LISTENING_TURN);
-      const listeningDevice = devices[turn % DEVICE_COUNT]!;
+      const listeningDevice = devices[(firstListenerIndex + turn) % DEVICE_COUNT]!;
       await Promise.all(devices.map((device) => device.setListening(device === listeningDevice)));
       const device = random.drawFraction() < 0.4 ? listeningDevice : random.drawItem(devices)!;
       const isEndOfShift = (stepCount + 1) % STEPS_PER_SHIFT === 0;
@@ -79,7 +80,6 @@ export async function runSoakRound(seed: string, commandCount: number) {
     await waitUntil("the outboxes drain", () => countBacklog() === 0, PROGRESS_TIMEOUT_MS).catch(
       () => undefined,
     );
-    await Promise.all(devices.map((device) => device.setListening(true)));
     return {
       commands: issuedCount,
       faults: sumBy(devices, (device) => device.getFaultCount()),

@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { groupBy, sumBy } from "es-toolkit";
-import type { ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
 import type { Table } from "@/core/tables/models/table.model";
@@ -16,18 +16,32 @@ import { TableCard } from "./table-card";
 
 const MIN_CARD_WIDTH = 168;
 
-export function TableGrid({
+function FloorNotices(): ReactElement {
+  return (
+    <View style={tw`gap-2 px-1.5`}>
+      <ReturnedLineNotices />
+      <GuestRequests />
+      <DeliveryRequests />
+    </View>
+  );
+}
+
+/** Its data is deferred, because the Floor stays mounted behind POS and the tab, whose updates come first. */
+export const TableGrid = memo(function TableGrid({
   tables,
+  area,
   onPress,
 }: {
   tables: Table[];
+  /** `null` shows every area. */
+  area: string | null;
   onPress: (table: Table) => void;
 }): ReactElement {
   const actor = useActor();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
-  const { documents: tabs, pendingIds } = useLiveQuery(openTabsQuery);
+  const { documents: tabs, pendingIds } = useDeferredValue(useLiveQuery(openTabsQuery));
   const tabsById = new Map(tabs.map((tab) => [tab.id, tab]));
-  const readyLines = useDocuments(liveLinesQuery).filter(
+  const readyLines = useDeferredValue(useDocuments(liveLinesQuery)).filter(
     ({ status, voided }) => status === "ready" && !voided,
   );
   const readyLinesByTabId = groupBy(readyLines, ({ tabId }) => tabId);
@@ -45,22 +59,15 @@ export function TableGrid({
       />
     );
   };
-  const header = (
-    <View style={tw`gap-2 px-1.5`}>
-      <ReturnedLineNotices />
-      <GuestRequests />
-      <DeliveryRequests />
-    </View>
-  );
   return (
     <FlashList
-      data={tables}
+      data={area === null ? tables : tables.filter((table) => table.area === area)}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       numColumns={columnCount}
-      ListHeaderComponent={header}
+      ListHeaderComponent={FloorNotices}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={tw`px-2.5 pb-3`}
     />
   );
-}
+});

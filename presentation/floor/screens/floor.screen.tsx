@@ -1,6 +1,6 @@
 import { router, useNavigation } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
+import { useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import type { Table } from "@/core/tables/models/table.model";
@@ -50,7 +50,6 @@ function FloorPlan({ tables }: { tables: Table[] }): ReactElement {
   const [tableToSeat, setTableToSeat] = useState<Table | null>(null);
   const areas = listAreas(tables);
   const area = areas.find((candidate) => candidate === chosenArea) ?? null;
-  const visibleTables = tables.filter((table) => area === null || table.area === area);
 
   // Mounting POS in advance makes the first order of a session open as fast as the rest.
   useEffect(() => {
@@ -96,7 +95,7 @@ function FloorPlan({ tables }: { tables: Table[] }): ReactElement {
           ))}
         </ChipBar>
       )}
-      <TableGrid tables={visibleTables} onPress={handleTablePress} />
+      <TableGrid tables={tables} area={area} onPress={handleTablePress} />
       {tableToSeat && (
         <CoversSheet
           table={tableToSeat}
@@ -110,7 +109,7 @@ function FloorPlan({ tables }: { tables: Table[] }): ReactElement {
 
 export function FloorScreen(): ReactElement {
   const { t } = useTranslation(["floor", "common"]);
-  const { documents, status } = useLiveQuery(tablesQuery);
+  const { documents, status } = useDeferredValue(useLiveQuery(tablesQuery));
   const tables = useMemo(() => sortTables(documents), [documents]);
   const freeCount = tables.filter(({ state }) => state === "free").length;
   const subtitle =

@@ -60,7 +60,7 @@ export const DishCard = memo(function DishCard({
           !item.available && tw`bg-surface`,
         ]}
       >
-        <AppText weight="medium" color={color} numberOfLines={3} style={tw`grow pb-2 pr-5`}>
+        <AppText weight="medium" color={color} numberOfLines={3} style={tw`mb-auto pr-5`}>
           {item.name}
         </AppText>
         {stockLabel !== null && (
@@ -69,7 +69,12 @@ export const DishCard = memo(function DishCard({
           </AppText>
         )}
         {price < item.basePrice && (
-          <AppText variant="small" color="muted" style={tw`line-through`}>
+          <AppText
+            variant="small"
+            color="muted"
+            aria-label={t("dish.wasPrice", { amount: formatMoney(item.basePrice) })}
+            style={tw`line-through`}
+          >
             {formatMoney(item.basePrice)}
           </AppText>
         )}

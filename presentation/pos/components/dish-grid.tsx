@@ -13,6 +13,8 @@ import { DishCard } from "./dish-card";
 import { DishSheet } from "./dish-sheet";
 
 const MIN_CARD_WIDTH = 164;
+/** Every keystroke of a search renders all mounted cards, so few are kept beyond the viewport. */
+const DRAW_DISTANCE = 100;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface DishGridProps {
@@ -68,6 +70,7 @@ export function DishGrid({ items, filterKey, reservedWidth, emptyState }: DishGr
         ref={listRef}
         data={items}
         renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
         numColumns={columnCount}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

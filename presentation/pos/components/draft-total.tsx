@@ -21,7 +21,13 @@ export function DraftTotal(): ReactElement {
       <AppText variant="small" color="muted">
         {t("draft.itemCount", { count: sumBy(lines, ({ qty }) => qty) })}
       </AppText>
-      <AppText variant="heading" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="heading"
+        weight="bold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        adjustsFontSizeToFit
+      >
         {formatMoney(
           sumBy(lines, (line) => line.qty * getDraftUnitPrice(refreshDraftLine(line, now), pricing)),
         )}

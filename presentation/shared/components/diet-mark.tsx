@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Tone } from "@/constants/theme";
@@ -12,7 +12,7 @@ const MARKS: Record<Diet, { icon: IconName; tone: Tone }> = {
   egg: { icon: "egg", tone: "warning" },
 };
 
-export function DietMark({ diet }: { diet: Diet }): ReactElement {
+export const DietMark = memo(function DietMark({ diet }: { diet: Diet }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = MARKS[diet];
   return (
@@ -25,4 +25,4 @@ export function DietMark({ diet }: { diet: Diet }): ReactElement {
       <Icon name={icon} size={10} color={tone} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { Tab } from "@/core/orders/models/tab.model";
+import { isTableCode } from "@/core/tables/rules/table-code";
 import { i18n } from "@/helpers/i18n";
 
 /** `Table 4`, `Takeaway · Ravi`, or a delivery order's label. */
@@ -9,5 +10,5 @@ export function formatTabTitle(type: Tab["type"], label: string): string {
 
 /** A short code such as `4` or `T12` gets the word "Table". A name such as `Patio 2` stands alone. */
 export function formatTableTitle(label: string): string {
-  return /^[A-Za-z]{0,2}-?\d+[A-Za-z]?$/.test(label) ? i18n.t("tabTitle.table", { label }) : label;
+  return isTableCode(label) ? i18n.t("tabTitle.table", { label }) : label;
 }

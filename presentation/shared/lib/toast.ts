@@ -6,5 +6,6 @@ export function showSuccessToast(message: string): void {
 }
 
 export function showErrorToast(error: unknown): void {
-  toast.error(getErrorMessage(error), { duration: 5000 });
+  const message = getErrorMessage(error);
+  toast.error(message, { id: message, duration: 5000 });
 }

@@ -3,10 +3,12 @@ import { Slot } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { Toaster } from "sonner-native";
 import { FONTS } from "@/constants/theme";
 import { tw } from "@/presentation/theme/lib/tw";
 
+const TOAST_ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 const TOAST_OPTIONS = {
   titleStyle: { fontFamily: FONTS.medium },
   descriptionStyle: { fontFamily: FONTS.regular },
@@ -19,7 +21,13 @@ export function RootLayout(): ReactElement {
       <PortalProvider>
         <Slot />
       </PortalProvider>
-      <Toaster theme="light" position="top-center" duration={2500} toastOptions={TOAST_OPTIONS} />
+      <Toaster
+        animation={TOAST_ANIMATION}
+        theme="light"
+        position="top-center"
+        duration={2500}
+        toastOptions={TOAST_OPTIONS}
+      />
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import type { Tone } from "@/constants/theme";
@@ -29,7 +29,7 @@ function BannerRow({ label, icon, tone }: { label: string; icon: IconName; tone:
   );
 }
 
-export function SyncBanner(): ReactElement {
+export const SyncBanner = memo(function SyncBanner(): ReactElement {
   const { t } = useTranslation("sync");
   const isOnline = useIsOnline();
   const { store } = useSession().outbox;
@@ -71,4 +71,4 @@ export function SyncBanner(): ReactElement {
       )}
     </>
   );
-}
+});

@@ -1,9 +1,10 @@
+import { mapValues } from "es-toolkit";
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { FONTS } from "@/constants/theme";
 import { CONTENT_COLORS, type ContentColor } from "../lib/content-color";
 
-const VARIANT_STYLES = {
+const VARIANT_STYLES = StyleSheet.create({
   hero: { fontSize: 48, lineHeight: 60, fontFamily: FONTS.medium },
   display: { fontSize: 32, lineHeight: 42, fontFamily: FONTS.medium },
   title: { fontSize: 24, lineHeight: 32, fontFamily: FONTS.medium },
@@ -11,7 +12,9 @@ const VARIANT_STYLES = {
   body: { fontSize: 16, lineHeight: 22, fontFamily: FONTS.regular },
   secondary: { fontSize: 14, lineHeight: 20, fontFamily: FONTS.regular },
   small: { fontSize: 12, lineHeight: 17, fontFamily: FONTS.regular },
-} as const;
+});
+const COLOR_STYLES = StyleSheet.create(mapValues(CONTENT_COLORS, (color) => ({ color })));
+const WEIGHT_STYLES = StyleSheet.create(mapValues(FONTS, (fontFamily) => ({ fontFamily })));
 
 /** Text scales with the system setting, up to this rendered size. */
 const MAX_FONT_SIZE = 48;
@@ -33,7 +36,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SIZE / variantStyle.fontSize}
-      style={[variantStyle, { color: CONTENT_COLORS[color] }, weight && { fontFamily: FONTS[weight] }, style]}
+      style={[variantStyle, COLOR_STYLES[color], weight && WEIGHT_STYLES[weight], style]}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { CONTENT_COLORS, type ContentColor } from "../lib/content-color";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,6 @@ interface IconProps {
 }
 
 /** Decorative. The surrounding control carries the accessible name. */
-export function Icon({ name, size = 20, color = "default" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = "default" }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={CONTENT_COLORS[color]} aria-hidden />;
-}
+});

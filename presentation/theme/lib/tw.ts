@@ -1,10 +1,20 @@
-import { mapValues } from "es-toolkit";
-import { create, type TailwindFn } from "twrnc";
+import { mapValues, memoize } from "es-toolkit";
+import { StyleSheet } from "react-native";
+import { create, type Style } from "twrnc";
 import { COLORS, TONES } from "@/constants/theme";
 
 /** Each tone yields two colours: `danger` for text and `danger-fill` for backgrounds. */
-export const tw: TailwindFn = create({
+const tailwind = create({
   theme: {
     extend: { colors: { ...COLORS, ...mapValues(TONES, ({ fill, text }) => ({ DEFAULT: text, fill })) } },
   },
 });
+
+/** A registered style is processed once, while a plain object is processed on every render. */
+const getStyle = memoize(
+  (classes: string): Style => StyleSheet.create({ style: { ...tailwind.style(classes) } }).style,
+);
+
+export function tw(strings: TemplateStringsArray, ...values: (string | number)[]): Style {
+  return getStyle(String.raw(strings, ...values));
+}

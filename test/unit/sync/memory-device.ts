@@ -1,6 +1,7 @@
 import { onTestFinished } from "vitest";
 import type { Entity } from "@/core/common/collection";
 import type { Query } from "@/core/common/query";
+import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import type { DeviceStorage } from "@/core/sync/device-storage";
 import { SyncClient } from "@/core/sync/sync-client";
 import { createSqliteStorage } from "@/helpers/adapters/storage/sqlite-storage";
@@ -27,6 +28,8 @@ export class MemoryDevice {
     const storage = await createSqliteStorage(openSqliteDatabase());
     const device = new MemoryDevice(restaurant, new MemoryBackend(restaurant, userId), storage);
     await device.launchApp();
+    await waitUntil("the restaurant has loaded", () => device.session && device.client);
+    device.client.liveQueries.observeQuery(menuItemsQuery, () => undefined);
     await waitUntil("queries are saved", async () => (await storage.listItems("SavedQuery", "")).length);
     return device;
   }
