@@ -62,6 +62,8 @@ export class Outbox {
   appendEntry(createEntry: () => NewOutboxEntry): Promise<OutboxEntry> {
     return this.storageTasks.runTask(async () => {
       const fields = { ...createEntry(), outcome: null };
+      const duplicate = this.getEntries().find(({ id }) => id === fields.id);
+      if (duplicate) return duplicate;
       const value = serializeStoredValue(fields);
       const entry = { ...fields, sequence: await this.storage.appendOutboxRecord(this.userId, value) };
       this.serializedValues.set(entry, value);

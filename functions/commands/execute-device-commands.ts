@@ -1,3 +1,4 @@
+import { GrpcStatus } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import { error as logError } from "firebase-functions/logger";
 import { z } from "zod";
@@ -20,9 +21,16 @@ export async function executeDeviceCommand(
   const { restaurantId } = envelope;
   const planCommit = createDeviceCommandPlanner(userId, envelope, services.clock.getTime());
   const sender = getSender(userId, envelope);
-  const { result, changes } = await commitChanges(services.firestore, restaurantId, sender, planCommit);
-  await runCommitEffects(services, { restaurantId, changes });
-  return result;
+  try {
+    const { result, changes } = await commitChanges(services.firestore, restaurantId, sender, planCommit);
+    await runCommitEffects(services, { restaurantId, changes });
+    return result;
+  } catch (error) {
+    // Firestore would refuse the same batch on every retry, which would block the device's outbox.
+    if ((error as { code?: GrpcStatus }).code !== GrpcStatus.INVALID_ARGUMENT) throw error;
+    logError(`Firestore refused the batch of command ${envelope.type}`, error);
+    return { status: "rejected", rejection: { code: "common.payloadTooLarge", params: {} } };
+  }
 }
 
 /** Executes the commands in order. It stops at a transient failure, so no command overtakes an earlier one. */

@@ -31,7 +31,7 @@ test("acceptance 9: an order sent in airplane mode is queued, and reaches the ki
 
   await orderForTable(waiter, "1", ["Paneer Tikka"]);
   await expect(getTable(waiter, "1")).toContainText("Queued");
-  await getOfflineBanner(waiter, 1).click();
+  await getOfflineBanner(waiter, 2).click();
   await expect(getText(waiter, "1 × Paneer Tikka")).toBeVisible();
   await expectNoAccessibilityViolations(waiter);
   expect(await restaurant.listDocuments(orderLineCollection)).toEqual([]);

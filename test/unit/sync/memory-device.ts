@@ -34,6 +34,20 @@ export class MemoryDevice {
     return device;
   }
 
+  /** Starts the app, with no connection, on the database that `sql` creates. */
+  static async restoreOfflineDevice(restaurant: MemoryRestaurant, userId: string, sql: string) {
+    const database = openSqliteDatabase();
+    await database.execAsync(sql);
+    const device = new MemoryDevice(
+      restaurant,
+      new MemoryBackend(restaurant, userId),
+      await createSqliteStorage(database),
+    );
+    device.setConnected(false);
+    await device.launchApp();
+    return device;
+  }
+
   get session() {
     return this.syncClient.store.getState().session!;
   }
