@@ -59,9 +59,7 @@ export class OutboxSender {
   }
 
   private async sendBatch(): Promise<void> {
-    await this.outbox.loadEntries();
     const batch = this.outbox.getEntries().filter(isUnanswered).slice(0, LIMITS.commandsPerCall);
-    if (batch.length === 0 || !this.isStarted) return;
     const { outcomes } = await this.connection.sendCommands(batch.map((entry) => this.createEnvelope(entry)));
     if (!this.isStarted) return;
     const answered = batch.flatMap(({ sequence }, index): [number, Outcome][] => {

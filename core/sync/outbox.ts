@@ -28,6 +28,7 @@ export interface OutboxState {
 export class Outbox {
   readonly store: StoreApi<OutboxState> = createStore<OutboxState>(() => ({ entries: [] }));
   private readonly storageTasks = new TaskQueue();
+  private lastAppendedSequence = 0;
   private readonly serializedValues = new WeakMap<OutboxEntry, string>();
 
   constructor(
@@ -41,21 +42,7 @@ export class Outbox {
 
   /** Reads storage, which another browser tab may have changed. Unchanged entries keep their identity. */
   loadEntries(): Promise<void> {
-    return this.storageTasks.runTask(async () => {
-      const records = await this.storage.listOutboxRecords(this.userId);
-      const knownEntries = new Map(this.getEntries().map((entry) => [entry.sequence, entry]));
-      const entries = records.map(({ sequence, value }) => {
-        const known = knownEntries.get(sequence);
-        if (known && this.serializedValues.get(known) === value) return known;
-        const entry = { ...parseStoredValue<OutboxEntry>(value), sequence };
-        this.serializedValues.set(entry, value);
-        return entry;
-      });
-      const isUnchanged =
-        entries.length === knownEntries.size &&
-        entries.every((entry) => knownEntries.get(entry.sequence) === entry);
-      if (!isUnchanged) this.store.setState({ entries });
-    });
+    return this.storageTasks.runTask(() => this.readStoredEntries());
   }
 
   /** Calls `createEntry` after all earlier appends are visible, so its optimistic writes build on theirs. */
@@ -67,7 +54,12 @@ export class Outbox {
       const value = serializeStoredValue(fields);
       const entry = { ...fields, sequence: await this.storage.appendOutboxRecord(this.userId, value) };
       this.serializedValues.set(entry, value);
-      this.store.setState({ entries: [...this.getEntries(), entry] });
+      // A gap means that another browser tab has appended an entry, which must be sent before this one.
+      const hasGap = entry.sequence !== this.lastAppendedSequence + 1;
+      this.lastAppendedSequence = entry.sequence;
+      const showEntry = (): void => this.store.setState({ entries: [...this.getEntries(), entry] });
+      if (hasGap) await this.readStoredEntries().catch(showEntry);
+      else showEntry();
       return entry;
     });
   }
@@ -95,5 +87,21 @@ export class Outbox {
       await Promise.all([...deletedEntries].map(({ sequence }) => this.storage.deleteOutboxRecord(sequence)));
       this.store.setState({ entries: this.getEntries().filter((entry) => !deletedEntries.has(entry)) });
     });
+  }
+
+  private async readStoredEntries(): Promise<void> {
+    const records = await this.storage.listOutboxRecords(this.userId);
+    const knownEntries = new Map(this.getEntries().map((entry) => [entry.sequence, entry]));
+    const entries = records.map(({ sequence, value }) => {
+      const known = knownEntries.get(sequence);
+      if (known && this.serializedValues.get(known) === value) return known;
+      const entry = { ...parseStoredValue<OutboxEntry>(value), sequence };
+      this.serializedValues.set(entry, value);
+      return entry;
+    });
+    const isUnchanged =
+      entries.length === knownEntries.size &&
+      entries.every((entry) => knownEntries.get(entry.sequence) === entry);
+    if (!isUnchanged) this.store.setState({ entries });
   }
 }

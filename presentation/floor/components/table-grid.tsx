@@ -2,7 +2,10 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { groupBy, sumBy } from "es-toolkit";
 import { memo, useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
+import type { OrderLine } from "@/core/orders/models/order-line.model";
+import type { Tab } from "@/core/orders/models/tab.model";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
+import type { LiveResult } from "@/core/sync/live-queries";
 import type { Table } from "@/core/tables/models/table.model";
 import { canServeTable } from "@/core/tables/rules/table-access";
 import { DeliveryRequests } from "@/presentation/delivery/components/delivery-requests";
@@ -26,24 +29,30 @@ function FloorNotices(): ReactElement {
   );
 }
 
-/** Its data is deferred, because the Floor stays mounted behind POS and the tab, whose updates come first. */
-export const TableGrid = memo(function TableGrid({
-  tables,
-  area,
-  onPress,
-}: {
+interface TableGridProps {
   tables: Table[];
   /** `null` shows every area. */
   area: string | null;
   onPress: (table: Table) => void;
-}): ReactElement {
+}
+
+interface TableListProps extends TableGridProps {
+  openTabs: LiveResult<Tab>;
+  lines: OrderLine[];
+}
+
+const TableList = memo(function TableList({
+  tables,
+  area,
+  openTabs,
+  lines,
+  onPress,
+}: TableListProps): ReactElement {
   const actor = useActor();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
-  const { documents: tabs, pendingIds } = useDeferredValue(useLiveQuery(openTabsQuery));
+  const { documents: tabs, pendingIds } = openTabs;
   const tabsById = new Map(tabs.map((tab) => [tab.id, tab]));
-  const readyLines = useDeferredValue(useDocuments(liveLinesQuery)).filter(
-    ({ status, voided }) => status === "ready" && !voided,
-  );
+  const readyLines = lines.filter(({ status, voided }) => status === "ready" && !voided);
   const readyLinesByTabId = groupBy(readyLines, ({ tabId }) => tabId);
 
   const renderItem: ListRenderItem<Table> = ({ item: table }) => {
@@ -71,3 +80,10 @@ export const TableGrid = memo(function TableGrid({
     />
   );
 });
+
+/** Its data is deferred, because the Floor stays mounted behind POS and the tab, whose updates come first. */
+export function TableGrid(props: TableGridProps): ReactElement {
+  const openTabs = useDeferredValue(useLiveQuery(openTabsQuery));
+  const lines = useDeferredValue(useDocuments(liveLinesQuery));
+  return <TableList {...props} openTabs={openTabs} lines={lines} />;
+}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/presentation/theme/components/icon";
@@ -10,7 +10,7 @@ import { DraftTotal } from "./draft-total";
 import { SendButton } from "./send-button";
 
 /** The phone's running order: a total that opens the lines, and Send. */
-export function DraftBar(): ReactElement {
+export const DraftBar = memo(function DraftBar(): ReactElement {
   const { t } = useTranslation("pos");
   const [isReviewing, setIsReviewing] = useState(false);
   const closeReview = (): void => setIsReviewing(false);
@@ -38,4 +38,4 @@ export function DraftBar(): ReactElement {
       )}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { categoriesQuery, menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import { createDishSearch } from "@/core/voice/rules/search-dishes";
@@ -31,7 +31,11 @@ function EmptyMenu(): ReactElement {
 }
 
 /** Search, category tabs and the dish grid. A search covers every category. */
-export function MenuBrowser({ reservedWidth }: { reservedWidth: number }): ReactElement {
+export const MenuBrowser = memo(function MenuBrowser({
+  reservedWidth,
+}: {
+  reservedWidth: number;
+}): ReactElement {
   const { t } = useTranslation("pos");
   const { documents: items, status } = useLiveQuery(menuItemsQuery);
   const categories = useDocuments(categoriesQuery);
@@ -86,4 +90,4 @@ export function MenuBrowser({ reservedWidth }: { reservedWidth: number }): React
       />
     </>
   );
-}
+});

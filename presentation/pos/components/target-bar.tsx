@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
@@ -14,7 +14,7 @@ import { CustomerSheet } from "./customer-sheet";
 import { TablePickerSheet } from "./table-picker-sheet";
 
 /** Toggles between a table and a takeaway, and says when the restaurant is closed. */
-export function TargetBar(): ReactElement {
+export const TargetBar = memo(function TargetBar(): ReactElement {
   const { t } = useTranslation("pos");
   const store = usePosStore();
   const { target, table, tab } = useOrderTarget();
@@ -62,4 +62,4 @@ export function TargetBar(): ReactElement {
       {openSheet === "customer" && <CustomerSheet onClose={closeSheet} />}
     </View>
   );
-}
+});
