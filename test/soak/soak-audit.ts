@@ -1,7 +1,8 @@
-import { isEqual, range, sortBy, sumBy, uniq } from "es-toolkit";
+import { isEqual, range, sortBy, sumBy, uniq, xorWith } from "es-toolkit";
 import { voidLineCommand } from "@/core/adjustments/commands/void-line.command";
 import { getCollectionPath } from "@/core/common/collection";
 import type { Command } from "@/core/common/command";
+import type { Query } from "@/core/common/query";
 import { receiptCollection } from "@/core/common/receipt";
 import { dayTotalsCollection } from "@/core/ledger/models/sales-totals.model";
 import { currentShiftCollection, shiftCollection } from "@/core/ledger/models/shift.model";
@@ -15,6 +16,7 @@ import { paymentCollection } from "@/core/payments/models/payment.model";
 import { getSessionQueries } from "@/core/registry/registry";
 import { tableCollection } from "@/core/tables/models/table.model";
 import { readQuery } from "@/functions/store/read-query";
+import type { EmulatorDevice } from "../support/emulator-device";
 import type { EmulatorRestaurant } from "../support/emulator-restaurant";
 import { waitUntil } from "../support/wait-until";
 import type { SoakDevice } from "./soak-device";
@@ -95,17 +97,28 @@ export class SoakAudit {
       // When one client's stream is cut during a commit, the emulator fails to notify the other clients.
       await device.environment.backend.restartListeners();
       for (const query of getSessionQueries(this.restaurant.id, device.client.actor.role)) {
-        const expected = await readQuery(this.restaurant.services, this.restaurant.id, query);
-        await waitUntil("the view is current", () => isEqual(device.readDocuments(query), expected)).catch(
-          () =>
-            this.expectEqual(
-              `${query.collection.name} on device ${index}`,
-              device.readDocuments(query),
-              expected,
-            ),
-        );
+        await this.checkQueryView(device, query, `${query.collection.name} on device ${index}`);
       }
     }
+  }
+
+  private async checkQueryView(device: EmulatorDevice, query: Query, description: string) {
+    const storedDocuments = await readQuery(this.restaurant.services, this.restaurant.id, query);
+    const listDifferences = () =>
+      xorWith(device.readDocuments(query), storedDocuments, isEqual).map(({ id }) => id);
+    const waitForMatch = (timeoutMs: number) =>
+      waitUntil("the view is current", () => listDifferences().length === 0, timeoutMs).catch(() => false);
+    if (await waitForMatch(10_000)) return;
+
+    // The emulator can leave the SDK's own cache wrong. A restart discards that cache, and none of the app's data.
+    if (isEqual(device.readDocuments(query), await device.readSdkResult(query))) {
+      console.log(
+        `The Firestore SDK delivered a wrong result for ${description}: ${listDifferences().join(", ")}`,
+      );
+      await device.restartApp();
+      await waitForMatch(30_000);
+    }
+    this.expectEqual(`Differing documents of ${description}`, listDifferences(), []);
   }
 
   private async checkCommandOrder() {

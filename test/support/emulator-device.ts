@@ -4,7 +4,7 @@ import { disableNetwork, getFirestore, setLogLevel } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import type { Entity } from "@/core/common/collection";
 import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
-import type { Query } from "@/core/common/query";
+import { evaluateQuery, type Query } from "@/core/common/query";
 import { getSessionQueries } from "@/core/registry/registry";
 import { createFirebaseBackend, type FirebaseClients } from "@/core/sync/firebase-backend";
 import { SyncClient } from "@/core/sync/sync-client";
@@ -79,6 +79,25 @@ export class EmulatorDevice {
 
   readDocuments<T extends Entity>(query: Query<T>) {
     return this.client.liveQueries.computeResult(query).documents;
+  }
+
+  /** What the Firestore SDK holds for `query`, before the app saves it or overlays anything. */
+  readSdkResult(query: Query) {
+    return new Promise<Entity[]>((resolve, reject) => {
+      const unsubscribe = this.environment.backend.subscribeToQuery(this.client.restaurantId, query, {
+        onSnapshot: (documents) => {
+          unsubscribe();
+          resolve(
+            evaluateQuery(
+              query,
+              documents.map(({ data }) => data),
+            ),
+          );
+        },
+        onDisconnect: () => undefined,
+        onError: reject,
+      });
+    });
   }
 
   /** Discards the sync client's memory. Storage and the Auth session remain, as on a phone. */
