@@ -66,6 +66,25 @@ test.each(["cut", "stalled"] as const)(
   },
 );
 
+test("a token that expires during an outage is refreshed, and the queue replays", async () => {
+  const device = await startWaiterDevice();
+  proxy.setLinkState("cut");
+  await sendTwoNaan(device);
+  const claims = { restaurantId: restaurant.id, role: "waiter", isRefreshed: true };
+  await restaurant.services.auth.setCustomUserClaims(restaurant.userIds.waiter, claims);
+  vi.useFakeTimers({ toFake: ["Date"], now: Date.now() + 2 * HOUR_MS, shouldAdvanceTime: true });
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+
+  proxy.setLinkState("up");
+  await waitForEmptyOutbox(device);
+  vi.useRealTimers();
+
+  expect(await device.environment.backend.getClaims(false)).toMatchObject(claims);
+  expect(await restaurant.listDocuments(orderLineCollection)).toHaveLength(1);
+});
+
 describe("after a restart with a saved menu", () => {
   let device: EmulatorDevice;
   let menuReadCounts: number[];
