@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
 import type { Backend } from "@/core/sync/backend";
@@ -29,7 +29,10 @@ export function createFirebaseClients({ apiKey, projectId, region }: FirebaseSet
   const app = initializeApp({ apiKey, projectId });
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: getFirestore(app),
+    // The default cache keeps up to 40 MB of documents that no listener needs, such as served lines.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(app, region),
   };
 }

@@ -110,10 +110,10 @@ export class SoakAudit {
       waitUntil("the view is current", () => listDifferences().length === 0, timeoutMs).catch(() => false);
     if (await waitForMatch(10_000)) return;
 
-    // The emulator can leave the SDK's own cache wrong. A restart discards that cache, and none of the app's data.
+    // The emulator can leave the SDK's own result wrong. A restart opens new listeners and keeps the app's data.
     if (isEqual(device.readDocuments(query), await device.readSdkResult(query))) {
       console.log(
-        `The Firestore SDK delivered a wrong result for ${description}: ${listDifferences().join(", ")}`,
+        `The Firestore SDK delivered a wrong result for ${description}: ${listDifferences().length} documents differ`,
       );
       await device.restartApp();
       await waitForMatch(30_000);
