@@ -30,4 +30,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["android", "ios"].map(createProject), testTimeout: 300_000 };
+// The app's heartbeat and cache timers run for the life of the process.
+module.exports = { forceExit: true, projects: ["android", "ios"].map(createProject), testTimeout: 300_000 };
