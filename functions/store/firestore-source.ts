@@ -4,6 +4,7 @@ import type {
   DocumentSnapshot,
   Firestore,
   Query as FirestoreQuery,
+  Timestamp,
 } from "firebase-admin/firestore";
 import { getCollectionPath, getDocumentKey, type Collection, type Entity } from "@/core/common/collection";
 import { getQueryKey, type Query } from "@/core/common/query";
@@ -21,10 +22,15 @@ interface LoadedDocument {
   entity: Entity | null;
 }
 
+interface LoadedQuery {
+  ids: string[];
+  readTime: Timestamp;
+}
+
 /** Serves the synchronous reads of a command. It keeps the first version that it read of each document. */
 export class FirestoreSource implements DocumentSource {
   private readonly documents = new Map<string, LoadedDocument>();
-  private readonly idsByQueryKey = new Map<string, string[]>();
+  private readonly collectionQueries = new Map<string, LoadedQuery>();
 
   constructor(
     private readonly firestore: Firestore,
@@ -62,7 +68,7 @@ export class FirestoreSource implements DocumentSource {
   }
 
   private getLoadedIds(query: Query): string[] | undefined {
-    if (query.documentId === undefined) return this.idsByQueryKey.get(getQueryKey(query));
+    if (query.documentId === undefined) return this.collectionQueries.get(getQueryKey(query))?.ids;
     return this.getLoadedDocument(query.collection, query.documentId) && [query.documentId];
   }
 
@@ -75,6 +81,15 @@ export class FirestoreSource implements DocumentSource {
       this.loadDocuments(documentQueries),
       ...collectionQueries.map((query) => this.loadCollectionQuery(query)),
     ]);
+    this.discardOutdatedQueries();
+  }
+
+  /** A document's precondition guards a query only if the query was read after that document's last write. */
+  private discardOutdatedQueries(): void {
+    const updateTimes = [...this.documents.values()].flatMap(({ snapshot }) => snapshot.updateTime ?? []);
+    for (const [queryKey, { readTime }] of this.collectionQueries) {
+      if (updateTimes.some((updateTime) => updateTime > readTime)) this.collectionQueries.delete(queryKey);
+    }
   }
 
   private async loadDocuments(queries: (Query & { documentId: string })[]): Promise<void> {
@@ -96,12 +111,9 @@ export class FirestoreSource implements DocumentSource {
       request = request.where("updatedAt", ">", new Date(query.updatedAfter));
     if (query.orderBy) request = request.orderBy(...query.orderBy);
     if (query.limit) request = request.limit(query.limit);
-    const { docs } = await request.get();
+    const { docs, readTime } = await request.get();
     for (const snapshot of docs) this.storeSnapshot(query.collection, snapshot);
-    this.idsByQueryKey.set(
-      getQueryKey(query),
-      docs.map(({ id }) => id),
-    );
+    this.collectionQueries.set(getQueryKey(query), { ids: docs.map(({ id }) => id), readTime });
   }
 
   private storeSnapshot(collection: Collection, snapshot: DocumentSnapshot): void {
