@@ -9,7 +9,11 @@ export const addStockItemCommand = defineCommand({
   permission: "stock.manage",
   canQueueOffline: false,
   execute(transaction, fields, { restaurantId }): void {
-    const stockItem = transaction.create(stockItemCollection, { ...fields, movementCount: 0 });
+    const stockItem = transaction.create(stockItemCollection, {
+      ...fields,
+      movementCount: 0,
+      maxPortionMilli: null,
+    });
     assertStockItemIsValid(transaction, stockItem, restaurantId);
   },
 });

@@ -23,6 +23,8 @@ const stockItemSchema = z.object({
   thresholdMilli: z.int(),
   /** The `sequence` of the item's latest stock movement. */
   movementCount: z.int().default(0),
+  /** A cache of the largest `stockMilliPerUnit` among the linked dishes. `null` means that it is unknown. */
+  maxPortionMilli: z.int().nullable().default(null),
 });
 export type StockItem = z.infer<typeof stockItemSchema>;
 

@@ -22,7 +22,8 @@ export function saveDish(
   const { stations } = transaction.getOrReject(restaurantCollection, context.restaurantId);
   const category = getOrCreateCategory(transaction, categoryInput);
   // Rewriting the stock item makes this command conflict with a concurrent change of its quantity.
-  const stockItem = stockLink && transaction.update(stockItemCollection, stockLink.stockItemId, {});
+  const stockItem =
+    stockLink && transaction.update(stockItemCollection, stockLink.stockItemId, { maxPortionMilli: null });
   const editedItem = menuItemCollection.schema.parse({
     ...before,
     ...fields,

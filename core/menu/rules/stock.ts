@@ -21,6 +21,16 @@ export function applyStockAvailability(item: MenuItem, stockItem: StockItem | nu
   return { ...item, available, isOutOfStock: !available };
 }
 
+function updateLinkedDishes(transaction: Transaction, stockItem: StockItem): void {
+  const items = transaction.query(getLinkedMenuItemsQuery(stockItem.id));
+  for (const item of items) {
+    const updatedItem = applyStockAvailability(item, stockItem);
+    if (updatedItem !== item) transaction.set(menuItemCollection, updatedItem);
+  }
+  const maxPortionMilli = Math.max(0, ...items.map(({ stockMilliPerUnit }) => stockMilliPerUnit));
+  transaction.update(stockItemCollection, stockItem.id, { maxPortionMilli });
+}
+
 /**
  * Adds `deltaMilli` to a stock item, clamped at 0, and updates the availability of its linked dishes.
  * Returns the delta that was applied, which is 0 if the stock item was deleted.
@@ -30,9 +40,8 @@ export function changeStock(transaction: Transaction, stockItemId: string, delta
   if (!before) return 0;
   const qtyMilli = Math.max(0, before.qtyMilli + deltaMilli);
   const after = transaction.update(stockItemCollection, stockItemId, { qtyMilli });
-  for (const item of transaction.query(getLinkedMenuItemsQuery(stockItemId))) {
-    const updatedItem = applyStockAvailability(item, after);
-    if (updatedItem !== item) transaction.set(menuItemCollection, updatedItem);
-  }
+  // While there is a portion of every linked dish, none changes availability and none needs to be read.
+  const lowerQtyMilli = Math.min(before.qtyMilli, qtyMilli);
+  if (lowerQtyMilli < (before.maxPortionMilli ?? Infinity)) updateLinkedDishes(transaction, after);
   return qtyMilli - before.qtyMilli;
 }

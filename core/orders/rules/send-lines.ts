@@ -4,7 +4,6 @@ import { RejectionError } from "@/core/common/rejection";
 import type { Transaction } from "@/core/common/transaction";
 import { menuItemCollection } from "@/core/menu/models/menu-item.model";
 import { stockItemCollection } from "@/core/menu/models/stock-item.model";
-import { getLinkedMenuItemsQuery } from "@/core/menu/queries/stock.queries";
 import { hoursQuery, priceRulesQuery } from "@/core/offers/queries/offer.queries";
 import type { LineRequest } from "../models/line-request.model";
 import { returnedLineCollection, type ReturnedLine } from "../models/returned-line.model";
@@ -29,8 +28,7 @@ export function getPricingQueries(lines: readonly LineRequest[]): Query[] {
 function getStockQueries(transaction: Transaction, lines: readonly LineRequest[]): Query[] {
   return lines.flatMap(({ itemId }): Query[] => {
     const stockItemId = transaction.get(menuItemCollection, itemId)?.stockItemId;
-    if (!stockItemId) return [];
-    return [createDocumentQuery(stockItemCollection, stockItemId), getLinkedMenuItemsQuery(stockItemId)];
+    return stockItemId ? [createDocumentQuery(stockItemCollection, stockItemId)] : [];
   });
 }
 
