@@ -9,6 +9,9 @@ import { ROOT_DIRECTORY } from "@/scripts/bundle-functions";
 import { EMULATOR_PROJECT_ID, getStackPorts } from "../stack-address";
 import { waitForProcessGroup } from "./process-group";
 
+/** The emulator starts a process for each concurrent call, which takes seconds. Further calls wait in a queue. */
+export const MAX_CONCURRENT_CALLS = 4;
+
 interface EmulatorOptions {
   host: string;
   portOffset: number;
@@ -80,6 +83,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<() => Pr
       TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: "none",
       NO_UPDATE_NOTIFIER: "1",
+      FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_CALLS),
       FUNCTIONS_DISCOVERY_TIMEOUT: "120",
     },
   });

@@ -4,11 +4,10 @@ import { bundleFunctions, ROOT_DIRECTORY } from "@/scripts/bundle-functions";
 import { startDevServer } from "../server/dev-server";
 import { getFunctionsUrl, getStackPorts, type StackPorts } from "../stack-address";
 import { createDevServices, type DevServices } from "./dev-services";
-import { startEmulators } from "./emulators";
+import { MAX_CONCURRENT_CALLS, startEmulators } from "./emulators";
 import { assertPortsAreFree, assertPrerequisites } from "./preflight";
 
-/** The emulator starts a process for each concurrent call of a Function, which takes seconds. */
-const WARM_PROCESS_COUNTS = { executeCommands: 3, callProcedure: 1 };
+const WARM_PROCESS_COUNTS = { executeCommands: MAX_CONCURRENT_CALLS, callProcedure: 1 };
 
 interface StackOptions {
   portOffset: number;
