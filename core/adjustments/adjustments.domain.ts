@@ -24,5 +24,4 @@ export const adjustmentsDomain: Domain = {
     setCoversCommand,
     voidLineCommand,
   ],
-  sessionQueries: [],
 };

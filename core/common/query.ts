@@ -39,15 +39,15 @@ export function createDocumentQuery<T extends Entity>(
   return { collection, documentId, storageKey };
 }
 
+const queryKeys = new WeakMap<Query, string>();
+
 export function getQueryKey(query: Query): string {
-  return JSON.stringify([
-    query.collection.name,
-    query.documentId,
-    query.where,
-    query.orderBy,
-    query.limit,
-    query.updatedAfter,
-  ]);
+  const { collection, documentId, where, orderBy, limit, updatedAfter } = query;
+  const queryKey =
+    queryKeys.get(query) ??
+    JSON.stringify([collection.name, documentId, where, orderBy, limit, updatedAfter]);
+  queryKeys.set(query, queryKey);
+  return queryKey;
 }
 
 function getField(document: Entity, field: string): unknown {

@@ -7,7 +7,6 @@ import { setLinkEnabledCommand } from "./commands/set-link-enabled.command";
 import { unlinkItemCommand } from "./commands/unlink-item.command";
 import { deliveryLinkCollection, deliverySecretCollection } from "./models/delivery-link.model";
 import { deliveryOrderCollection } from "./models/delivery-order.model";
-import { waitingDeliveryOrdersQuery } from "./queries/delivery.queries";
 
 export const deliveryDomain: Domain = {
   collections: [deliveryLinkCollection, deliverySecretCollection, deliveryOrderCollection],
@@ -19,5 +18,4 @@ export const deliveryDomain: Domain = {
     linkItemCommand,
     unlinkItemCommand,
   ],
-  sessionQueries: [waitingDeliveryOrdersQuery],
 };

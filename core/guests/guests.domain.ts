@@ -8,7 +8,6 @@ import { saveQrAppearanceCommand } from "./commands/save-qr-appearance.command";
 import { guestCallCollection } from "./models/guest-call.model";
 import { guestOrderCollection } from "./models/guest-order.model";
 import { qrSettingsCollection } from "./models/qr-settings.model";
-import { openGuestCallsQuery, pendingGuestOrdersQuery } from "./queries/guest.queries";
 
 export const guestsDomain: Domain = {
   collections: [guestCallCollection, guestOrderCollection, qrSettingsCollection],
@@ -20,5 +19,4 @@ export const guestsDomain: Domain = {
     renewQrTokenCommand,
     saveQrAppearanceCommand,
   ],
-  sessionQueries: [openGuestCallsQuery, pendingGuestOrdersQuery],
 };

@@ -8,5 +8,4 @@ import { deviceCollection } from "./models/device.model";
 export const kitchenDomain: Domain = {
   collections: [deviceCollection],
   commands: [fireCourseCommand, recallLinesCommand, acknowledgeVoidsCommand, recordPrintCommand],
-  sessionQueries: [],
 };

@@ -6,5 +6,4 @@ import { renameStationCommand } from "./commands/rename-station.command";
 export const stationsDomain: Domain = {
   collections: [],
   commands: [addStationCommand, renameStationCommand, removeStationCommand],
-  sessionQueries: [],
 };

@@ -6,7 +6,6 @@ import { openShiftCommand } from "./commands/open-shift.command";
 import { dayTotalsCollection, monthTotalsCollection } from "./models/sales-totals.model";
 import { serialCounterCollection } from "./models/serial-counter.model";
 import { currentShiftCollection, shiftCollection } from "./models/shift.model";
-import { currentShiftQuery } from "./queries/shift.queries";
 
 export const ledgerDomain: Domain = {
   collections: [
@@ -17,5 +16,4 @@ export const ledgerDomain: Domain = {
     shiftCollection,
   ],
   commands: [openShiftCommand, changeFloatCommand, payInCommand, payOutCommand, closeShiftCommand],
-  sessionQueries: [currentShiftQuery],
 };

@@ -10,7 +10,6 @@ import { updateDishCommand } from "./commands/update-dish.command";
 import { categoryCollection } from "./models/category.model";
 import { menuIndexCollection } from "./models/menu-index.model";
 import { deletedMenuItemCollection, menuItemCollection } from "./models/menu-item.model";
-import { categoriesQuery, menuItemsQuery } from "./queries/menu.queries";
 
 export const menuDomain: Domain = {
   collections: [categoryCollection, menuItemCollection, deletedMenuItemCollection, menuIndexCollection],
@@ -24,5 +23,4 @@ export const menuDomain: Domain = {
     moveCategoryCommand,
     deleteCategoryCommand,
   ],
-  sessionQueries: [categoriesQuery, menuItemsQuery],
 };

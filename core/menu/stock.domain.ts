@@ -5,10 +5,8 @@ import { deleteStockItemCommand } from "./commands/delete-stock-item.command";
 import { updateStockItemCommand } from "./commands/update-stock-item.command";
 import { stockItemCollection } from "./models/stock-item.model";
 import { stockMovementCollection } from "./models/stock-movement.model";
-import { stockItemsQuery } from "./queries/stock.queries";
 
 export const stockDomain: Domain = {
   collections: [stockItemCollection, stockMovementCollection],
   commands: [addStockItemCommand, updateStockItemCommand, adjustStockCommand, deleteStockItemCommand],
-  sessionQueries: [stockItemsQuery],
 };

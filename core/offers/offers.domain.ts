@@ -10,7 +10,6 @@ import { setWeeklyHoursCommand } from "./commands/set-weekly-hours.command";
 import { hoursCollection } from "./models/hours.model";
 import { priceRuleCollection } from "./models/price-rule.model";
 import { promoCollection } from "./models/promo.model";
-import { hoursQuery, priceRulesQuery } from "./queries/offer.queries";
 
 export const offersDomain: Domain = {
   collections: [hoursCollection, priceRuleCollection, promoCollection],
@@ -24,5 +23,4 @@ export const offersDomain: Domain = {
     movePromoCommand,
     deletePromoCommand,
   ],
-  sessionQueries: [hoursQuery, priceRulesQuery],
 };

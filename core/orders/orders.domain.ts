@@ -6,15 +6,8 @@ import { sendOrderCommand } from "./commands/send-order.command";
 import { orderLineCollection } from "./models/order-line.model";
 import { returnedLineCollection } from "./models/returned-line.model";
 import { tabCollection, tabContactCollection } from "./models/tab.model";
-import {
-  liveLinesQuery,
-  openTabsQuery,
-  recentlyEndedTabsQuery,
-  returnedLinesQuery,
-} from "./queries/order.queries";
 
 export const ordersDomain: Domain = {
   collections: [orderLineCollection, returnedLineCollection, tabCollection, tabContactCollection],
   commands: [advanceLinesCommand, openTableCommand, sendOrderCommand, dismissReturnedLineCommand],
-  sessionQueries: [liveLinesQuery, openTabsQuery, recentlyEndedTabsQuery, returnedLinesQuery],
 };

@@ -13,7 +13,6 @@ import { invoiceCollection } from "./models/bill.model";
 import { paymentCollection } from "./models/payment.model";
 import { refundCollection } from "./models/refund.model";
 import { upiRequestCollection } from "./models/upi-request.model";
-import { billSettingsQuery } from "./queries/payment.queries";
 
 export const paymentsDomain: Domain = {
   collections: [
@@ -34,5 +33,4 @@ export const paymentsDomain: Domain = {
     splitTabCommand,
     takePaymentCommand,
   ],
-  sessionQueries: [billSettingsQuery],
 };

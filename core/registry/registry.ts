@@ -1,9 +1,7 @@
 import { adjustmentsDomain } from "@/core/adjustments/adjustments.domain";
-import { canReadCollection, type Collection } from "@/core/common/collection";
+import type { Collection } from "@/core/common/collection";
 import type { Command } from "@/core/common/command";
 import type { Domain } from "@/core/common/domain";
-import type { Role } from "@/core/common/permissions";
-import type { Query } from "@/core/common/query";
 import { receiptCollection } from "@/core/common/receipt";
 import { senderCursorCollection } from "@/core/common/sender";
 import { tombstoneCollection } from "@/core/common/tombstone";
@@ -19,7 +17,6 @@ import { offersDomain } from "@/core/offers/offers.domain";
 import { ordersDomain } from "@/core/orders/orders.domain";
 import { paymentsDomain } from "@/core/payments/payments.domain";
 import { reservationsDomain } from "@/core/reservations/reservations.domain";
-import { getRestaurantQuery } from "@/core/restaurant/queries/restaurant.queries";
 import { restaurantDomain } from "@/core/restaurant/restaurant.domain";
 import { staffDomain } from "@/core/staff/staff.domain";
 import { tablesDomain } from "@/core/tables/tables.domain";
@@ -54,12 +51,4 @@ export const ALL_COMMANDS: Command[] = DOMAINS.flatMap(({ commands }) => command
 
 export function findCommand(type: string): Command | undefined {
   return ALL_COMMANDS.find((command) => command.type === type);
-}
-
-export function getSessionQueries(restaurantId: string, role: Role): Query[] {
-  const queries = [
-    getRestaurantQuery(restaurantId),
-    ...DOMAINS.flatMap(({ sessionQueries }) => sessionQueries),
-  ];
-  return queries.filter(({ collection }) => canReadCollection(role, collection));
 }

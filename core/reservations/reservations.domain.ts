@@ -15,5 +15,4 @@ export const reservationsDomain: Domain = {
     cancelReservationCommand,
     restoreReservationCommand,
   ],
-  sessionQueries: [],
 };

@@ -7,5 +7,4 @@ import { restaurantCollection } from "./models/restaurant.model";
 export const restaurantDomain: Domain = {
   collections: [restaurantCollection, restaurantDeletionCollection, entitlementCollection],
   commands: [updateDetailsCommand],
-  sessionQueries: [],
 };

@@ -7,7 +7,6 @@ import { reactivateStaffCommand } from "./commands/reactivate-staff.command";
 import { renameStaffCommand } from "./commands/rename-staff.command";
 import { transferOwnershipCommand } from "./commands/transfer-ownership.command";
 import { staffCollection, staffContactCollection } from "./models/staff.model";
-import { staffQuery } from "./queries/staff.queries";
 
 export const staffDomain: Domain = {
   collections: [staffCollection, staffContactCollection],
@@ -20,5 +19,4 @@ export const staffDomain: Domain = {
     reactivateStaffCommand,
     transferOwnershipCommand,
   ],
-  sessionQueries: [staffQuery],
 };

@@ -6,7 +6,7 @@ import {
   type QueryCacheNotifyEvent,
   type SkipToken,
 } from "@tanstack/react-query";
-import { isEqual, partition, throttle } from "es-toolkit";
+import { isEqual, throttle } from "es-toolkit";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Entity } from "@/core/common/collection";
 import { createDocumentQuery, getQueryKey, type Query } from "@/core/common/query";
@@ -17,12 +17,11 @@ import { computeOptimisticView, type OptimisticView } from "./optimistic-view";
 import type { Outbox, OutboxEntry } from "./outbox";
 import { QuerySubscriptions } from "./query-subscriptions";
 import type { SavedQueries } from "./saved-queries";
+import { SessionSubscriptions } from "./session-subscriptions";
 import { logBackgroundError } from "./sync-environment";
 
 /** How long a listener stays open after its last observer unmounts. */
 const LISTENER_RETENTION_MS = 30_000;
-/** The menu loads after the first screen's data, unless a screen asks for it sooner. */
-const LARGE_QUERY_DELAY_MS = 1500;
 const SAVE_INTERVAL_MS = 500;
 
 export interface LiveResult<T extends Entity = Entity> extends OptimisticView<T> {
@@ -54,6 +53,9 @@ export class LiveQueries implements DocumentSource {
     defaultOptions: { queries: { gcTime: LISTENER_RETENTION_MS, structuralSharing: false } },
   });
   private readonly subscriptions: QuerySubscriptions;
+  private readonly sessionSubscriptions: SessionSubscriptions;
+  /** One per query key, shared by all of its listeners. */
+  private readonly observers = new Map<string, QueryObserver<LiveResult>>();
   private readonly cursorQuery: Query<SenderCursor>;
   private readonly changedCollectionNames = new Set<string>();
   /** Every listener reflects this sender's commands up to this sequence. */
@@ -76,15 +78,10 @@ export class LiveQueries implements DocumentSource {
         dependencies.onListenerError();
       },
     });
+    this.sessionSubscriptions = new SessionSubscriptions(this.subscriptions);
   }
 
-  startListening(sessionQueries: Query[]): Unsubscribe {
-    const [largeQueries, smallQueries] = partition(
-      sessionQueries,
-      ({ collection }) => collection.syncsIncrementally === true,
-    );
-    const keepQueriesOpen = (queries: Query[]): Unsubscribe[] =>
-      queries.map((query) => this.observeQuery(query, () => undefined));
+  startListening(startupQueries: Query[], sessionQueries: Query[]): Unsubscribe {
     const unsubscribers = [
       this.queryClient.getQueryCache().subscribe((event) => this.handleCacheEvent(event)),
       this.dependencies.backend.subscribeToSnapshotsInSync(() => this.handleSnapshotsInSync()),
@@ -94,14 +91,9 @@ export class LiveQueries implements DocumentSource {
         this.markEntriesChanged(previous.entries.filter((entry) => !current.has(entry)));
         this.publishChanges();
       }),
-      ...keepQueriesOpen([this.cursorQuery, ...smallQueries]),
+      this.sessionSubscriptions.openQueries(startupQueries, [this.cursorQuery, ...sessionQueries]),
     ];
-    const timer = setTimeout(
-      () => unsubscribers.push(...keepQueriesOpen(largeQueries)),
-      LARGE_QUERY_DELAY_MS,
-    );
     return () => {
-      clearTimeout(timer);
       for (const unsubscribe of unsubscribers) unsubscribe();
       for (const query of this.subscriptions.getQueries()) this.subscriptions.removeQuery(query);
       this.scheduleSave.cancel();
@@ -114,17 +106,20 @@ export class LiveQueries implements DocumentSource {
     return { queryKey: [getQueryKey(query)], queryFn: skipToken, initialData, meta: { query } };
   }
 
-  /** Observes `query` outside React. `listener` is called on each change, not for the current result. */
+  /** `listener` is called on each change, not for the current result. */
   observeQuery<T extends Entity>(query: Query<T>, listener: (result: LiveResult<T>) => void): Unsubscribe {
-    return new QueryObserver<LiveResult<T>>(this.queryClient, this.getQueryOptions(query)).subscribe(
-      ({ data }) => {
-        if (data) listener(data);
-      },
-    );
+    return this.getObserver(query).subscribe(({ data }) => listener(data as LiveResult<T>));
   }
 
-  /** Evaluates `query` over what the device holds now. It opens no listener. */
+  /** The cached result, which keeps its identity until it changes. */
+  getResult<T extends Entity>(query: Query<T>): LiveResult<T> {
+    return this.getObserver(query).getCurrentQuery().state.data as LiveResult<T>;
+  }
+
+  /** Evaluates `query` over what the device holds now. It opens no listener for `query` itself. */
   computeResult<T extends Entity>(query: Query<T>): LiveResult<T> {
+    if (!this.subscriptions.hasResult(query))
+      this.sessionSubscriptions.openCollectionQueries(query.collection);
     const confirmedDocuments = this.subscriptions.getDocuments(query);
     const { senderId } = this.dependencies;
     const view = computeOptimisticView(query, confirmedDocuments, this.getOverlaidEntries(), senderId);
@@ -149,6 +144,15 @@ export class LiveQueries implements DocumentSource {
     );
   }
 
+  private getObserver(query: Query): QueryObserver<LiveResult> {
+    const queryKey = getQueryKey(query);
+    const observer =
+      this.observers.get(queryKey) ??
+      new QueryObserver<LiveResult>(this.queryClient, this.getQueryOptions(query));
+    this.observers.set(queryKey, observer);
+    return observer;
+  }
+
   private getOverlaidEntries(): OutboxEntry[] {
     const { outbox, restaurantId } = this.dependencies;
     return outbox
@@ -161,13 +165,16 @@ export class LiveQueries implements DocumentSource {
     const query = event.query.meta?.query as Query | undefined;
     if (!query) return;
     if (event.type === "observerAdded" && this.subscriptions.addQuery(query)) this.publishResult(query);
-    if (event.type === "removed") this.subscriptions.removeQuery(query);
+    if (event.type !== "removed") return;
+    this.observers.delete(getQueryKey(query));
+    if (!this.sessionSubscriptions.includesQuery(query)) this.subscriptions.removeQuery(query);
   }
 
   private handleSnapshotsInSync(): void {
     if (this.changedCollectionNames.size === 0) return;
     const cursor = this.subscriptions.getDocuments(this.cursorQuery)[0]?.data as SenderCursor | undefined;
-    if (cursor && cursor.sequence > this.confirmedSequence && !this.subscriptions.hasStaleResult()) {
+    const isCurrent = !this.sessionSubscriptions.hasUnopenedQueries() && !this.subscriptions.hasStaleResult();
+    if (cursor && cursor.sequence > this.confirmedSequence && isCurrent) {
       this.markEntriesChanged(this.getOverlaidEntries());
       this.confirmedSequence = cursor.sequence;
     }
@@ -181,8 +188,10 @@ export class LiveQueries implements DocumentSource {
   }
 
   private publishChanges(): void {
-    const queries = this.subscriptions
-      .getQueries()
+    const queries = this.queryClient
+      .getQueryCache()
+      .getAll()
+      .map(({ meta }) => meta?.query as Query)
       .filter(({ collection }) => this.changedCollectionNames.has(collection.name));
     this.changedCollectionNames.clear();
     notifyManager.batch(() => queries.forEach((query) => this.publishResult(query)));
@@ -191,9 +200,9 @@ export class LiveQueries implements DocumentSource {
 
   /** Keeps the identity of each unchanged part of the result, so that observers skip the render. */
   private publishResult(query: Query): void {
-    const next = this.computeResult(query);
     this.queryClient.setQueryData<LiveResult>([getQueryKey(query)], (previous) => {
-      if (!previous) return next;
+      if (!previous) return undefined;
+      const next = this.computeResult(query);
       const merged: LiveResult = {
         status: next.status,
         isStale: next.isStale,

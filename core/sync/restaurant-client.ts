@@ -5,7 +5,8 @@ import { parseInput, RejectionError } from "@/core/common/rejection";
 import { getSenderId } from "@/core/common/sender";
 import type { Clock } from "@/core/common/time";
 import { Transaction } from "@/core/common/transaction";
-import { findCommand, getSessionQueries } from "@/core/registry/registry";
+import { findCommand } from "@/core/registry/registry";
+import { getSessionQueries, getStartupQueries } from "@/core/registry/session-queries";
 import type { Unsubscribe } from "./backend";
 import type { Connection } from "./connection";
 import { startListenerWatchdog } from "./listener-watchdog";
@@ -54,6 +55,7 @@ export class RestaurantClient {
     await this.savedQueries.loadResults();
     const { connection, environment } = this.dependencies;
     const stopListening = this.liveQueries.startListening(
+      getStartupQueries(this.restaurantId, this.actor.role),
       getSessionQueries(this.restaurantId, this.actor.role),
     );
     const stopWatchdog = startListenerWatchdog(

@@ -40,9 +40,16 @@ export class SyncClient {
 
     const client = new SyncClient(environment, clock, deviceId);
     await client.switchUser(savedUserId);
-    client.unsubscribeFromUser = backend.subscribeToUserId((userId) => {
-      client.userChanges.runTask(() => client.switchUser(userId)).catch(logBackgroundError);
+    const firstAuthState = new Promise<void>((resolve) => {
+      client.unsubscribeFromUser = backend.subscribeToUserId((userId) => {
+        client.userChanges
+          .runTask(() => client.switchUser(userId))
+          .catch(logBackgroundError)
+          .finally(resolve);
+      });
     });
+    // Without a saved session, only Firebase Auth knows whether the sign-in screen is due.
+    if (!savedUserId) await firstAuthState;
     return client;
   }
 

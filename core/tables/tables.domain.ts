@@ -3,10 +3,8 @@ import { addTablesCommand } from "./commands/add-tables.command";
 import { removeTableCommand } from "./commands/remove-table.command";
 import { updateTableCommand } from "./commands/update-table.command";
 import { tableCollection } from "./models/table.model";
-import { tablesQuery } from "./queries/table.queries";
 
 export const tablesDomain: Domain = {
   collections: [tableCollection],
   commands: [addTablesCommand, updateTableCommand, removeTableCommand],
-  sessionQueries: [tablesQuery],
 };

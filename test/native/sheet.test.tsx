@@ -1,8 +1,8 @@
-import { PortalProvider } from "@gorhom/portal";
 import { expect, jest, test } from "@jest/globals";
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Text } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { PortalHost } from "@/presentation/theme/components/portal";
 import { Sheet, type SheetProps } from "@/presentation/theme/components/sheet/sheet";
 import { TextField } from "@/presentation/theme/components/text-field";
 import "@/helpers/i18n";
@@ -10,9 +10,9 @@ import "@/helpers/i18n";
 function renderSheet(props: Partial<SheetProps> = {}) {
   render(
     <SafeAreaInsetsContext value={{ top: 24, right: 0, bottom: 16, left: 0 }}>
-      <PortalProvider>
+      <PortalHost>
         <Sheet title="Title" onClose={jest.fn()} {...props} />
-      </PortalProvider>
+      </PortalHost>
     </SafeAreaInsetsContext>,
   );
 }

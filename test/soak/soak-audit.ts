@@ -13,7 +13,7 @@ import { returnedLineCollection } from "@/core/orders/models/returned-line.model
 import { tabCollection } from "@/core/orders/models/tab.model";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { paymentCollection } from "@/core/payments/models/payment.model";
-import { getSessionQueries } from "@/core/registry/registry";
+import { getSessionQueries } from "@/core/registry/session-queries";
 import { tableCollection } from "@/core/tables/models/table.model";
 import { readQuery } from "@/functions/store/read-query";
 import type { EmulatorDevice } from "../support/emulator-device";

@@ -5,7 +5,7 @@ import { getFunctions } from "firebase/functions";
 import type { Entity } from "@/core/common/collection";
 import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
 import { evaluateQuery, type Query } from "@/core/common/query";
-import { getSessionQueries } from "@/core/registry/registry";
+import { getSessionQueries } from "@/core/registry/session-queries";
 import { createFirebaseBackend, type FirebaseClients } from "@/core/sync/firebase-backend";
 import { SyncClient } from "@/core/sync/sync-client";
 import type { SyncEnvironment } from "@/core/sync/sync-environment";

@@ -1,11 +1,8 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { groupBy, sumBy } from "es-toolkit";
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
-import type { OrderLine } from "@/core/orders/models/order-line.model";
-import type { Tab } from "@/core/orders/models/tab.model";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
-import type { LiveResult } from "@/core/sync/live-queries";
 import type { Table } from "@/core/tables/models/table.model";
 import { canServeTable } from "@/core/tables/rules/table-access";
 import { DeliveryRequests } from "@/presentation/delivery/components/delivery-requests";
@@ -18,6 +15,9 @@ import { tw } from "@/presentation/theme/lib/tw";
 import { TableCard } from "./table-card";
 
 const MIN_CARD_WIDTH = 168;
+const DRAW_DISTANCE = 250;
+/** Enough rows to fill a phone, which then takes one layout pass. */
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
 
 function FloorNotices(): ReactElement {
   return (
@@ -36,21 +36,13 @@ interface TableGridProps {
   onPress: (table: Table) => void;
 }
 
-interface TableListProps extends TableGridProps {
-  openTabs: LiveResult<Tab>;
-  lines: OrderLine[];
-}
-
-const TableList = memo(function TableList({
-  tables,
-  area,
-  openTabs,
-  lines,
-  onPress,
-}: TableListProps): ReactElement {
+export function TableGrid({ tables, area, onPress }: TableGridProps): ReactElement {
   const actor = useActor();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
-  const { documents: tabs, pendingIds } = openTabs;
+  const { documents: tabs, pendingIds } = useLiveQuery(openTabsQuery);
+  const lines = useDocuments(liveLinesQuery);
+  // The rows beyond the viewport mount after the first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const tabsById = new Map(tabs.map((tab) => [tab.id, tab]));
   const readyLines = lines.filter(({ status, voided }) => status === "ready" && !voided);
   const readyLinesByTabId = groupBy(readyLines, ({ tabId }) => tabId);
@@ -73,17 +65,12 @@ const TableList = memo(function TableList({
       data={area === null ? tables : tables.filter((table) => table.area === area)}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
+      drawDistance={drawDistance}
+      overrideProps={FIRST_BATCH}
       numColumns={columnCount}
       ListHeaderComponent={FloorNotices}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={tw`px-2.5 pb-3`}
     />
   );
-});
-
-/** Its data is deferred, because the Floor stays mounted behind POS and the tab, whose updates come first. */
-export function TableGrid(props: TableGridProps): ReactElement {
-  const openTabs = useDeferredValue(useLiveQuery(openTabsQuery));
-  const lines = useDeferredValue(useDocuments(liveLinesQuery));
-  return <TableList {...props} openTabs={openTabs} lines={lines} />;
 }

@@ -1,6 +1,6 @@
 import { router, useNavigation } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
-import { useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import type { Table } from "@/core/tables/models/table.model";
@@ -109,7 +109,7 @@ function FloorPlan({ tables }: { tables: Table[] }): ReactElement {
 
 export function FloorScreen(): ReactElement {
   const { t } = useTranslation(["floor", "common"]);
-  const { documents, status } = useDeferredValue(useLiveQuery(tablesQuery));
+  const { documents, status } = useLiveQuery(tablesQuery);
   const tables = useMemo(() => sortTables(documents), [documents]);
   const freeCount = tables.filter(({ state }) => state === "free").length;
   const subtitle =

@@ -10,7 +10,12 @@ import { TicketCard } from "./ticket-card";
 
 const MIN_CARD_WIDTH = 320;
 
-export function TicketGrid({ tickets }: { tickets: readonly Ticket[] }): ReactElement {
+interface TicketGridProps {
+  tickets: readonly Ticket[];
+  emptyState: ReactElement;
+}
+
+export function TicketGrid({ tickets, emptyState }: TicketGridProps): ReactElement {
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const [completion, setCompletion] = useState<Completion | null>(null);
   const clearCompletion = useCallback(() => setCompletion(null), []);
@@ -27,8 +32,9 @@ export function TicketGrid({ tickets }: { tickets: readonly Ticket[] }): ReactEl
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         numColumns={columnCount}
+        ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={tw`px-2.5 pb-22`}
+        contentContainerStyle={tw`grow px-2.5 pb-22`}
       />
       {completion && <RecallBar completion={completion} onClose={clearCompletion} />}
       {pairingSheet}

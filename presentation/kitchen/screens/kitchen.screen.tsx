@@ -1,8 +1,8 @@
 import { compact } from "es-toolkit";
-import { useMemo, type ReactElement } from "react";
+import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
-import { isTicketCooking, listDisplayTickets, sumWaitingDishes } from "@/core/kitchen/rules/display-tickets";
+import { isTicketCooking, listDisplayTickets } from "@/core/kitchen/rules/display-tickets";
 import { includesStation } from "@/core/kitchen/rules/stations";
 import { liveLinesQuery } from "@/core/orders/queries/order.queries";
 import { BlockedSoundNotice } from "@/presentation/alerts/components/blocked-sound-notice";
@@ -49,29 +49,31 @@ export function KitchenScreen(): ReactElement {
   const lines = useDocuments(liveLinesQuery);
   const allTickets = useMemo(() => listDisplayTickets(lines), [lines]);
   const selection = useStationSelection(allTickets);
-  const tickets = allTickets.filter(({ station }) => includesStation(selection.selectedStations, station));
-  const summary = useTicketSummary(tickets);
+  const { selectedStations } = selection;
+  const tickets = useMemo(
+    () => allTickets.filter(({ station }) => includesStation(selectedStations, station)),
+    [allTickets, selectedStations],
+  );
+  // The cards answer a tap, so they render before the counts above them.
+  const countedTickets = useDeferredValue(tickets);
+  const allCountedTickets = useDeferredValue(allTickets);
+  const summary = useTicketSummary(countedTickets);
   const disconnectedSince = useDisconnectedSince();
-  useTicketArrivals(selection.selectedStations);
+  useTicketArrivals(selectedStations);
   useWakeLock();
 
   return (
     <Screen isTab layout="fill" title={t("navigation.kitchen")} subtitle={summary}>
       {disconnectedSince !== null && <ConnectionAlert disconnectedSince={disconnectedSince} />}
       <BlockedSoundNotice />
-      <StationPicker
-        {...selection}
-        ticketStations={allTickets.filter(isTicketCooking).map(({ station }) => station)}
+      <StationPicker {...selection} tickets={allCountedTickets} />
+      {tickets.length > 0 && <AllDayStrip tickets={countedTickets} />}
+      {/* The key resets the scroll position, so that another station opens at its oldest ticket. */}
+      <TicketGrid
+        key={selectedStations.join()}
+        tickets={tickets}
+        emptyState={<EmptyKitchen isDisconnected={disconnectedSince !== null} />}
       />
-      {tickets.length === 0 ? (
-        <EmptyKitchen isDisconnected={disconnectedSince !== null} />
-      ) : (
-        <>
-          <AllDayStrip totals={sumWaitingDishes(tickets)} />
-          {/* The key resets the scroll position, so that another station opens at its oldest ticket. */}
-          <TicketGrid key={selection.selectedStations.join()} tickets={tickets} />
-        </>
-      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { createId } from "@/helpers/adapters/create-id";
 import { CoversSheet } from "@/presentation/floor/components/covers-sheet";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
 import { usePermission } from "@/presentation/shared/hooks/use-restaurant";
+import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { Button } from "@/presentation/theme/components/button";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useOpeningHours } from "../hooks/use-draft-pricing";
@@ -18,13 +19,16 @@ import { TablePickerSheet } from "./table-picker-sheet";
 export function SendButton({ onSent }: { onSent?: () => void }): ReactElement {
   const { t } = useTranslation("pos");
   const store = usePosStore();
-  const lines = usePosState(selectDraft);
+  const hasLines = usePosState((state) => selectDraft(state).length > 0);
   const { target, table, tab } = useOrderTarget();
   const isOpenAt = useOpeningHours();
   const canOverrideHours = usePermission("hours.override");
-  const overridesHours = useClockValue((now) =>
-    lines.some((line) => !isOpenAt(refreshDraftLine(line, now).addedAt)),
-  );
+  const { clock } = useSyncClient();
+  const hasLineOutsideHours = (state: PosState, now: number): boolean =>
+    selectDraft(state).some((line) => !isOpenAt(refreshDraftLine(line, now).addedAt));
+  // The answer changes with the draft and with the time.
+  usePosState((state) => hasLineOutsideHours(state, clock.getTime()));
+  const overridesHours = useClockValue((now) => hasLineOutsideHours(store.getState(), now));
   const sendDraft = useSendDraft(() => onSent?.());
   const [prompt, setPrompt] = useState<"table" | "covers" | "customer" | null>(null);
   const closePrompt = (): void => setPrompt(null);
@@ -54,7 +58,7 @@ export function SendButton({ onSent }: { onSent?: () => void }): ReactElement {
         size="large"
         icon="send"
         label={overridesHours && canOverrideHours ? t("send.override") : t("send.action")}
-        disabled={lines.length === 0 || (overridesHours && !canOverrideHours)}
+        disabled={!hasLines || (overridesHours && !canOverrideHours)}
         onPress={handlePress}
         style={tw`min-w-32 shrink`}
       />

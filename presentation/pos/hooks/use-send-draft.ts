@@ -1,3 +1,4 @@
+import { delay } from "es-toolkit";
 import { router } from "expo-router";
 import { sendOrderCommand, type OrderDestination } from "@/core/orders/commands/send-order.command";
 import { refreshDraftLine } from "@/core/orders/rules/draft";
@@ -28,6 +29,8 @@ export function useSendDraft(onQueued: () => void): (options: SendOptions) => vo
     if (!(await enqueueSend({ ...options, lines, ticketNumber }))) return;
 
     playHaptic();
+    // The request leaves in pending microtasks, which must not wait for the screens to render.
+    await delay(0);
     updateDraft(
       store,
       (draft) => draft.filter(({ id }) => !lines.some((line) => line.id === id)),

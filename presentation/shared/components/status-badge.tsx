@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StatusPill, type StatusPillProps } from "@/presentation/theme/components/status-pill";
 
@@ -24,7 +24,7 @@ export const STATUS_APPEARANCE = {
 
 export type Status = keyof typeof STATUS_APPEARANCE;
 
-export function StatusBadge({ status }: { status: Status }): ReactElement {
+export const StatusBadge = memo(function StatusBadge({ status }: { status: Status }): ReactElement {
   const { t } = useTranslation();
   return <StatusPill label={t(`status.${status}`)} {...STATUS_APPEARANCE[status]} />;
-}
+});

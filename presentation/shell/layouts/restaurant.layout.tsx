@@ -1,4 +1,3 @@
-import { PortalProvider } from "@gorhom/portal";
 import { Redirect, Stack } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { getRestaurantQuery } from "@/core/restaurant/queries/restaurant.queries";
@@ -13,7 +12,9 @@ import {
 import { useSession } from "@/presentation/sync/context/session-context";
 import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { useStore } from "zustand";
+import { PortalHost } from "@/presentation/theme/components/portal";
 import { STACK_OPTIONS } from "../lib/stack-options";
+import { SessionLayout } from "./session.layout";
 
 function RestaurantStack(): ReactElement {
   const { documents, status } = useLiveQuery(getRestaurantQuery(useRestaurantClient().restaurantId));
@@ -21,10 +22,10 @@ function RestaurantStack(): ReactElement {
   if (!restaurant) return <LoadingScreen status={status} />;
   return (
     <RestaurantContext value={restaurant}>
-      <PortalProvider>
+      <PortalHost>
         <Stack screenOptions={STACK_OPTIONS} />
         <PushAlerts />
-      </PortalProvider>
+      </PortalHost>
     </RestaurantContext>
   );
 }
@@ -40,9 +41,17 @@ function RestaurantProvider({ client }: { client: RestaurantClient }): ReactElem
   );
 }
 
-/** Requires a current restaurant. A change of restaurant, role or staff name leads to the first tab. */
-export function RestaurantLayout(): ReactElement {
+function RestaurantGuard(): ReactElement {
   const { account, restaurantClient: client } = useStore(useSession().store);
   if (!account) return <LoadingScreen status="loading" />;
   return client ? <RestaurantProvider client={client} /> : <Redirect href="/welcome" />;
+}
+
+/** Requires a current restaurant. A change of restaurant, role or staff name leads to the first tab. */
+export function RestaurantLayout(): ReactElement {
+  return (
+    <SessionLayout>
+      <RestaurantGuard />
+    </SessionLayout>
+  );
 }

@@ -1,4 +1,3 @@
-import { PortalProvider } from "@gorhom/portal";
 import { Slot } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
@@ -6,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { Toaster } from "sonner-native";
 import { FONTS } from "@/constants/theme";
+import { PortalHost } from "@/presentation/theme/components/portal";
 import { tw } from "@/presentation/theme/lib/tw";
 
 const TOAST_ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
@@ -18,9 +18,9 @@ export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView style={tw`flex-1 bg-canvas`}>
       <StatusBar style="dark" />
-      <PortalProvider>
+      <PortalHost>
         <Slot />
-      </PortalProvider>
+      </PortalHost>
       <Toaster
         animation={TOAST_ANIMATION}
         theme="light"

@@ -1,25 +1,41 @@
-import { notifyManager, useQuery } from "@tanstack/react-query";
-import { identity } from "es-toolkit";
+import { identity, noop } from "es-toolkit";
+import { useEffect, useMemo, useRef } from "react";
 import type { Collection, Entity } from "@/core/common/collection";
-import { createDocumentQuery, type Query } from "@/core/common/query";
+import { createDocumentQuery, getQueryKey, type Query } from "@/core/common/query";
 import type { LiveResult } from "@/core/sync/live-queries";
 import { useRestaurantClient } from "../context/restaurant-context";
+import { useScheduleRender } from "./use-schedule-render";
 
-// The default scheduler is a timer, which can delay an optimistic update by a frame.
-notifyManager.setScheduler((notify) => queueMicrotask(notify));
-
-/** The component renders when the selected value changes identity. Keep `selectValue` stable if it allocates. */
+/**
+ * The component renders when the selected value changes identity. Keep `selectValue` stable if it allocates.
+ * `useQuery` is not used because it renders synchronously, even on a covered screen, and in a separate commit
+ * from the state that a command's caller sets.
+ */
 export function useLiveValue<T extends Entity, Value>(
   query: Query<T>,
   selectValue: (result: LiveResult<T>) => Value,
 ): Value {
   const { liveQueries } = useRestaurantClient();
-  const { data } = useQuery(
-    { ...liveQueries.getQueryOptions(query), select: selectValue },
-    liveQueries.queryClient,
+  const scheduleRender = useScheduleRender();
+  const result = liveQueries.getResult(query);
+  const value = useMemo(() => selectValue(result), [result, selectValue]);
+
+  const renderIfChangedRef = useRef(noop);
+  useEffect(() => {
+    renderIfChangedRef.current = () => {
+      const latestResult = liveQueries.getResult(query);
+      if (latestResult !== result && !Object.is(selectValue(latestResult), value)) scheduleRender();
+    };
+    // The result can change between a render and its commit.
+    renderIfChangedRef.current();
+  });
+  const queryKey = getQueryKey(query);
+  useEffect(
+    () => liveQueries.observeQuery(query, () => renderIfChangedRef.current()),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- Queries with one key are equal.
+    [liveQueries, queryKey],
   );
-  // `initialData` guarantees a value, but the typings lose that when `queryFn` is `skipToken`.
-  return data as Value;
+  return value;
 }
 
 /** Confirmed documents plus this device's queued changes. Equal queries share one listener. */

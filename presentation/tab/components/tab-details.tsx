@@ -1,5 +1,4 @@
-import { Portal } from "@gorhom/portal";
-import { useRef, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, type ScrollView } from "react-native";
 import { getBusinessDate } from "@/core/common/time";
@@ -16,7 +15,9 @@ import { Screen } from "@/presentation/shared/components/screen";
 import { useBusinessDate, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatClockTime, formatDateTime } from "@/presentation/shared/lib/format-time";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
+import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
 import { useLiveDocument } from "@/presentation/sync/hooks/use-live-query";
+import { Portal } from "@/presentation/theme/components/portal";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useTouchBlock } from "../hooks/use-touch-block";
 import { TabFooter } from "./tab-footer";
@@ -43,11 +44,23 @@ function useTabSubtitle(tab: Tab): string {
     .join(" · ");
 }
 
+const TabAccount = memo(function TabAccount({ tab }: { tab: Tab }): ReactElement {
+  return (
+    <DefersLiveUpdatesContext value>
+      <TabTotals tab={tab} />
+      <PaymentList tab={tab} />
+      <RefundList tab={tab} />
+    </DefersLiveUpdatesContext>
+  );
+});
+
 export function TabDetails({ tab }: { tab: Tab }): ReactElement {
   const showsParts = tab.state === "open" && tab.balance > 0 && tab.split !== null;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [changeAmount, setChangeAmount] = useState(0);
   const { isTouchBlocked, blockTouches } = useTouchBlock(showsParts);
+  // The summary and the footer confirm a payment, so they render before the lists.
+  const deferredTab = useDeferredValue(tab);
   const scrollRef = useRef<ScrollView>(null);
 
   const closeSheet = (): void => setSheet(null);
@@ -88,14 +101,8 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
             )}
           </>
         }
-        order={<TabOrder tab={tab} />}
-        totals={
-          <>
-            <TabTotals tab={tab} />
-            <PaymentList tab={tab} />
-            <RefundList tab={tab} />
-          </>
-        }
+        order={<TabOrder tab={deferredTab} />}
+        totals={<TabAccount tab={deferredTab} />}
         footer={
           <TabFooter
             tab={tab}
@@ -107,8 +114,8 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
         }
       />
       {isTouchBlocked && (
-        <Portal>
-          <Pressable aria-hidden tabIndex={-1} style={tw`absolute inset-0 z-10`} />
+        <Portal isModal={false}>
+          <Pressable aria-hidden tabIndex={-1} style={tw`absolute inset-0`} />
         </Portal>
       )}
       {sheet?.kind === "bill" && <BillSheet tab={tab} onClose={closeSheet} />}

@@ -5,6 +5,7 @@ import type { Tab } from "@/core/orders/models/tab.model";
 import { TabLines } from "@/presentation/orders/components/tab-lines";
 import { ReturnedLineNotices } from "@/presentation/pos/components/returned-line-notices";
 import { usePosStore } from "@/presentation/pos/store/pos.store";
+import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
 import { Chip } from "@/presentation/theme/components/chip";
 import { Section } from "@/presentation/theme/components/section";
 
@@ -25,7 +26,9 @@ export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElem
       action={canAddDishes && <Chip icon="add" label={t("tab.addDishes")} onPress={openPos} />}
     >
       <ReturnedLineNotices tabId={tab.id} />
-      <TabLines tab={tab} />
+      <DefersLiveUpdatesContext value>
+        <TabLines tab={tab} />
+      </DefersLiveUpdatesContext>
     </Section>
   );
 });

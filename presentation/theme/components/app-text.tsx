@@ -2,7 +2,7 @@ import { mapValues } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { FONTS } from "@/constants/theme";
-import { CONTENT_COLORS, type ContentColor } from "../lib/content-color";
+import { COLOR_STYLES, type ContentColor } from "../lib/content-color";
 
 const VARIANT_STYLES = StyleSheet.create({
   hero: { fontSize: 48, lineHeight: 60, fontFamily: FONTS.medium },
@@ -13,7 +13,6 @@ const VARIANT_STYLES = StyleSheet.create({
   secondary: { fontSize: 14, lineHeight: 20, fontFamily: FONTS.regular },
   small: { fontSize: 12, lineHeight: 17, fontFamily: FONTS.regular },
 });
-const COLOR_STYLES = StyleSheet.create(mapValues(CONTENT_COLORS, (color) => ({ color })));
 const WEIGHT_STYLES = StyleSheet.create(mapValues(FONTS, (fontFamily) => ({ fontFamily })));
 
 /** Text scales with the system setting, up to this rendered size. */

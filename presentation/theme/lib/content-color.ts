@@ -1,4 +1,5 @@
 import { mapValues } from "es-toolkit";
+import { StyleSheet } from "react-native";
 import { COLORS, TONES } from "@/constants/theme";
 
 export const CONTENT_COLORS = {
@@ -10,3 +11,5 @@ export const CONTENT_COLORS = {
   ...mapValues(TONES, ({ text }) => text),
 };
 export type ContentColor = keyof typeof CONTENT_COLORS;
+
+export const COLOR_STYLES = StyleSheet.create(mapValues(CONTENT_COLORS, (color) => ({ color })));

@@ -1,4 +1,3 @@
-import { Portal } from "@gorhom/portal";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
@@ -7,6 +6,7 @@ import { useIsTablet } from "../../hooks/use-is-tablet";
 import { tw } from "../../lib/tw";
 import { AppText } from "../app-text";
 import { IconButton } from "../button";
+import { Portal } from "../portal";
 import { BottomFrame } from "./bottom-frame";
 import { PanelFrame } from "./panel-frame";
 
@@ -46,7 +46,7 @@ export function Sheet({
     </View>
   );
   return (
-    <Portal>
+    <Portal isModal>
       <View
         role="dialog"
         aria-modal
