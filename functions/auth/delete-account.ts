@@ -1,6 +1,7 @@
 import { accountSchema } from "@/core/auth/models/account.model";
 import { getCollectionPath } from "@/core/common/collection";
 import { RejectionError } from "@/core/common/rejection";
+import { deviceCollection } from "@/core/kitchen/models/device.model";
 import type { Staff } from "@/core/staff/models/staff.model";
 import { isActiveOwner } from "@/core/staff/rules/ownership";
 import { removeStaff } from "@/core/staff/rules/remove-staff";
@@ -11,7 +12,7 @@ import { listStaffRecords } from "./sync-account";
 import { getAccountReference, getEmailIndexReference, getEntitlementReference } from "./user-directory";
 
 async function leaveRestaurant(services: FunctionServices, { id, restaurantId }: Staff): Promise<void> {
-  const devices = services.firestore.collection(getCollectionPath(restaurantId, "devices"));
+  const devices = services.firestore.collection(getCollectionPath(restaurantId, deviceCollection.name));
   const { docs } = await devices.where("userId", "==", id).get();
   await Promise.all(docs.map(({ ref }) => ref.delete()));
   await runTransaction(services, restaurantId, (transaction) => removeStaff(transaction, id));

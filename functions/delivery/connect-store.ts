@@ -14,7 +14,7 @@ import { updateDocument } from "../store/update-document";
 import { PlatformError, type StoreCredentials } from "./delivery-platform";
 import { getPlatform } from "./store-connection";
 
-const STORE_CLAIMS_COLLECTION_NAME = "deliveryStoreClaims";
+export const STORE_CLAIMS_COLLECTION_NAME = "deliveryStoreClaims";
 
 interface StoreClaim {
   restaurantId: string;

@@ -10,7 +10,7 @@ import {
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import type { Commit } from "../effects/commit-effect";
 import type { FunctionServices } from "../services";
-import { commitWithoutEffects } from "./commit-without-effects";
+import { commitTransaction } from "../store/commit-transaction";
 import { getPlatform, readConnection } from "./store-connection";
 
 /** The reply to a command waits for this effect. The next poll sends what it leaves unsent. */
@@ -23,7 +23,7 @@ export async function sendDueReports(
   orderId: string,
 ): Promise<void> {
   const now = services.clock.getTime();
-  const due = await commitWithoutEffects(services, restaurantId, (transaction) => {
+  const { result: due } = await commitTransaction(services, restaurantId, (transaction) => {
     const order = transaction.get(deliveryOrderCollection, orderId);
     if (!order) return null;
     const reports = listDueReports(transaction, expireReports(transaction, order, now));
@@ -34,7 +34,7 @@ export async function sendDueReports(
   const { order, reports, credentials } = due;
   for (const report of reports) {
     await getPlatform(services, order.platform).sendReport(credentials, order, report);
-    await commitWithoutEffects(services, restaurantId, (transaction) =>
+    await commitTransaction(services, restaurantId, (transaction) =>
       recordSentReport(transaction, order, report),
     );
   }

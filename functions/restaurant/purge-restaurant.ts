@@ -1,6 +1,7 @@
 import { RESTAURANTS_COLLECTION_NAME } from "@/core/common/collection";
 import { MINUTE_MS } from "@/core/common/time";
 import { restaurantDeletionCollection } from "@/core/restaurant/models/restaurant-deletion.model";
+import { STORE_CLAIMS_COLLECTION_NAME } from "../delivery/connect-store";
 import type { FunctionServices } from "../services";
 
 /** Longer than any Function's timeout, so every request from before the deletion has ended. */
@@ -9,7 +10,7 @@ const FINAL_PURGE_DELAY_MS = 10 * MINUTE_MS;
 /** Deletes every document of a restaurant. It is idempotent. */
 export async function purgeRestaurant({ firestore }: FunctionServices, restaurantId: string): Promise<void> {
   const storeClaims = await firestore
-    .collection("deliveryStoreClaims")
+    .collection(STORE_CLAIMS_COLLECTION_NAME)
     .where("restaurantId", "==", restaurantId)
     .get();
   await Promise.all(storeClaims.docs.map(({ ref }) => ref.delete()));

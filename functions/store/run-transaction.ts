@@ -1,7 +1,7 @@
-import { Transaction } from "@/core/common/transaction";
+import type { Transaction } from "@/core/common/transaction";
 import { runCommitEffects } from "../effects/commit-effects";
 import type { FunctionServices } from "../services";
-import { commitChanges } from "./commit-changes";
+import { commitTransaction } from "./commit-transaction";
 
 /** Commits the writes of the pure function `body`, with no receipt and no ledger step. Not for tabs or money. */
 export async function runTransaction<Result>(
@@ -9,10 +9,7 @@ export async function runTransaction<Result>(
   restaurantId: string,
   body: (transaction: Transaction) => Result,
 ): Promise<Result> {
-  const { result, changes } = await commitChanges(services.firestore, restaurantId, null, (source) => {
-    const transaction = new Transaction(source);
-    return { result: body(transaction), changes: transaction.getChanges() };
-  });
+  const { result, changes } = await commitTransaction(services, restaurantId, body);
   await runCommitEffects(services, { restaurantId, changes });
   return result;
 }

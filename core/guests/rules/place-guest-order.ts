@@ -1,9 +1,13 @@
 import { sumBy } from "es-toolkit";
-import type { CommandContext } from "@/core/common/command";
 import { RejectionError } from "@/core/common/rejection";
 import type { Transaction } from "@/core/common/transaction";
 import type { LineRequest } from "@/core/orders/models/line-request.model";
-import { findReturnCause, isWithinOpeningHours, priceLineRequest } from "@/core/orders/rules/line-request";
+import {
+  findReturnCause,
+  isWithinOpeningHours,
+  priceLineRequest,
+  type PricingContext,
+} from "@/core/orders/rules/line-request";
 import { getPricingQueries } from "@/core/orders/rules/send-lines";
 import { getLineAmount } from "@/core/orders/rules/tab-totals";
 import { tableCollection } from "@/core/tables/models/table.model";
@@ -17,8 +21,6 @@ export interface GuestOrderRequest {
   /** The subtotal that the guest saw. It is compared with the server's and never billed. */
   expectedSubtotal: number;
 }
-
-type PricingContext = Pick<CommandContext, "restaurantId" | "now">;
 
 function quoteLine(
   transaction: Transaction,

@@ -4,6 +4,7 @@ import { idSchema } from "@/core/common/fields";
 import { createDocumentQuery } from "@/core/common/query";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
+import { isLineHeld } from "@/core/orders/rules/line-progress";
 import { updateLine } from "@/core/orders/rules/update-line";
 
 /**
@@ -19,7 +20,7 @@ export const fireCourseCommand = defineCommand({
   execute(transaction, { lineId }, context): void {
     const { tabId, course } = transaction.getOrReject(orderLineCollection, lineId);
     for (const line of transaction.query(getTabLinesQuery(tabId))) {
-      if (line.course === course && line.held && !line.voided) {
+      if (line.course === course && isLineHeld(line)) {
         updateLine(transaction, line.id, { held: false, firedAt: context.issuedAt });
       }
     }

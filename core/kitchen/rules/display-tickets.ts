@@ -1,6 +1,7 @@
 import { orderBy, sortBy } from "es-toolkit";
 import { MINUTE_MS } from "@/core/common/time";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
+import { isLineInKitchen } from "@/core/orders/rules/line-progress";
 import type { Ticket } from "../models/ticket.model";
 import { groupTickets } from "./group-tickets";
 
@@ -14,10 +15,6 @@ export interface DishTotal {
   qty: number;
 }
 
-export function isLineOnDisplay(line: OrderLine): boolean {
-  return line.voided ? line.isVoidUnacknowledged : line.status !== "served";
-}
-
 function getDisplayRank({ lines, status }: Ticket): number {
   if (lines.some(({ voided }) => voided)) return 0;
   return status === "ready" ? 2 : 1;
@@ -25,7 +22,7 @@ function getDisplayRank({ lines, status }: Ticket): number {
 
 /** Tickets with an unacknowledged void, then fired tickets by fire time, then held ones, then ready ones. */
 export function listDisplayTickets(lines: readonly OrderLine[]): Ticket[] {
-  return sortBy(groupTickets(lines.filter(isLineOnDisplay)), [getDisplayRank]);
+  return sortBy(groupTickets(lines.filter(isLineInKitchen)), [getDisplayRank]);
 }
 
 export function isTicketCooking({ status }: Ticket): boolean {

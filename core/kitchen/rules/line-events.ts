@@ -1,5 +1,5 @@
 import type { OrderLine } from "@/core/orders/models/order-line.model";
-import { isLineOnDisplay } from "./display-tickets";
+import { isLineInKitchen } from "@/core/orders/rules/line-progress";
 
 /** `before` is `null` for a line that is new to the observer. */
 export interface LineChange {
@@ -31,7 +31,7 @@ export function hasBecomeReady({ before, after }: LineChange): boolean {
 /** Identifies the send, fire or void that a cook must notice, or returns `null` for any other change. */
 export function getKitchenEventId(change: LineChange): string | null {
   const { before, after } = change;
-  if (!isLineOnDisplay(after)) return null;
+  if (!isLineInKitchen(after)) return null;
   if (after.voided) return before?.voided ? null : `void/${after.id}`;
   if (before === null) return getSendEventId(after);
   return hasBeenFired(change) ? `fire/${after.sendId}/${after.course}` : null;

@@ -1,3 +1,5 @@
+import { z } from "zod";
+import { localDateSchema } from "@/core/common/fields";
 import {
   addDays,
   getTimestamp,
@@ -6,11 +8,9 @@ import {
   type BusinessCalendar,
 } from "@/core/common/time";
 
-/** Business dates as `YYYY-MM-DD`. Both ends are inclusive. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
+/** Dates as `YYYY-MM-DD`. Both ends are inclusive. */
+export const dateRangeSchema = z.strictObject({ from: localDateSchema, to: localDateSchema });
+export type DateRange = z.infer<typeof dateRangeSchema>;
 
 /** Two years. */
 export const MAX_RANGE_DAYS = 731;
@@ -49,6 +49,10 @@ export function getPresetRange(preset: RangePreset, today: string): DateRange {
     last12Months: { from: yearStart, to: today },
   };
   return ranges[preset];
+}
+
+export function isDateRangeOrdered({ from, to }: DateRange): boolean {
+  return from <= to;
 }
 
 export function countDays({ from, to }: DateRange): number {

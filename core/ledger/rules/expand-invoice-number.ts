@@ -1,5 +1,5 @@
 import type { Dayjs } from "dayjs";
-import { getSeriesId } from "./serial-number";
+import { formatSerialNumber, getSeriesId } from "./serial-number";
 
 const TYPED_NUMBER_PATTERN = /^#?(?:(\d{2}-\d{2})\/)?(\d{1,6})$/;
 
@@ -13,7 +13,7 @@ export function expandInvoiceNumber(text: string, localTime: Dayjs): string[] {
   const recentSeriesIds = [localTime, localTime.subtract(1, "year")].map((time) =>
     getSeriesId("invoice", time),
   );
-  return (typedSeriesId ? [typedSeriesId] : recentSeriesIds).map(
-    (seriesId) => `${seriesId}/${digits.padStart(6, "0")}`,
+  return (typedSeriesId ? [typedSeriesId] : recentSeriesIds).map((seriesId) =>
+    formatSerialNumber(seriesId, Number(digits)),
   );
 }

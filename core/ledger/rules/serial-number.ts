@@ -11,9 +11,13 @@ export function getSeriesId(kind: keyof typeof SERIES_PREFIXES, localTime: Dayjs
   return `${SERIES_PREFIXES[kind]}${startYear.format("YY")}-${startYear.add(1, "year").format("YY")}`;
 }
 
+export function formatSerialNumber(seriesId: string, sequence: number): string {
+  return `${seriesId}/${String(sequence).padStart(6, "0")}`;
+}
+
 /** The counter is rewritten in the same batch as the numbered document, so the series has no gaps. */
 export function allocateSerialNumber(transaction: Transaction, seriesId: string): string {
   const lastNumber = (transaction.get(serialCounterCollection, seriesId)?.lastNumber ?? 0) + 1;
   transaction.set(serialCounterCollection, { id: seriesId, lastNumber });
-  return `${seriesId}/${String(lastNumber).padStart(6, "0")}`;
+  return formatSerialNumber(seriesId, lastNumber);
 }

@@ -5,13 +5,9 @@ import type { MenuItem } from "../models/menu-item.model";
 import { MAX_GROUPS_PER_DISH, type ModifierGroup } from "../models/modifier.model";
 import { mergeModifierGroups } from "./modifiers";
 import { getStationOrReject } from "./stations";
+import { isManuallyEnabled } from "./stock";
 
 const PORTION_GROUP_NAME = /^(portion|size|portion size|plate|पोर्शन|साइज\u093C?)s?$/;
-
-/** False only if a manager marked the dish sold out. Stock does not affect it. */
-export function isManuallyEnabled(item: MenuItem): boolean {
-  return item.available || item.isOutOfStock;
-}
 
 /** Drops a portion group that the sheet's prices supersede. Its deltas would otherwise be added to them. */
 function listRetainedGroups({ modifierGroups }: MenuItem, dish: ImportedDish): ModifierGroup[] {

@@ -7,8 +7,9 @@ import type { MenuItem } from "../models/menu-item.model";
 import type { Menu } from "../models/menu.model";
 import { assertCategoryCount } from "./categories";
 import { assertDishCount } from "./menu-index";
-import { isManuallyEnabled, mergeImportedDish } from "./merge-imported-dish";
+import { mergeImportedDish } from "./merge-imported-dish";
 import { appendStations } from "./stations";
+import { isManuallyEnabled } from "./stock";
 
 const COMPARED_FIELDS = [
   "basePrice",

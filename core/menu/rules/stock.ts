@@ -13,11 +13,15 @@ export function countRemainingPortions(item: MenuItem, stockItem: StockItem | nu
   return Math.floor(stockItem.qtyMilli / item.stockMilliPerUnit);
 }
 
+/** False only if a manager marked the dish sold out. Stock does not affect it. */
+export function isManuallyEnabled(item: MenuItem): boolean {
+  return item.available || item.isOutOfStock;
+}
+
 /** Returns `item` with its availability derived from stock. A dish disabled manually stays disabled. */
 export function applyStockAvailability(item: MenuItem, stockItem: StockItem | null): MenuItem {
-  const isManuallyDisabled = !item.available && !item.isOutOfStock;
   const available = countRemainingPortions(item, stockItem) > 0;
-  if (isManuallyDisabled || available === item.available) return item;
+  if (!isManuallyEnabled(item) || available === item.available) return item;
   return { ...item, available, isOutOfStock: !available };
 }
 

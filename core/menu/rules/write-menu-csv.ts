@@ -5,7 +5,7 @@ import type { Diet, MenuItem } from "../models/menu-item.model";
 import type { Menu } from "../models/menu.model";
 import { formatModifierText } from "./csv/modifier-text";
 import { NON_TEXT_PATTERN } from "./csv/sheet";
-import { isManuallyEnabled } from "./merge-imported-dish";
+import { isManuallyEnabled } from "./stock";
 
 const HEADER = ["Category", "Name", "Price", "Available", "Diet", "Station", "Description", "Modifiers"];
 const DIET_LABELS: Record<Diet, string> = { veg: "Veg", nonVeg: "Non-veg", egg: "Egg" };

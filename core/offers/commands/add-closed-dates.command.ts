@@ -1,9 +1,9 @@
-import { range, union } from "es-toolkit";
+import { union } from "es-toolkit";
 import { defineCommand } from "@/core/common/command";
 import { RejectionError } from "@/core/common/rejection";
-import { addDays, getBusinessDate, parseLocalDate } from "@/core/common/time";
+import { addDays, getBusinessDate } from "@/core/common/time";
+import { countDays, dateRangeSchema, isDateRangeOrdered, listDates } from "@/core/ledger/rules/date-range";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
-import { dateRangeSchema, isDateRangeOrdered } from "../models/date-range.model";
 import { hoursCollection, MAX_CLOSED_DATES } from "../models/hours.model";
 import { hoursQuery } from "../queries/offer.queries";
 import { DEFAULT_HOURS } from "../rules/weekly-hours";
@@ -23,16 +23,14 @@ export const addClosedDatesCommand = defineCommand({
   schema: dateRangeSchema.refine(isDateRangeOrdered),
   permission: "offers.manage",
   canQueueOffline: false,
-  execute(transaction, { from, to }, { restaurantId, now }): void {
+  execute(transaction, dateRange, { restaurantId, now }): void {
     const today = getBusinessDate(now, transaction.getOrReject(restaurantCollection, restaurantId));
-    if (to < today) throw new RejectionError("offers.datesInPast");
-    const addedDateCount = parseLocalDate(to).diff(parseLocalDate(from), "day") + 1;
-    assertWithinLimit(addedDateCount);
+    if (dateRange.to < today) throw new RejectionError("offers.datesInPast");
+    assertWithinLimit(countDays(dateRange));
 
     const [hours = DEFAULT_HOURS] = transaction.query(hoursQuery);
-    const addedDates = range(addedDateCount).map((dayOffset) => addDays(from, dayOffset));
     const oldestRetainedDate = addDays(today, -RETAINED_PAST_DAY_COUNT);
-    const closedDates = union(hours.closedDates, addedDates)
+    const closedDates = union(hours.closedDates, listDates(dateRange))
       .filter((date) => date >= oldestRetainedDate)
       .sort();
     assertWithinLimit(closedDates.length);

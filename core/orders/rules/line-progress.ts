@@ -9,6 +9,11 @@ export function isLineHeld(line: OrderLine): boolean {
   return line.held && !line.voided;
 }
 
+/** True until the line is served, or until a cook acknowledges its void. */
+export function isLineInKitchen(line: OrderLine): boolean {
+  return line.voided ? line.isVoidUnacknowledged : line.status !== "served";
+}
+
 /** The statuses that `line` can still advance to, nearest first. */
 export function listNextStatuses(line: OrderLine): Exclude<LineStatus, "pending">[] {
   const [, ...laterStatuses] = LINE_STATUSES;

@@ -20,7 +20,7 @@ import type { LineRequest } from "../models/line-request.model";
 import type { ReturnedLine } from "../models/returned-line.model";
 import type { PricedLine } from "./add-line";
 
-type PricingContext = Pick<CommandContext, "restaurantId" | "now">;
+export type PricingContext = Pick<CommandContext, "restaurantId" | "now">;
 
 function getAddedLocalTime(transaction: Transaction, request: LineRequest, context: PricingContext): Dayjs {
   const { timezone } = transaction.getOrReject(restaurantCollection, context.restaurantId);

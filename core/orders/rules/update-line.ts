@@ -1,6 +1,7 @@
 import type { Transaction } from "@/core/common/transaction";
 import { orderLineCollection, type OrderLine } from "../models/order-line.model";
 import type { Tab } from "../models/tab.model";
+import { isLineInKitchen } from "./line-progress";
 
 type LineTabFields = Pick<
   OrderLine,
@@ -23,6 +24,5 @@ export function getLineTabFields(tab: Tab): LineTabFields {
 /** Every update of a line uses this function, which keeps `isLive` consistent. */
 export function updateLine(transaction: Transaction, lineId: string, fields: Partial<OrderLine>): OrderLine {
   const line = { ...transaction.getOrReject(orderLineCollection, lineId), ...fields };
-  const isInKitchen = line.voided ? line.isVoidUnacknowledged : line.status !== "served";
-  return transaction.set(orderLineCollection, { ...line, isLive: line.isTabOpen || isInKitchen });
+  return transaction.set(orderLineCollection, { ...line, isLive: line.isTabOpen || isLineInKitchen(line) });
 }

@@ -1,5 +1,6 @@
 import { createQuery, type Filter, type Query } from "@/core/common/query";
-import { addDays, getTimestamp, type BusinessCalendar } from "@/core/common/time";
+import { addDays, type BusinessCalendar } from "@/core/common/time";
+import { getBusinessDayStart } from "@/core/ledger/rules/date-range";
 import {
   reservationCollection,
   reservationContactCollection,
@@ -15,12 +16,12 @@ export interface ReservationDayQueries {
 /** The queries for one business day. Only those of the current day (`isToday`) are saved on the device. */
 export function getReservationDayQueries(
   businessDate: string,
-  { timezone, dayEndHour }: BusinessCalendar,
+  calendar: BusinessCalendar,
   isToday: boolean,
 ): ReservationDayQueries {
   const where: Filter<"at">[] = [
-    ["at", ">=", getTimestamp(businessDate, dayEndHour * 60, timezone)],
-    ["at", "<", getTimestamp(addDays(businessDate, 1), dayEndHour * 60, timezone)],
+    ["at", ">=", getBusinessDayStart(businessDate, calendar)],
+    ["at", "<", getBusinessDayStart(addDays(businessDate, 1), calendar)],
   ];
   return {
     reservations: createQuery(reservationCollection, {

@@ -1,17 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { localDateSchema } from "@/core/common/fields";
-import { countDays, MAX_RANGE_DAYS, type DateRange } from "@/core/ledger/rules/date-range";
+import {
+  countDays,
+  dateRangeSchema,
+  isDateRangeOrdered,
+  MAX_RANGE_DAYS,
+  type DateRange,
+} from "@/core/ledger/rules/date-range";
 import { i18n } from "@/helpers/i18n";
 import { FormField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { DateField } from "@/presentation/theme/components/date-time/date-time-fields";
 
-const formSchema = z
-  .object({ from: localDateSchema, to: localDateSchema })
-  .refine(({ from, to }) => from <= to, { path: ["to"], error: () => i18n.t("reports:range.reversed") })
+const formSchema = dateRangeSchema
+  .refine(isDateRangeOrdered, { path: ["to"], error: () => i18n.t("reports:range.reversed") })
   .refine((range) => !range.from || countDays(range) <= MAX_RANGE_DAYS, {
     path: ["to"],
     error: () => i18n.t("reports:range.tooLong"),

@@ -1,16 +1,15 @@
 import { Transaction } from "@/core/common/transaction";
 import type { FunctionServices } from "../services";
-import { commitChanges } from "../store/commit-changes";
+import { commitChanges, type PlannedCommit } from "./commit-changes";
 
-/** For use inside a commit effect, where `runTransaction` would run the effects again. */
-export async function commitWithoutEffects<Result>(
+/** Commits the writes of the pure function `body`. It runs no commit effects, so an effect can call it. */
+export function commitTransaction<Result>(
   { firestore }: FunctionServices,
   restaurantId: string,
   body: (transaction: Transaction) => Result,
-): Promise<Result> {
-  const { result } = await commitChanges(firestore, restaurantId, null, (source) => {
+): Promise<PlannedCommit<Result>> {
+  return commitChanges(firestore, restaurantId, null, (source) => {
     const transaction = new Transaction(source);
     return { result: body(transaction), changes: transaction.getChanges() };
   });
-  return result;
 }
