@@ -15,7 +15,7 @@ export interface Procedure<
   access: Access;
   input: z.ZodType<Input>;
   output: z.ZodType<Output>;
-  /** How long the device waits for the answer, if the default is too short. */
+  /** How long the device waits for the response, if the default is too short. */
   timeoutMs?: number;
 }
 

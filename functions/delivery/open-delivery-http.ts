@@ -17,7 +17,7 @@ const tokenSchema = z.object({
   expires_in: z.number().catch(DEFAULT_TOKEN_LIFETIME_SECONDS),
 });
 
-export interface HttpReply {
+export interface HttpResponse {
   path: string;
   status: number;
   headers: Headers;
@@ -30,7 +30,7 @@ type SendRequest = (
   method: "GET" | "POST",
   path: string,
   body?: object,
-) => Promise<HttpReply>;
+) => Promise<HttpResponse>;
 
 /** `Retry-After` holds a number of seconds or an HTTP date. */
 function parseRetryAfterMs(headers: Headers): number {
@@ -40,17 +40,17 @@ function parseRetryAfterMs(headers: Headers): number {
 
 /** `errorKinds` overrides the meaning of a status for one endpoint. */
 export function assertSuccess(
-  { path, status, headers }: HttpReply,
+  { path, status, headers }: HttpResponse,
   errorKinds: Record<number, LinkError> = {},
 ): void {
   if (status < 300) return;
   const kind = errorKinds[status] ?? ERROR_KINDS[status] ?? "unavailable";
-  throw new PlatformError(kind, `Delivery platform answered HTTP ${status} for ${path}`, {
+  throw new PlatformError(kind, `Delivery platform returned HTTP ${status} for ${path}`, {
     retryAfterMs: parseRetryAfterMs(headers),
   });
 }
 
-export function parseBody<Body>({ path, body }: HttpReply, schema: z.ZodType<Body>): Body {
+export function parseBody<Body>({ path, body }: HttpResponse, schema: z.ZodType<Body>): Body {
   const parsed = schema.safeParse(body);
   if (parsed.success) return parsed.data;
   throw new PlatformError("invalidResponse", `Delivery platform sent an invalid body for ${path}`, {
@@ -66,7 +66,7 @@ function ignoreSyntaxError(error: Error): undefined {
 export function createRequestSender(baseUrl: string, timeoutMs: number): SendRequest {
   const tokens = new Map<string, { value: string; expiresAt: number }>();
 
-  const fetchReply = async (path: string, init: RequestInit): Promise<HttpReply> => {
+  const fetchResponse = async (path: string, init: RequestInit): Promise<HttpResponse> => {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       // A redirect could carry the credentials to another host.
@@ -75,7 +75,7 @@ export function createRequestSender(baseUrl: string, timeoutMs: number): SendReq
       return { path, status: response.status, headers: response.headers, body };
     } catch (cause) {
       const kind = signal.aborted ? "timeout" : "unavailable";
-      throw new PlatformError(kind, `Delivery platform did not answer ${path}`, { cause });
+      throw new PlatformError(kind, `Delivery platform did not respond to ${path}`, { cause });
     }
   };
 
@@ -84,9 +84,9 @@ export function createRequestSender(baseUrl: string, timeoutMs: number): SendReq
     cacheKey: string,
   ): Promise<string> => {
     const form = { grant_type: "client_credentials", client_id: clientId, client_secret: clientSecret };
-    const reply = await fetchReply("/oauth/token", { method: "POST", body: new URLSearchParams(form) });
-    assertSuccess(reply, { 400: "invalidCredentials", 403: "invalidCredentials" });
-    const { access_token: value, expires_in: lifetimeSeconds } = parseBody(reply, tokenSchema);
+    const response = await fetchResponse("/oauth/token", { method: "POST", body: new URLSearchParams(form) });
+    assertSuccess(response, { 400: "invalidCredentials", 403: "invalidCredentials" });
+    const { access_token: value, expires_in: lifetimeSeconds } = parseBody(response, tokenSchema);
     tokens.set(cacheKey, {
       value,
       expiresAt: Date.now() + lifetimeSeconds * SECOND_MS - TOKEN_EXPIRY_MARGIN_MS,
@@ -95,8 +95,8 @@ export function createRequestSender(baseUrl: string, timeoutMs: number): SendReq
   };
 
   return async (store, method, path, body) => {
-    const sendWithToken = (token: string): Promise<HttpReply> =>
-      fetchReply(path, {
+    const sendWithToken = (token: string): Promise<HttpResponse> =>
+      fetchResponse(path, {
         method,
         headers: {
           authorization: `Bearer ${token}`,
@@ -108,8 +108,8 @@ export function createRequestSender(baseUrl: string, timeoutMs: number): SendReq
     const cacheKey = computeSha256(JSON.stringify([store.clientId, store.clientSecret]));
     const cachedToken = tokens.get(cacheKey);
     if (cachedToken && cachedToken.expiresAt > Date.now()) {
-      const reply = await sendWithToken(cachedToken.value);
-      if (reply.status !== 401) return reply;
+      const response = await sendWithToken(cachedToken.value);
+      if (response.status !== 401) return response;
     }
     tokens.delete(cacheKey);
     return sendWithToken(await requestToken(store, cacheKey));

@@ -67,9 +67,9 @@ export function createOpenDeliveryPlatform(
   const sendRequest = createRequestSender(baseUrl, timeoutMs);
   return {
     async listEvents(store) {
-      const reply = await sendRequest(store, "GET", "/v1/events:polling");
-      assertSuccess(reply, { 400: "unknownStore" });
-      return reply.status === 204 ? [] : parseBody(reply, z.array(z.unknown())).flatMap(parseEvent);
+      const response = await sendRequest(store, "GET", "/v1/events:polling");
+      assertSuccess(response, { 400: "unknownStore" });
+      return response.status === 204 ? [] : parseBody(response, z.array(z.unknown())).flatMap(parseEvent);
     },
     async acknowledgeEvents(store, events) {
       const entries = events.map(({ id, externalId, type }) => ({
@@ -82,16 +82,16 @@ export function createOpenDeliveryPlatform(
       }
     },
     async getOrder(store, externalId, currency) {
-      const reply = await sendRequest(store, "GET", getOrderPath(externalId));
-      assertSuccess(reply, { 404: "orderMissing" });
-      const { data, error } = parseOpenDeliveryOrder(reply.body, currency);
+      const response = await sendRequest(store, "GET", getOrderPath(externalId));
+      assertSuccess(response, { 404: "orderMissing" });
+      const { data, error } = parseOpenDeliveryOrder(response.body, currency);
       if (error) logWarning(`Delivery order ${externalId} is unreadable: ${z.prettifyError(error)}`);
       return data ?? null;
     },
     async sendReport(store, order, report) {
       const { action, body } = buildReportRequest(order, report);
-      const reply = await sendRequest(store, "POST", `${getOrderPath(order.externalId)}/${action}`, body);
-      if (!REPORT_NO_OP_STATUSES.includes(reply.status)) assertSuccess(reply);
+      const response = await sendRequest(store, "POST", `${getOrderPath(order.externalId)}/${action}`, body);
+      if (!REPORT_NO_OP_STATUSES.includes(response.status)) assertSuccess(response);
     },
   };
 }

@@ -13,7 +13,7 @@ import type { FunctionServices } from "../services";
 import { commitTransaction } from "../store/commit-transaction";
 import { getPlatform, readConnection } from "./store-connection";
 
-/** The reply to a command waits for this effect. The next poll sends what it leaves unsent. */
+/** The response to a command waits for this effect. The next poll sends what it leaves unsent. */
 const REPORT_TIMEOUT_MS = 1000;
 
 /** Tells the platform whatever it does not yet know about one order. */

@@ -74,7 +74,7 @@ async function requestCompletion(
       redirect: "error",
       signal,
     });
-    if (!response.ok) throw new Error(`The vision server answered with HTTP status ${response.status}`);
+    if (!response.ok) throw new Error(`Vision server returned HTTP ${response.status}`);
     return await response.text();
   } catch (error) {
     logWarning("The request to the vision server failed", error);

@@ -11,7 +11,7 @@ import type { FunctionServices } from "../services";
 import { FirestoreSource } from "../store/firestore-source";
 import type { PushMessage } from "./push-sender";
 
-/** The reply to a send waits for this effect. */
+/** The response to a send waits for this effect. */
 const PUSH_TIMEOUT_MS = 1000;
 
 function buildMessages(

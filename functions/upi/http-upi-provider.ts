@@ -18,7 +18,7 @@ const statusReportSchema: z.ZodType<UpiStatusReport> = z.union([
 
 function assertSuccess({ ok, status, url }: Response): void {
   if (ok) return;
-  const message = `UPI provider answered HTTP ${status} for ${new URL(url).pathname}`;
+  const message = `UPI provider returned HTTP ${status} for ${new URL(url).pathname}`;
   throw new UpiProviderError(ERROR_KINDS[status] ?? "unavailable", message);
 }
 
@@ -42,7 +42,9 @@ export function createHttpUpiProvider(baseUrl: string, apiKey: string): UpiProvi
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
     } catch (cause) {
-      throw new UpiProviderError("unavailable", `UPI provider did not answer ${method} ${path}`, { cause });
+      throw new UpiProviderError("unavailable", `UPI provider did not respond to ${method} ${path}`, {
+        cause,
+      });
     }
   };
 

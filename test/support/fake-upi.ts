@@ -6,7 +6,7 @@ async function postControl(path: string) {
     method: "POST",
     redirect: "manual",
   });
-  if (status !== 303) throw new Error(`Fake UPI control ${path} answered HTTP ${status}`);
+  if (status !== 303) throw new Error(`Fake UPI control ${path} returned HTTP ${status}`);
 }
 
 /** Applies `action` to the fake provider's request whose QR code holds `upiLink`. */

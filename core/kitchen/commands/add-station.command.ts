@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { nameSchema } from "@/core/common/fields";
-import { appendStations, assertStationNameIsFree } from "@/core/menu/rules/stations";
+import { appendStations, assertStationNameIsUnique } from "@/core/menu/rules/stations";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 
 export const addStationCommand = defineCommand({
@@ -11,7 +11,7 @@ export const addStationCommand = defineCommand({
   canQueueOffline: false,
   execute(transaction, { name }, { restaurantId }): void {
     const { stations } = transaction.getOrReject(restaurantCollection, restaurantId);
-    assertStationNameIsFree(stations, name);
+    assertStationNameIsUnique(stations, name);
     transaction.update(restaurantCollection, restaurantId, { stations: appendStations(stations, [name]) });
   },
 });

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { nameSchema } from "@/core/common/fields";
 import { menuIndexQuery } from "@/core/menu/queries/menu.queries";
-import { assertStationNameIsFree, getStationOrReject } from "@/core/menu/rules/stations";
+import { assertStationNameIsUnique, getStationOrReject } from "@/core/menu/rules/stations";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import { reassignStation } from "../rules/reassign-station";
 
@@ -16,7 +16,7 @@ export const renameStationCommand = defineCommand({
   execute(transaction, { station, name }, { restaurantId }): void {
     const restaurant = transaction.getOrReject(restaurantCollection, restaurantId);
     const source = getStationOrReject(restaurant.stations, station);
-    assertStationNameIsFree(without(restaurant.stations, source), name);
+    assertStationNameIsUnique(without(restaurant.stations, source), name);
     reassignStation(transaction, restaurant, source, name);
   },
 });

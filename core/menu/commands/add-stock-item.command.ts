@@ -1,5 +1,6 @@
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
+import { serializeRestaurantEdit } from "@/core/restaurant/rules/serialize-edit";
 import { stockItemCollection, stockItemDetailsSchema, stockQuantitySchema } from "../models/stock-item.model";
 import { assertStockItemIsValid } from "../rules/validate-stock-item";
 
@@ -14,6 +15,7 @@ export const addStockItemCommand = defineCommand({
       movementCount: 0,
       maxPortionMilli: null,
     });
-    assertStockItemIsValid(transaction, stockItem, restaurantId);
+    serializeRestaurantEdit(transaction, restaurantId);
+    assertStockItemIsValid(transaction, stockItem);
   },
 });

@@ -1,5 +1,6 @@
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
+import { serializeRestaurantEdit } from "@/core/restaurant/rules/serialize-edit";
 import { stockItemCollection, stockItemDetailsSchema } from "../models/stock-item.model";
 import { assertStockItemIsValid } from "../rules/validate-stock-item";
 
@@ -11,6 +12,7 @@ export const updateStockItemCommand = defineCommand({
   canQueueOffline: false,
   execute(transaction, { id, ...details }, { restaurantId }): void {
     const stockItem = transaction.update(stockItemCollection, id, details);
-    assertStockItemIsValid(transaction, stockItem, restaurantId);
+    serializeRestaurantEdit(transaction, restaurantId);
+    assertStockItemIsValid(transaction, stockItem);
   },
 });

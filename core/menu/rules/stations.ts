@@ -30,6 +30,6 @@ export function appendStations(stations: readonly string[], names: readonly stri
   return allStations;
 }
 
-export function assertStationNameIsFree(stations: readonly string[], name: string): void {
+export function assertStationNameIsUnique(stations: readonly string[], name: string): void {
   if (findStation(stations, name) !== undefined) throw new RejectionError("menu.duplicateStation", { name });
 }

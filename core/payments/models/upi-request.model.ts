@@ -19,7 +19,7 @@ const upiRequestSchema = z.object({
   /** The id of the payment. */
   id: z.string(),
   reference: z.string(),
-  /** `null` until the provider has answered. */
+  /** `null` until the provider has responded. */
   qr: upiQrSchema.nullable(),
   expiresAt: timestampSchema,
   nextCheckAt: timestampSchema,

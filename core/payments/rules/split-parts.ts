@@ -32,7 +32,7 @@ function shareBalance(tab: Tab, lines: readonly OrderLine[], parts: SplitPart[])
       : lineShare + Math.floor((balance - assignedAmount) / parts.length),
   );
   const remainder = balance - sum(amounts);
-  const sharedParts = parts.map((part, position) => ({ ...part, amount: amounts[position] ?? 0 }));
+  const sharedParts = parts.map((part, index) => ({ ...part, amount: amounts[index] ?? 0 }));
   const lastPart = sharedParts.filter(({ amount }) => amount > 0).at(-1) ?? sharedParts.at(-1);
   return sharedParts.map((part) => (part === lastPart ? { ...part, amount: part.amount + remainder } : part));
 }
@@ -51,7 +51,12 @@ export function createSplitParts(
   const paidIndexes = paidParts.map(({ index }) => index);
   const newParts = difference(range(paidParts.length + requests.length), paidIndexes)
     .slice(0, requests.length)
-    .map((index, position) => ({ index, amount: 0, isPaid: false, lines: requests[position]?.lines ?? [] }));
+    .map((index, requestIndex) => ({
+      index,
+      amount: 0,
+      isPaid: false,
+      lines: requests[requestIndex]?.lines ?? [],
+    }));
   return sortBy([...paidParts, ...shareBalance(tab, lines, newParts)], ["index"]);
 }
 

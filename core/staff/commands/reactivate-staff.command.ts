@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
+import { serializeRestaurantEdit } from "@/core/restaurant/rules/serialize-edit";
 import { recordStaffAudit } from "../rules/staff-audit";
 import { assertWithinStaffLimit } from "../rules/staff-limit";
 import { getStaffForUpdate } from "../rules/team-access";
@@ -15,7 +16,8 @@ export const reactivateStaffCommand = defineCommand({
     const staff = getStaffForUpdate(transaction, context.actor, staffId);
     if (staff.active) return;
     updateAccess(transaction, staff, { active: true }, context.now);
-    assertWithinStaffLimit(transaction, context.restaurantId);
+    serializeRestaurantEdit(transaction, context.restaurantId);
+    assertWithinStaffLimit(transaction);
     recordStaffAudit(context, staff);
   },
 });

@@ -1,6 +1,7 @@
 import { assertPermission, type CommandContext } from "@/core/common/command";
 import { RejectionError } from "@/core/common/rejection";
 import type { Transaction } from "@/core/common/transaction";
+import { serializeRestaurantEdit } from "@/core/restaurant/rules/serialize-edit";
 import { staffCollection, type Staff } from "../models/staff.model";
 import { createStaff, type NewStaff } from "./create-staff";
 import { assertCanBecomeOwner } from "./ownership";
@@ -21,7 +22,8 @@ export function inviteStaff(transaction: Transaction, invitee: NewStaff, context
   }
   if (invitee.role === "owner") assertCanBecomeOwner(transaction, invitee, context.now);
   const staff = createStaff(transaction, invitee);
-  assertWithinStaffLimit(transaction, staff.restaurantId);
+  serializeRestaurantEdit(transaction, staff.restaurantId);
+  assertWithinStaffLimit(transaction);
   recordStaffAudit(context, staff);
   return staff;
 }

@@ -2,7 +2,7 @@ import type { Actor } from "@/core/common/command";
 import { hasPermission, type Role } from "@/core/common/permissions";
 import { RejectionError } from "@/core/common/rejection";
 import type { Transaction } from "@/core/common/transaction";
-import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
+import { serializeRestaurantEdit } from "@/core/restaurant/rules/serialize-edit";
 import { staffCollection, type Staff } from "../models/staff.model";
 
 /** Whether `actor` may assign `role`, or change someone who has it. */
@@ -21,6 +21,6 @@ export function assertCanManageRole(actor: Actor, role: Role): void {
 export function getStaffForUpdate(transaction: Transaction, actor: Actor, staffId: string): Staff {
   const staff = transaction.getOrReject(staffCollection, staffId);
   assertCanManageRole(actor, staff.role);
-  transaction.update(restaurantCollection, staff.restaurantId, {});
+  serializeRestaurantEdit(transaction, staff.restaurantId);
   return staff;
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
 import { LIMITS } from "@/core/common/limits";
+import { serializeRestaurantEdit } from "@/core/restaurant/rules/serialize-edit";
 import { qrTokenSchema, tableCollection, tableDetailsSchema } from "../models/table.model";
 import { assertTablesAreValid } from "../rules/validate-tables";
 
@@ -14,6 +15,7 @@ export const addTablesCommand = defineCommand({
   canQueueOffline: false,
   execute(transaction, { tables }, { restaurantId }): void {
     for (const table of tables) transaction.create(tableCollection, tableCollection.schema.parse(table));
-    assertTablesAreValid(transaction, restaurantId);
+    serializeRestaurantEdit(transaction, restaurantId);
+    assertTablesAreValid(transaction);
   },
 });

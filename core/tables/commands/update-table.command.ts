@@ -1,6 +1,7 @@
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
 import { RejectionError } from "@/core/common/rejection";
+import { serializeRestaurantEdit } from "@/core/restaurant/rules/serialize-edit";
 import { tableCollection, tableDetailsSchema } from "../models/table.model";
 import { assertTablesAreValid } from "../rules/validate-tables";
 
@@ -14,6 +15,7 @@ export const updateTableCommand = defineCommand({
     // An open tab and its tickets carry the label.
     if (table.currentTabId && details.label !== table.label) throw new RejectionError("tables.occupied");
     transaction.update(tableCollection, id, details);
-    assertTablesAreValid(transaction, restaurantId);
+    serializeRestaurantEdit(transaction, restaurantId);
+    assertTablesAreValid(transaction);
   },
 });

@@ -2,12 +2,10 @@ import { LIMITS } from "@/core/common/limits";
 import { RejectionError } from "@/core/common/rejection";
 import { normalizeName } from "@/core/common/text";
 import type { Transaction } from "@/core/common/transaction";
-import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import { tablesQuery } from "../queries/table.queries";
 
-/** Checks the table count and label uniqueness. Rewriting the restaurant serializes concurrent table edits. */
-export function assertTablesAreValid(transaction: Transaction, restaurantId: string): void {
-  transaction.update(restaurantCollection, restaurantId, {});
+/** Checks the table count and label uniqueness. Call `serializeRestaurantEdit` with it. */
+export function assertTablesAreValid(transaction: Transaction): void {
   const tables = transaction.query(tablesQuery);
   if (tables.length > LIMITS.tables) throw new RejectionError("tables.tooMany", { limit: LIMITS.tables });
   const seenLabels = new Set<string>();

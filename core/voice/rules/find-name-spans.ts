@@ -92,7 +92,7 @@ function findSplits<Entry>(
 }
 
 function isNegated(tokens: readonly Token[], { start, end }: TokenRange): boolean {
-  const hasNegationAt = (position: number): boolean => LEADING_NEGATIONS.has(tokens[position]?.text ?? "");
+  const hasNegationAt = (index: number): boolean => LEADING_NEGATIONS.has(tokens[index]?.text ?? "");
   return (
     hasNegationAt(start - 1) ||
     (tokens[start - 1]?.role === "degree" && hasNegationAt(start - 2)) ||

@@ -61,14 +61,14 @@ export function findHeadings(rows: readonly BodyRow[]): Map<number, string> {
   });
 
   const openingRow = rows[rows.findIndex((row) => dishRows.has(row)) - 1];
-  const lookalikes = candidates.filter(
+  const sameStyleCandidates = candidates.filter(
     ({ row, precedesDish }) =>
       openingRow && row !== openingRow && precedesDish && isEqual(getStyle(row), getStyle(openingRow)),
   );
-  const usesGaps = lookalikes.some(({ followsGap }) => followsGap);
+  const usesGaps = sameStyleCandidates.some(({ followsGap }) => followsGap);
   const headings = [
     ...candidates.filter(({ row }) => row === openingRow || hasHeadingStyle(row, hasMixedCaseNames)),
-    ...lookalikes.filter(({ followsGap }) => followsGap || !usesGaps),
+    ...sameStyleCandidates.filter(({ followsGap }) => followsGap || !usesGaps),
   ];
   return new Map(headings.map(({ row }) => [row.number, getHeadingText(row)]));
 }
