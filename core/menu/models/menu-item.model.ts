@@ -9,6 +9,8 @@ export type Diet = z.infer<typeof dietSchema>;
 const pastPriceSchema = z.object({
   basePrice: z.int(),
   modifierGroups: z.array(modifierGroupSchema),
+  /** Selects the price rules that target a category. `null` means the dish's current category. */
+  categoryId: z.string().nullable().default(null),
   replacedAt: timestampSchema,
 });
 

@@ -1,21 +1,22 @@
-import { isEqual, pick } from "es-toolkit";
-import { DAY_MS } from "@/core/common/time";
+import { pick } from "es-toolkit";
+import { appendVersion, findVersionAt } from "@/core/common/version-history";
 import type { MenuItem } from "../models/menu-item.model";
 import type { ModifierSelection } from "../models/modifier.model";
 import { areSelectionsValid } from "./modifiers";
 
-/** Keeps the largest possible dish within Firestore's document size. */
-const MAX_PAST_PRICES = 10;
-const PRICE_FIELDS = ["basePrice", "modifierGroups"] as const;
+const PRICE_FIELDS = ["basePrice", "modifierGroups", "categoryId"] as const;
+
+type Prices = Omit<MenuItem["priceHistory"][number], "replacedAt">;
 
 /** Returns `after`, with the prices of `before` added to its history if they differ. */
 export function recordPriceChange(before: MenuItem, after: MenuItem, now: number): MenuItem {
-  const priceHistory = before.priceHistory.filter(({ replacedAt }) => replacedAt > now - DAY_MS);
-  const previousPrices = pick(before, PRICE_FIELDS);
-  if (!isEqual(previousPrices, pick(after, PRICE_FIELDS))) {
-    priceHistory.push({ ...previousPrices, replacedAt: now });
-  }
-  return { ...after, priceHistory: priceHistory.slice(-MAX_PAST_PRICES) };
+  const priceHistory = appendVersion<Prices>(
+    before.priceHistory,
+    pick(before, PRICE_FIELDS),
+    pick(after, PRICE_FIELDS),
+    now,
+  );
+  return { ...after, priceHistory };
 }
 
 /**
@@ -27,8 +28,12 @@ export function getItemPricedAt(
   timestamp: number,
   selections: readonly ModifierSelection[],
 ): MenuItem {
-  const pastPrice = item.priceHistory.find(({ replacedAt }) => timestamp < replacedAt);
+  const pastPrice = findVersionAt(item.priceHistory, timestamp);
   if (!pastPrice) return item;
-  const pastItem = { ...item, ...pick(pastPrice, PRICE_FIELDS) };
+  const pastItem = {
+    ...item,
+    ...pick(pastPrice, PRICE_FIELDS),
+    categoryId: pastPrice.categoryId ?? item.categoryId,
+  };
   return areSelectionsValid(pastItem, selections) ? pastItem : item;
 }

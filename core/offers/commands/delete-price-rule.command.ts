@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
+import { RejectionError } from "@/core/common/rejection";
 import { priceRuleCollection } from "../models/price-rule.model";
+import { buildRuleTombstone, isRuleDeleted, purgeExpiredRules, writePriceRule } from "../rules/rule-history";
 
 export const deletePriceRuleCommand = defineCommand({
   type: "offers.deletePriceRule",
@@ -9,8 +11,12 @@ export const deletePriceRuleCommand = defineCommand({
   permission: "offers.manage",
   canQueueOffline: false,
   execute(transaction, { id }, context): void {
-    const { name } = transaction.getOrReject(priceRuleCollection, id);
-    transaction.delete(priceRuleCollection, id);
-    context.recordAudit({ subject: name, reason: null, amount: null });
+    const rule = transaction.getOrReject(priceRuleCollection, id);
+    if (isRuleDeleted(rule)) {
+      throw new RejectionError("common.notFound", { collection: priceRuleCollection.name, id });
+    }
+    writePriceRule(transaction, buildRuleTombstone(rule), context.now);
+    purgeExpiredRules(transaction, context.now);
+    context.recordAudit({ subject: rule.name, reason: null, amount: null });
   },
 });

@@ -1,6 +1,12 @@
 import { z } from "zod";
 import type { Collection } from "@/core/common/collection";
-import { idSchema, minuteOfDaySchema, nameSchema, weekdaySchema } from "@/core/common/fields";
+import {
+  idSchema,
+  minuteOfDaySchema,
+  nameSchema,
+  timestampSchema,
+  weekdaySchema,
+} from "@/core/common/fields";
 import { weekdaysSchema } from "./hours.model";
 
 export const MAX_PRICE_RULES = 100;
@@ -14,9 +20,9 @@ export const priceRuleDetailsSchema = z.strictObject({
   targetIds: z.array(idSchema).min(1).max(MAX_TARGETS_PER_RULE),
 });
 
-const priceRuleSchema = z.object({
-  id: z.string(),
-  name: z.string(),
+/** The fields that determine a price. */
+export const ruleTermsSchema = z.object({
+  /** Empty before the rule's creation and after its deletion, when it applies on no day. */
   days: z.array(weekdaySchema),
   start: minuteOfDaySchema,
   end: minuteOfDaySchema,
@@ -26,7 +32,15 @@ const priceRuleSchema = z.object({
   /** The percentage off, or the fixed price in minor units. */
   value: z.int(),
 });
+
+const priceRuleSchema = ruleTermsSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  /** Recently replaced terms, oldest first. They price the lines that were added before the change. */
+  termsHistory: z.array(ruleTermsSchema.extend({ replacedAt: timestampSchema })).default([]),
+});
 export type PriceRule = z.infer<typeof priceRuleSchema>;
+export type PriceRuleInput = Omit<PriceRule, "termsHistory">;
 
 export const priceRuleCollection: Collection<PriceRule> = {
   name: "priceRules",

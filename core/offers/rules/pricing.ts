@@ -1,15 +1,27 @@
 import type { Dayjs } from "dayjs";
 import { sumBy } from "es-toolkit";
 import { calculatePercentage } from "@/core/common/money";
+import { getLocalTime } from "@/core/common/time";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import type { LineModifier } from "@/core/menu/models/modifier.model";
 import type { PriceRule } from "../models/price-rule.model";
+import { getRuleAt } from "./rule-history";
 import { findSpanStartDay } from "./weekly-span";
 
 export function getActiveRules(rules: readonly PriceRule[], localTime: Dayjs): PriceRule[] {
   return rules.filter(({ days, start, end }) =>
     days.some((weekday) => findSpanStartDay({ weekday, start, end }, localTime) !== null),
   );
+}
+
+/** Like `getActiveRules`, but with the terms that each rule had at `timestamp`. */
+export function getRulesInForceAt(
+  rules: readonly PriceRule[],
+  timestamp: number,
+  timezone: string,
+): PriceRule[] {
+  const pastRules = rules.map((rule) => getRuleAt(rule, timestamp));
+  return getActiveRules(pastRules, getLocalTime(timestamp, timezone));
 }
 
 export function isItemTargeted(item: MenuItem, targetIds: readonly string[]): boolean {

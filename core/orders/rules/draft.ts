@@ -1,12 +1,12 @@
 import { isEqual, pick } from "es-toolkit";
 import { LIMITS } from "@/core/common/limits";
 import { RejectionError } from "@/core/common/rejection";
-import { getLocalTime, MINUTE_MS } from "@/core/common/time";
+import { MINUTE_MS } from "@/core/common/time";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import { resolveModifiers } from "@/core/menu/rules/modifiers";
 import { getItemPricedAt } from "@/core/menu/rules/price-history";
 import type { PriceRule } from "@/core/offers/models/price-rule.model";
-import { calculateUnitPrice, getActiveRules } from "@/core/offers/rules/pricing";
+import { calculateUnitPrice, getRulesInForceAt } from "@/core/offers/rules/pricing";
 import type { LineRequest } from "../models/line-request.model";
 
 export const DRAFT_PRICE_TTL_MINUTES = 30;
@@ -34,7 +34,7 @@ export function getDraftUnitPrice(
   const currentItem = itemsById.get(line.itemId);
   if (!currentItem) return 0;
   const item = getItemPricedAt(currentItem, line.addedAt, line.selections);
-  const activeRules = getActiveRules(rules, getLocalTime(line.addedAt, timezone));
+  const activeRules = getRulesInForceAt(rules, line.addedAt, timezone);
   return calculateUnitPrice(item, resolveModifiers(item, line.selections), activeRules);
 }
 

@@ -1,4 +1,3 @@
-import type { Dayjs } from "dayjs";
 import type { CommandContext } from "@/core/common/command";
 import { clampDeviceTime, getLocalTime } from "@/core/common/time";
 import type { Transaction } from "@/core/common/transaction";
@@ -14,7 +13,7 @@ import { findStation, getDefaultStation } from "@/core/menu/rules/stations";
 import { countRemainingPortions } from "@/core/menu/rules/stock";
 import { hoursQuery, priceRulesQuery } from "@/core/offers/queries/offer.queries";
 import { isOpenAt } from "@/core/offers/rules/opening-hours";
-import { calculateUnitPrice, getActiveRules } from "@/core/offers/rules/pricing";
+import { calculateUnitPrice, getRulesInForceAt } from "@/core/offers/rules/pricing";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import type { LineRequest } from "../models/line-request.model";
 import type { ReturnedLine } from "../models/returned-line.model";
@@ -22,18 +21,14 @@ import type { PricedLine } from "./add-line";
 
 export type PricingContext = Pick<CommandContext, "restaurantId" | "now">;
 
-function getAddedLocalTime(transaction: Transaction, request: LineRequest, context: PricingContext): Dayjs {
-  const { timezone } = transaction.getOrReject(restaurantCollection, context.restaurantId);
-  return getLocalTime(clampDeviceTime(request.addedAt, context.now), timezone);
-}
-
 export function isWithinOpeningHours(
   transaction: Transaction,
   request: LineRequest,
   context: PricingContext,
 ): boolean {
   const [hours = null] = transaction.query(hoursQuery);
-  return isOpenAt(hours, getAddedLocalTime(transaction, request, context));
+  const { timezone } = transaction.getOrReject(restaurantCollection, context.restaurantId);
+  return isOpenAt(hours, getLocalTime(clampDeviceTime(request.addedAt, context.now), timezone));
 }
 
 /** Returns why the kitchen cannot make `request`, or `null` if it can. */
@@ -63,13 +58,14 @@ export function priceLineRequest(
   request: LineRequest,
   context: PricingContext,
 ): PricedLine {
+  const { timezone } = transaction.getOrReject(restaurantCollection, context.restaurantId);
+  const addedAt = clampDeviceTime(request.addedAt, context.now);
   const item = getItemPricedAt(
     getOrderedItem(transaction, request.itemId, context),
-    clampDeviceTime(request.addedAt, context.now),
+    addedAt,
     request.selections,
   );
-  const localTime = getAddedLocalTime(transaction, request, context);
-  const activeRules = getActiveRules(transaction.query(priceRulesQuery), localTime);
+  const activeRules = getRulesInForceAt(transaction.query(priceRulesQuery), addedAt, timezone);
   const modifiers = resolveModifiers(item, request.selections);
   return {
     id: request.id,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { PriceRule } from "@/core/offers/models/price-rule.model";
 import { priceRulesQuery } from "@/core/offers/queries/offer.queries";
+import { excludeDeletedRules } from "@/core/offers/rules/rule-history";
 import { useActiveRules } from "@/presentation/pos/hooks/use-draft-pricing";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
@@ -60,7 +61,7 @@ export function PriceRuleList(): ReactElement {
   return (
     <>
       <CardList
-        items={sortBy(rules, ["start", "name"])}
+        items={sortBy(excludeDeletedRules(rules), ["start", "name"])}
         renderItem={renderRule}
         emptyState={
           <EmptyState

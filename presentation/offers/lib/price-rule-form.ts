@@ -5,6 +5,7 @@ import {
   percentOffSchema,
   priceRuleDetailsSchema,
   type PriceRule,
+  type PriceRuleInput,
 } from "@/core/offers/models/price-rule.model";
 import { ALL_DAY_WINDOW, isAllDayWindow } from "@/core/offers/rules/time-windows";
 import { createMoneyTextSchema, createNumberTextSchema } from "@/presentation/shared/forms/text-schemas";
@@ -18,7 +19,7 @@ export interface PriceRuleFormInput extends Pick<PriceRule, "name" | "days" | "t
   timeWindow: TimeWindow;
 }
 
-export type PriceRuleFormOutput = Omit<PriceRule, "id">;
+export type PriceRuleFormOutput = Omit<PriceRuleInput, "id">;
 
 export function createValueTextSchema(kind: PriceRule["kind"], currency: string): z.ZodType<number, string> {
   return kind === "percent"

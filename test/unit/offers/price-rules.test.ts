@@ -1,13 +1,22 @@
 import { range } from "es-toolkit";
 import { beforeEach, describe, expect, test } from "vitest";
 import { receiptCollection } from "@/core/common/receipt";
+import { DAY_MS, MINUTE_MS } from "@/core/common/time";
+import { updateDishCommand } from "@/core/menu/commands/update-dish.command";
+import { menuItemCollection } from "@/core/menu/models/menu-item.model";
 import { deletePriceRuleCommand } from "@/core/offers/commands/delete-price-rule.command";
 import { savePriceRuleCommand } from "@/core/offers/commands/save-price-rule.command";
-import { MAX_PRICE_RULES, type PriceRule } from "@/core/offers/models/price-rule.model";
+import {
+  MAX_PRICE_RULES,
+  priceRuleCollection,
+  type PriceRuleInput,
+} from "@/core/offers/models/price-rule.model";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import type { LineRequest } from "@/core/orders/models/line-request.model";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
+import { getDraftUnitPrice } from "@/core/orders/rules/draft";
 import { MemoryRestaurant } from "../../support/memory-restaurant";
+import { buildDishDetails } from "../../support/menu-data";
 import { buildLine, buildTableOrder } from "../../support/sample-data";
 import { buildWindow, HAPPY_HOUR_RULE, parseMumbaiTime } from "../../support/sample-offers";
 
@@ -18,8 +27,12 @@ beforeEach(() => {
   restaurant.now = parseMumbaiTime("2027-01-08T18:00");
 });
 
-function saveRule(fields: Partial<PriceRule> = {}) {
+function saveRule(fields: Partial<PriceRuleInput> = {}) {
   restaurant.runCommand("manager", savePriceRuleCommand, { ...HAPPY_HOUR_RULE, ...fields });
+}
+
+function deleteRule(id = HAPPY_HOUR_RULE.id) {
+  restaurant.runCommand("manager", deletePriceRuleCommand, { id });
 }
 
 function sendLine(itemId = "tikka", fields: Partial<LineRequest> = {}) {
@@ -29,6 +42,10 @@ function sendLine(itemId = "tikka", fields: Partial<LineRequest> = {}) {
 }
 
 describe("time windows", () => {
+  beforeEach(() => {
+    restaurant.now = parseMumbaiTime("2027-01-07T12:00");
+  });
+
   test.each([
     ["16:59:59", 20_000],
     ["17:00:00", 16_000],
@@ -117,7 +134,7 @@ describe("prices", () => {
     saveRule();
     sendLine();
 
-    restaurant.runCommand("manager", deletePriceRuleCommand, { id: HAPPY_HOUR_RULE.id });
+    deleteRule();
     sendLine();
 
     expect(restaurant.listDocuments(orderLineCollection)).toMatchObject([
@@ -127,8 +144,91 @@ describe("prices", () => {
   });
 });
 
+describe("a line that was added before a change", () => {
+  const addedAt = parseMumbaiTime("2027-01-08T18:05");
+
+  beforeEach(() => {
+    saveRule();
+    restaurant.now = addedAt + MINUTE_MS;
+  });
+
+  test("keeps the price of a rule that was edited twice", () => {
+    saveRule({ value: 50 });
+    saveRule({ value: 60 });
+
+    expect(sendLine("tikka", { addedAt }).unitPrice).toBe(16_000);
+  });
+
+  test("keeps the price of a rule that was deleted", () => {
+    deleteRule();
+
+    expect(sendLine("tikka", { addedAt }).unitPrice).toBe(16_000);
+  });
+
+  test("ignores a new rule", () => {
+    saveRule({ id: "new", value: 50 });
+
+    expect(sendLine("tikka", { addedAt }).unitPrice).toBe(16_000);
+  });
+
+  test("keeps its price in the draft", () => {
+    saveRule({ value: 50 });
+    const pricing = {
+      itemsById: new Map([["tikka", restaurant.getDocument(menuItemCollection, "tikka")]]),
+      rules: restaurant.listDocuments(priceRuleCollection),
+      timezone: "Asia/Kolkata",
+    };
+
+    expect(getDraftUnitPrice(buildLine("tikka", { addedAt }), pricing)).toBe(16_000);
+  });
+});
+
+test("a line keeps a category's offer after its dish moves to another category", () => {
+  saveRule({ targetIds: ["drinks"] });
+  const addedAt = restaurant.now;
+  restaurant.now += MINUTE_MS;
+  const category = { id: "mains", name: "Mains" };
+  restaurant.runCommand(
+    "manager",
+    updateDishCommand,
+    buildDishDetails({ id: "lassi", basePrice: 10_000, category }),
+  );
+
+  expect(sendLine("lassi", { addedAt }).unitPrice).toBe(8000);
+});
+
+describe("a deleted rule", () => {
+  beforeEach(() => {
+    saveRule();
+    deleteRule();
+  });
+
+  test("does not count towards the limit", () => {
+    for (const index of range(MAX_PRICE_RULES - 1)) saveRule({ id: `rule-${index}` });
+
+    expect(() => saveRule({ id: "last" })).not.toThrow();
+  });
+
+  test("cannot be deleted again", () => {
+    expect(() => deleteRule()).toThrow("common.notFound");
+  });
+
+  test("applies again once it is saved again", () => {
+    saveRule();
+
+    expect(sendLine().unitPrice).toBe(16_000);
+  });
+
+  test("is purged by a save after 24 hours", () => {
+    restaurant.now += DAY_MS;
+    saveRule({ id: "new" });
+
+    expect(restaurant.listDocuments(priceRuleCollection)).toMatchObject([{ id: "new" }]);
+  });
+});
+
 describe("saving", () => {
-  test.each<Partial<PriceRule>>([
+  test.each<Partial<PriceRuleInput>>([
     { value: 0 },
     { value: 101 },
     { kind: "fixed", value: -1 },
