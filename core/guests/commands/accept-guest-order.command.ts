@@ -1,32 +1,15 @@
 import { z } from "zod";
-import { defineCommand, type CommandContext } from "@/core/common/command";
+import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
 import { RejectionError } from "@/core/common/rejection";
 import { SECOND_MS } from "@/core/common/time";
-import type { Transaction } from "@/core/common/transaction";
 import { coversSchema } from "@/core/orders/commands/open-table.command";
-import type { Tab } from "@/core/orders/models/tab.model";
-import { openLateLinesTab, openTableTab } from "@/core/orders/rules/open-tab";
 import { sendLines } from "@/core/orders/rules/send-lines";
 import { formatTicketNumber } from "@/core/orders/rules/ticket-number";
-import { resolveLatestTab, updateTab } from "@/core/orders/rules/update-tab";
-import { tableCollection } from "@/core/tables/models/table.model";
-import { guestOrderCollection, type GuestOrder } from "../models/guest-order.model";
+import { updateTab } from "@/core/orders/rules/update-tab";
+import { guestOrderCollection } from "../models/guest-order.model";
+import { getOrOpenPartyTab } from "../rules/party-tab";
 import { recordDecision } from "../rules/record-decision";
-
-/** The order follows its party's tab through moves and merges, and never joins the next party's. */
-function getOrOpenPartyTab(
-  transaction: Transaction,
-  order: GuestOrder,
-  covers: number,
-  context: CommandContext,
-): Tab {
-  const tab = order.tabId ? resolveLatestTab(transaction, order.tabId) : null;
-  if (tab) return tab.state === "open" ? tab : openLateLinesTab(transaction, tab, context);
-  const table = transaction.getOrReject(tableCollection, order.tableId);
-  // The id derives from the order, so two devices that accept concurrently predict the same tab.
-  return openTableTab(transaction, table, { id: `qr-${order.id}`, covers, source: "qr" }, context);
-}
 
 export const acceptGuestOrderCommand = defineCommand({
   type: "guests.acceptOrder",
@@ -42,9 +25,10 @@ export const acceptGuestOrderCommand = defineCommand({
 
     const tabId = getOrOpenPartyTab(transaction, order, covers, context).id;
     const ticketNumber = formatTicketNumber(order.id, Math.floor(order.createdAt / SECOND_MS));
+    const quotedPrices = new Map(order.lines.map((line) => [line.id, line.unitPrice]));
     const returnedLines = sendLines(
       transaction,
-      { tabId, ticketNumber, lines: order.lines, consumedLineIds: [] },
+      { tabId, ticketNumber, lines: order.lines, consumedLineIds: [], quotedPrices },
       context,
     );
     updateTab(transaction, tabId, { hasQrOrder: true });

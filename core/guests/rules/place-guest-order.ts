@@ -62,6 +62,7 @@ export function placeGuestOrder(
     tableId: table.id,
     tableLabel: table.label,
     tabId: table.currentTabId,
+    tableReleaseCount: table.releaseCount,
     lines,
     subtotal,
     createdAt: context.now,

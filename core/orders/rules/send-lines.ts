@@ -15,6 +15,8 @@ interface Send extends SendTarget {
   lines: readonly LineRequest[];
   /** Lines that were printed, served or paid before the send reached the server. They are never returned. */
   consumedLineIds: readonly string[];
+  /** Unit prices that the server has already quoted to a guest, by line id. They override the menu's. */
+  quotedPrices?: ReadonlyMap<string, number>;
 }
 
 export function getPricingQueries(lines: readonly LineRequest[]): Query[] {
@@ -43,7 +45,9 @@ export function sendLines(transaction: Transaction, send: Send, context: Command
     const cause = findReturnCause(transaction, request);
     if (cause === null || send.consumedLineIds.includes(request.id)) {
       const line = priceLineRequest(transaction, request, context);
-      addLine(transaction, send, { ...line, reviewFlag: cause === null ? null : "acceptedOffline" }, context);
+      const unitPrice = send.quotedPrices?.get(request.id) ?? line.unitPrice;
+      const reviewFlag = cause === null ? null : "acceptedOffline";
+      addLine(transaction, send, { ...line, unitPrice, reviewFlag }, context);
       continue;
     }
     returnedLines.push(

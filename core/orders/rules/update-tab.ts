@@ -50,7 +50,11 @@ export function updateTab(transaction: Transaction, tabId: string, fields: Parti
 export function releaseTable(transaction: Transaction, tab: Tab): void {
   const table = tab.tableId ? transaction.get(tableCollection, tab.tableId) : null;
   if (table?.currentTabId === tab.id) {
-    transaction.update(tableCollection, table.id, { state: "free", currentTabId: null });
+    transaction.update(tableCollection, table.id, {
+      state: "free",
+      currentTabId: null,
+      releaseCount: table.releaseCount + 1,
+    });
   }
 }
 

@@ -21,6 +21,8 @@ const tableSchema = z.object({
   state: z.enum(["free", "open", "billRequested"]).default("free"),
   /** Guards the invariant of one open tab per table. */
   currentTabId: z.string().nullable().default(null),
+  /** How many times a party has left the table. It tells one party from the next. */
+  releaseCount: z.int().default(0),
   /** Empty means that any waiter may serve the table. */
   waiterIds: z.array(z.string()).default([]),
 });

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import { beforeEach, describe, expect, it } from "vitest";
 import { SINGLETON_ID } from "@/core/common/collection";
-import { HOUR_MS } from "@/core/common/time";
+import { DAY_MS, HOUR_MS } from "@/core/common/time";
 import { acceptGuestOrderCommand } from "@/core/guests/commands/accept-guest-order.command";
 import { declineGuestOrderCommand } from "@/core/guests/commands/decline-guest-order.command";
 import { GUEST_ORDER_LIMITS, guestOrderCollection } from "@/core/guests/models/guest-order.model";
@@ -123,6 +123,47 @@ describe("accepting a QR order", () => {
     restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment("first", 5000));
     sendNaan("second");
     expect(acceptOrder(id)).toMatchObject({ tableId: null, needsReview: true, total: 20_000 });
+  });
+
+  it("never bills the next party for an order that preceded the first party's tab", () => {
+    const id = placeOrder();
+    sendNaan("first");
+    restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment("first", 5000));
+    sendNaan("second");
+    expect(acceptOrder(id)).toMatchObject({ tableId: null, needsReview: true, total: 20_000 });
+  });
+
+  it("does not join a tab that was opened an hour after the order was placed", () => {
+    const id = placeOrder();
+    restaurant.now += HOUR_MS;
+    sendNaan("tab");
+    expect(acceptOrder(id)).toMatchObject({ tableId: null, needsReview: true, total: 20_000 });
+  });
+
+  it("does not occupy a table that stayed free for an hour", () => {
+    const id = placeOrder();
+    restaurant.now += HOUR_MS;
+    expect(acceptOrder(id)).toMatchObject({ tableId: null, needsReview: true });
+  });
+
+  it("joins its party's tab even if it is accepted an hour later", () => {
+    const id = placeOrder();
+    sendNaan("tab");
+    restaurant.now += HOUR_MS;
+    expect(acceptOrder(id).id).toBe("tab");
+  });
+
+  it("occupies a table that an earlier party had left", () => {
+    sendNaan("first");
+    restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment("first", 5000));
+    expect(acceptOrder(placeOrder())).toMatchObject({ tableId: "table-1", needsReview: false });
+  });
+
+  it("bills the quoted price after the price history has expired", () => {
+    addLunchOffer();
+    const id = placeOrder([buildLine("tikka")], 16_000);
+    restaurant.now += DAY_MS + 2 * HOUR_MS;
+    expect(acceptOrder(id).total).toBe(16_000);
   });
 
   it("sends once when accepted twice", () => {
