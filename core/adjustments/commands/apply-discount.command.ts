@@ -4,7 +4,8 @@ import { amountSchema, idSchema, reasonSchema } from "@/core/common/fields";
 import { createDocumentQuery } from "@/core/common/query";
 import { RejectionError } from "@/core/common/rejection";
 import { tabCollection } from "@/core/orders/models/tab.model";
-import { getOpenTabOrReject, updateTab } from "@/core/orders/rules/update-tab";
+import { updateTab } from "@/core/orders/rules/update-tab";
+import { getTabForDiscountChange } from "../rules/discounted-tab";
 
 export const discountPercentSchema = z.number().min(0.01).max(100).multipleOf(0.01);
 
@@ -23,9 +24,7 @@ export const applyDiscountCommand = defineCommand({
   getPrefetchQueries: ({ tabId }) => [createDocumentQuery(tabCollection, tabId)],
   execute(transaction, { tabId, discountRule }, context): void {
     const { kind, value, reason } = discountRule;
-    const tab = getOpenTabOrReject(transaction, tabId);
-    // The discount was chosen for a bill that has since become part of a larger one.
-    if (tab.id !== tabId) throw new RejectionError("orders.tabMerged");
+    const tab = getTabForDiscountChange(transaction, tabId);
     if (kind === "amount" && value > tab.subtotal) throw new RejectionError("orders.discountTooLarge");
 
     const { discount } = updateTab(transaction, tab.id, { discountRule });

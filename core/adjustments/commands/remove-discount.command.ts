@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
-import { getOpenTabOrReject, updateTab } from "@/core/orders/rules/update-tab";
+import { updateTab } from "@/core/orders/rules/update-tab";
+import { getTabForDiscountChange } from "../rules/discounted-tab";
 
 export const removeDiscountCommand = defineCommand({
   type: "orders.removeDiscount",
@@ -9,7 +10,7 @@ export const removeDiscountCommand = defineCommand({
   permission: "orders.adjust",
   canQueueOffline: true,
   execute(transaction, { tabId }, context): void {
-    const tab = getOpenTabOrReject(transaction, tabId);
+    const tab = getTabForDiscountChange(transaction, tabId);
     if (!tab.discountRule) return;
     updateTab(transaction, tab.id, { discountRule: null });
     context.recordAudit({ subject: tab.label, reason: null, amount: tab.discount });

@@ -61,6 +61,16 @@ test("a queued discount does not follow its tab into a merged bill", () => {
   expect(() => restaurant.applyDiscount("tab-1", "percent", 50)).toThrow("orders.tabMerged");
 });
 
+test("a queued removal does not follow its tab into a merged bill", () => {
+  restaurant.sendDish(2, "dal");
+  restaurant.applyDiscount("tab-2", "amount", 5000);
+  restaurant.runCommand("waiter", mergeTabsCommand, { sourceTabId: "tab-1", targetTabId: "tab-2" });
+
+  expect(() => restaurant.runCommand("manager", removeDiscountCommand, { tabId: "tab-1" })).toThrow(
+    "orders.tabMerged",
+  );
+});
+
 test("a closed tab cannot be discounted", () => {
   restaurant.payCash("tab-1");
 
