@@ -6,13 +6,14 @@ import { createDocumentQuery } from "@/core/common/query";
 import { RejectionError } from "@/core/common/rejection";
 import type { Transaction } from "@/core/common/transaction";
 import { tableCollection } from "@/core/tables/models/table.model";
-import { assertCanServeTable } from "@/core/tables/rules/table-access";
+import { createNotAssignedError } from "@/core/tables/rules/table-access";
 import { lineRequestSchema } from "../models/line-request.model";
 import { orderLineCollection } from "../models/order-line.model";
 import { tabCollection, tabContactCollection, type Tab } from "../models/tab.model";
 import { isWithinOpeningHours } from "../rules/line-request";
 import { createTab, openLateLinesTab, openTableTab } from "../rules/open-tab";
 import { getPricingQueries, sendLines } from "../rules/send-lines";
+import { canEditTab } from "../rules/tab-access";
 import { resolveLatestTab, updateTab } from "../rules/update-tab";
 import { coversSchema } from "./open-table.command";
 
@@ -39,17 +40,21 @@ const sendOrderSchema = z
   );
 type SendOrder = z.infer<typeof sendOrderSchema>;
 
-function assertCanServeDestination(
+/** A failed check is `overridden` by a manager, or `bypassed` because a line has already been consumed. */
+type CheckResult = "passed" | "overridden" | "bypassed";
+
+function enforceTableAssignment(
   transaction: Transaction,
   order: SendOrder,
   { actor }: CommandContext,
-): void {
+): CheckResult {
   const tab = resolveLatestTab(transaction, order.tabId);
-  if (tab?.waiterId === actor.id) return;
   const requestedTableId = order.destination.type === "dineIn" ? order.destination.tableId : null;
   const tableId = tab ? tab.tableId : requestedTableId;
   const table = tableId ? transaction.get(tableCollection, tableId) : null;
-  if (table) assertCanServeTable(actor, table);
+  if (!table || canEditTab(actor, tab, table)) return "passed";
+  if (order.consumedLineIds.length > 0) return "bypassed";
+  throw createNotAssignedError(table);
 }
 
 function getOrOpenTab(
@@ -84,14 +89,13 @@ function getOrOpenTab(
 function enforceOpeningHours(
   transaction: Transaction,
   order: SendOrder,
-  tab: Tab,
   context: CommandContext,
-): void {
-  if (order.lines.every((line) => isWithinOpeningHours(transaction, line, context))) return;
-  if (order.consumedLineIds.length > 0) updateTab(transaction, tab.id, { needsReview: true });
-  else if (order.overridesHours) assertPermission(context.actor, "hours.override");
-  else throw new RejectionError("pos.restaurantClosed");
-  context.recordAudit({ subject: tab.label, reason: null, amount: null });
+): CheckResult {
+  if (order.lines.every((line) => isWithinOpeningHours(transaction, line, context))) return "passed";
+  if (order.consumedLineIds.length > 0) return "bypassed";
+  if (!order.overridesHours) throw new RejectionError("pos.restaurantClosed");
+  assertPermission(context.actor, "hours.override");
+  return "overridden";
 }
 
 function isLineConsumed(view: Transaction, lineId: string): boolean {
@@ -118,9 +122,15 @@ export const sendOrderCommand = defineCommand({
     consumedLineIds: order.lines.map(({ id }) => id).filter((id) => isLineConsumed(view, id)),
   }),
   execute(transaction, order, context): { tabId: string; returnedLineIds: string[] } {
-    if (order.consumedLineIds.length === 0) assertCanServeDestination(transaction, order, context);
+    const checkResults = [
+      enforceTableAssignment(transaction, order, context),
+      enforceOpeningHours(transaction, order, context),
+    ];
     const tab = getOrOpenTab(transaction, order, context);
-    enforceOpeningHours(transaction, order, tab, context);
+    if (checkResults.includes("bypassed")) updateTab(transaction, tab.id, { needsReview: true });
+    if (checkResults.some((result) => result !== "passed")) {
+      context.recordAudit({ subject: tab.label, reason: null, amount: null });
+    }
     const returnedLines = sendLines(transaction, { ...order, tabId: tab.id }, context);
     return { tabId: tab.id, returnedLineIds: returnedLines.map(({ id }) => id) };
   },

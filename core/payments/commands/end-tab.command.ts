@@ -5,6 +5,7 @@ import { createDocumentQuery } from "@/core/common/query";
 import { RejectionError } from "@/core/common/rejection";
 import { tabCollection } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
+import { assertCanEditTab } from "@/core/orders/rules/tab-access";
 import { closeTab, resolveTab } from "@/core/orders/rules/update-tab";
 import { releaseOverpayment } from "../rules/release-overpayment";
 
@@ -15,9 +16,10 @@ export const endTabCommand = defineCommand({
   permission: "payments.take",
   canQueueOffline: true,
   getPrefetchQueries: ({ tabId }) => [createDocumentQuery(tabCollection, tabId), getTabLinesQuery(tabId)],
-  execute(transaction, { tabId }, { issuedAt }): void {
+  execute(transaction, { tabId }, { actor, issuedAt }): void {
     const tab = resolveTab(transaction, tabId) ?? transaction.getOrReject(tabCollection, tabId);
     if (tab.state !== "open") return;
+    assertCanEditTab(transaction, tab, actor);
     if (tab.balance > 0) throw new RejectionError("payments.balanceNotZero");
     if (tab.balance < 0) releaseOverpayment(transaction, tab);
     closeTab(transaction, tab.id, issuedAt);

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { defineCommand } from "@/core/common/command";
 import { idSchema } from "@/core/common/fields";
-import { getOpenTabOrReject, updateTab } from "@/core/orders/rules/update-tab";
+import { getEditableTabOrReject } from "@/core/orders/rules/tab-access";
+import { updateTab } from "@/core/orders/rules/update-tab";
 
 /** Payments for parts stay on the tab. */
 export const removeSplitCommand = defineCommand({
@@ -9,7 +10,7 @@ export const removeSplitCommand = defineCommand({
   schema: z.strictObject({ tabId: idSchema }),
   permission: "payments.take",
   canQueueOffline: true,
-  execute(transaction, { tabId }): void {
-    updateTab(transaction, getOpenTabOrReject(transaction, tabId).id, { split: null });
+  execute(transaction, { tabId }, { actor }): void {
+    updateTab(transaction, getEditableTabOrReject(transaction, tabId, actor).id, { split: null });
   },
 });

@@ -6,7 +6,8 @@ import { createDocumentQuery } from "@/core/common/query";
 import { RejectionError } from "@/core/common/rejection";
 import { tabCollection } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
-import { getOpenTabOrReject, updateTab } from "@/core/orders/rules/update-tab";
+import { getEditableTabOrReject } from "@/core/orders/rules/tab-access";
+import { updateTab } from "@/core/orders/rules/update-tab";
 import {
   MAX_SPLIT_ASSIGNMENTS,
   MAX_SPLIT_PARTS,
@@ -29,8 +30,8 @@ export const splitTabCommand = defineCommand({
   permission: "payments.take",
   canQueueOffline: true,
   getPrefetchQueries: ({ tabId }) => [createDocumentQuery(tabCollection, tabId), getTabLinesQuery(tabId)],
-  execute(transaction, { tabId, parts: requests }): void {
-    const tab = getOpenTabOrReject(transaction, tabId);
+  execute(transaction, { tabId, parts: requests }, { actor }): void {
+    const tab = getEditableTabOrReject(transaction, tabId, actor);
     const lines = transaction.query(getTabLinesQuery(tab.id));
     if (!isEqual(limitToAvailableLines(tab, lines, requests), requests)) {
       throw new RejectionError("payments.splitLinesChanged");

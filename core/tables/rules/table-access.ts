@@ -11,6 +11,10 @@ export function canServeTable(actor: Actor, table: Table): boolean {
   );
 }
 
+export function createNotAssignedError({ label }: Table): RejectionError {
+  return new RejectionError("tables.notAssigned", { label });
+}
+
 export function assertCanServeTable(actor: Actor, table: Table): void {
-  if (!canServeTable(actor, table)) throw new RejectionError("tables.notAssigned", { label: table.label });
+  if (!canServeTable(actor, table)) throw createNotAssignedError(table);
 }

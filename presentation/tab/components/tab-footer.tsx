@@ -10,6 +10,7 @@ import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { Notice } from "@/presentation/theme/components/notice";
 import { tw } from "@/presentation/theme/lib/tw";
+import { useCanEditTab } from "../hooks/use-can-edit-tab";
 
 interface TabFooterProps {
   tab: Tab;
@@ -40,13 +41,18 @@ function ChangeBanner({ amount }: { amount: number }): ReactElement {
   );
 }
 
-function MainButton({ tab, onOpenPayment }: Pick<TabFooterProps, "tab" | "onOpenPayment">): ReactElement {
+interface MainButtonProps extends Pick<TabFooterProps, "tab" | "onOpenPayment"> {
+  canEdit: boolean;
+}
+
+function MainButton({ tab, canEdit, onOpenPayment }: MainButtonProps): ReactElement {
   const { t } = useTranslation(["payments", "common"]);
   const endTab = useEnqueueCommand(endTabCommand);
   const getAction = (): { label: string; onPress: () => void } => {
-    if (tab.state !== "open") return { label: t("common:actions.done"), onPress: navigateBack };
-    if (tab.balance <= 0) return { label: t("tab.close"), onPress: () => endTab({ tabId: tab.id }) };
-    return { label: t(tab.split ? "tab.payAll" : "tab.pay"), onPress: onOpenPayment };
+    const doneAction = { label: t("common:actions.done"), onPress: navigateBack };
+    if (tab.state !== "open") return doneAction;
+    if (tab.balance > 0) return { label: t(tab.split ? "tab.payAll" : "tab.pay"), onPress: onOpenPayment };
+    return canEdit ? { label: t("tab.close"), onPress: () => endTab({ tabId: tab.id }) } : doneAction;
   };
   return <Button size="large" style={tw`grow`} {...getAction()} />;
 }
@@ -60,6 +66,7 @@ export function TabFooter({
 }: TabFooterProps): ReactElement {
   const { t } = useTranslation("payments");
   const formatMoney = useFormatMoney();
+  const canEdit = useCanEditTab(tab);
   const isOpen = tab.state === "open";
   const hasBill = tab.lineCount > 0 && tab.state !== "voided" && tab.type !== "delivery";
   return (
@@ -78,7 +85,7 @@ export function TabFooter({
             style={tw`min-w-20`}
           />
         )}
-        {hasBill && isOpen && tab.balance > 0 && (
+        {canEdit && hasBill && isOpen && tab.balance > 0 && (
           <Button
             size="large"
             variant="secondary"
@@ -87,7 +94,7 @@ export function TabFooter({
             style={tw`min-w-20`}
           />
         )}
-        <MainButton tab={tab} onOpenPayment={onOpenPayment} />
+        <MainButton tab={tab} canEdit={canEdit} onOpenPayment={onOpenPayment} />
       </View>
     </View>
   );

@@ -8,18 +8,20 @@ import { usePosStore } from "@/presentation/pos/store/pos.store";
 import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
 import { Chip } from "@/presentation/theme/components/chip";
 import { Section } from "@/presentation/theme/components/section";
+import { useCanEditTab } from "../hooks/use-can-edit-tab";
 
 /** Memoized so that opening a sheet does not render every line again. */
 export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElement {
   const { t } = useTranslation("payments");
   const posStore = usePosStore();
+  const canEdit = useCanEditTab(tab);
   const openPos = (): void => {
     posStore.setState({
       target: tab.tableId ? { kind: "table", id: tab.tableId } : { kind: "tab", id: tab.id },
     });
     router.dismissTo("/pos");
   };
-  const canAddDishes = tab.state === "open" && tab.type !== "delivery";
+  const canAddDishes = canEdit && tab.state === "open" && tab.type !== "delivery";
   return (
     <Section
       title={t("tab.dishes")}
