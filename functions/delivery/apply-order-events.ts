@@ -6,7 +6,7 @@ import type { PlatformOrder } from "@/core/delivery/models/platform-order.model"
 import { cancelOrder } from "@/core/delivery/rules/cancel-order";
 import { importOrder } from "@/core/delivery/rules/import-order";
 import { getPlatformSource } from "@/core/delivery/rules/order-label";
-import { reopenDeclinedOrder } from "@/core/delivery/rules/progress-reports";
+import { applyDeclineRefusal } from "@/core/delivery/rules/progress-reports";
 import { executeServerCommand } from "../commands/execute-server-command";
 import type { CommandBody } from "../commands/plan-command";
 import { computeSha256 } from "../security/hash";
@@ -67,8 +67,8 @@ export async function applyOrderEvents(
     );
   }
   for (const refusal of events.filter(({ kind }) => kind === "declineRefused")) {
-    await executeOnce(hashExternalId(refusal.id), "delivery.reopenOrder", (transaction, { now }) =>
-      reopenDeclinedOrder(transaction, id, now),
+    await executeOnce(hashExternalId(refusal.id), "delivery.reopenOrder", (transaction, context) =>
+      applyDeclineRefusal(transaction, id, context),
     );
   }
 }

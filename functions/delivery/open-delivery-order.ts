@@ -67,18 +67,31 @@ function formatOptionName({ name, quantity, unit }: z.infer<typeof optionSchema>
   return quantity === 1 ? name : `${quantity} × ${name}`;
 }
 
+function isCountable({ unit, quantity }: z.infer<typeof itemSchema>): boolean {
+  return unit === COUNT_UNIT && Number.isInteger(quantity);
+}
+
+/** `qty * unitPrice + remainder` equals the item's total price in minor units. */
+function divideItemPrice(
+  item: z.infer<typeof itemSchema>,
+  currency: string,
+): { qty: number; unitPrice: number; remainder: number } {
+  const qty = isCountable(item) ? item.quantity : 1;
+  const totalPrice = convertToMinorUnits(item.totalPrice.value, currency);
+  return { qty, unitPrice: Math.floor(totalPrice / qty), remainder: totalPrice % qty };
+}
+
 /** A weight, a volume or a fraction becomes one portion, with the measure in its note. */
 function convertItem(item: z.infer<typeof itemSchema>, currency: string): PlatformItem {
   const options = item.options ?? [];
-  const isCountable = item.unit === COUNT_UNIT && Number.isInteger(item.quantity);
-  const qty = isCountable ? item.quantity : 1;
-  const measure = isCountable ? "" : `${item.quantity} ${item.unit}`;
+  const { qty, unitPrice } = divideItemPrice(item, currency);
+  const measure = isCountable(item) ? "" : `${item.quantity} ${item.unit}`;
   const instructions = [item, ...options].map(({ specialInstructions }) => specialInstructions);
   return {
     code: item.externalCode,
     name: truncateText(item.name),
     qty,
-    unitPrice: scaleAmount(convertToMinorUnits(item.totalPrice.value, currency), 1, qty),
+    unitPrice,
     options: options.map((option) => ({
       name: truncateText(formatOptionName(option)),
       amount: convertToMinorUnits(option.totalPrice.value, currency),
@@ -87,10 +100,19 @@ function convertItem(item: z.infer<typeof itemSchema>, currency: string): Platfo
   };
 }
 
+/** The fees that the restaurant receives, followed by the remainders of the unit prices. */
+function convertFees(order: z.infer<typeof orderSchema>, currency: string): PlatformOrder["fees"] {
+  const ownFees = (order.otherFees ?? [])
+    .filter(({ type, receivedBy }) => receivedBy === "MERCHANT" && type !== "TIP")
+    .map(({ name, price }) => ({
+      name: truncateText(name),
+      amount: convertToMinorUnits(price.value, currency),
+    }));
+  const remainder = sumBy(order.items, (item) => divideItemPrice(item, currency).remainder);
+  return remainder > 0 ? [...ownFees, { name: "Rounding", amount: remainder }] : ownFees;
+}
+
 function convertOrder(order: z.infer<typeof orderSchema>, currency: string): PlatformOrder {
-  const ownFees = (order.otherFees ?? []).filter(
-    ({ type, receivedBy }) => receivedBy === "MERCHANT" && type !== "TIP",
-  );
   const ownDiscounts = (order.discounts ?? [])
     .flatMap(({ sponsorshipValues }) => sponsorshipValues)
     .filter(({ name }) => name !== "MARKETPLACE");
@@ -100,10 +122,7 @@ function convertOrder(order: z.infer<typeof orderSchema>, currency: string): Pla
     customerName: truncateText(order.customer?.name ?? "") || null,
     note: truncateText(order.extraInfo, LIMITS.descriptionLength),
     items: order.items.map((item) => convertItem(item, currency)),
-    fees: ownFees.map(({ name, price }) => ({
-      name: truncateText(name),
-      amount: convertToMinorUnits(price.value, currency),
-    })),
+    fees: convertFees(order, currency),
     discount: sumBy(ownDiscounts, ({ amount }) => convertToMinorUnits(amount.value, currency)),
     amountToCollect: isCollectedByRider ? 0 : convertToMinorUnits(order.payments.pending, currency),
     scheduledAt: order.orderTiming === "INSTANT" ? null : Date.parse(order.preparationStartDateTime),

@@ -3,6 +3,7 @@ import { deliveryOrderCollection, type OrderIdentity } from "@/core/delivery/mod
 import type { PlatformItem, PlatformOrder } from "@/core/delivery/models/platform-order.model";
 import { cancelOrder } from "@/core/delivery/rules/cancel-order";
 import { importOrder } from "@/core/delivery/rules/import-order";
+import { applyDeclineRefusal } from "@/core/delivery/rules/progress-reports";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { tabCollection } from "@/core/orders/models/tab.model";
 import { planCommand, type CommandBody } from "@/functions/commands/plan-command";
@@ -56,6 +57,10 @@ export class DeliveryRestaurant extends MemoryRestaurant {
     this.runServerCommand((transaction, context) =>
       cancelOrder(transaction, buildIdentity(ORDER_ID), context),
     );
+  }
+
+  refuseDecline() {
+    this.runServerCommand((transaction, context) => applyDeclineRefusal(transaction, ORDER_ID, context));
   }
 
   getOrder() {

@@ -5,7 +5,8 @@ import { LIMITS } from "@/core/common/limits";
 import { getLineAmount } from "@/core/orders/rules/tab-totals";
 
 const MAX_OPTIONS_PER_ITEM = 30;
-const MAX_FEES = 10;
+/** Ten from the platform, and one for the remainders of unit prices. */
+const MAX_FEES = 11;
 
 const instructionsSchema = z.string().max(LIMITS.descriptionLength);
 const chargeSchema = z.object({ name: nameSchema, amount: amountSchema });
@@ -32,14 +33,14 @@ const orderFieldsSchema = z.object({
   fees: z.array(chargeSchema).max(MAX_FEES),
   /** Only the discount that the restaurant funds. */
   discount: amountSchema,
-  /** What the restaurant's own staff collect. The platform pays the rest. */
+  /** What the restaurant's own staff collect. It can exceed the total; if it is less, the platform pays the rest. */
   amountToCollect: amountSchema,
   /** When to start cooking, or `null` to start at once. */
   scheduledAt: timestampSchema.nullable(),
 });
 export type PlatformOrder = z.infer<typeof orderFieldsSchema>;
 
-function calculateSubtotal({ items, fees }: PlatformOrder): number {
+export function calculateSubtotal({ items, fees }: PlatformOrder): number {
   return sumBy(items, getLineAmount) + sumBy(fees, ({ amount }) => amount);
 }
 
@@ -47,8 +48,13 @@ export function calculateOrderTotal(order: PlatformOrder): number {
   return Math.max(0, calculateSubtotal(order) - order.discount);
 }
 
+/** The part of `amountToCollect` that exceeds the restaurant's total: the platform's own fees, and tips. */
+export function calculateSurcharge(order: PlatformOrder): number {
+  return Math.max(0, order.amountToCollect - calculateOrderTotal(order));
+}
+
 /** An order in a form that is independent of its platform. Amounts are in minor units. */
 export const platformOrderSchema = orderFieldsSchema.refine(
-  (order) => calculateSubtotal(order) <= LIMITS.amount,
+  (order) => calculateSubtotal(order) + calculateSurcharge(order) <= LIMITS.amount,
   `The subtotal must not exceed ${LIMITS.amount}`,
 );

@@ -12,7 +12,7 @@ import { paymentCollection } from "@/core/payments/models/payment.model";
 import { settlePayment } from "@/core/payments/rules/settle-payment";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import { deliveryOrderCollection, type DeliveryOrder } from "../models/delivery-order.model";
-import type { PlatformOrder } from "../models/platform-order.model";
+import { calculateSubtotal, calculateSurcharge, type PlatformOrder } from "../models/platform-order.model";
 import { matchItems } from "./match-items";
 import { formatOrderLabel, getPlatformSource } from "./order-label";
 
@@ -27,6 +27,12 @@ function appendOrderNote(lines: PricedLine[], orderNote: string): PricedLine[] {
     const isFirstAtStation = lines.find(({ station }) => station === line.station) === line;
     return isFirstAtStation ? { ...line, note: compact([line.note, orderNote]).join(" · ") } : line;
   });
+}
+
+/** Includes the surcharge, so that the tab's balance equals `amountToCollect`. */
+function listBilledFees(details: PlatformOrder, platformName: string): PlatformOrder["fees"] {
+  const amount = calculateSurcharge(details);
+  return amount > 0 ? [...details.fees, { name: `${platformName} fees and tips`, amount }] : details.fees;
 }
 
 function addOrderLines(
@@ -55,7 +61,7 @@ function addOrderLines(
   for (const line of appendOrderNote(itemLines, details.note)) addLine(transaction, target, line, context);
 
   const feeFields = { itemId: null, modifiers: [], note: "", qty: 1, course: 1, reviewFlag: null };
-  details.fees.forEach(({ name, amount }, index) => {
+  listBilledFees(details, order.platformName).forEach(({ name, amount }, index) => {
     const id = `${getFeeLineIdPrefix(order.id)}${index}`;
     const line = { ...feeFields, id, nameSnapshot: name, unitPrice: amount, station: defaultStation };
     addLine(transaction, target, line, context);
@@ -92,6 +98,8 @@ export function acceptOrder(transaction: Transaction, order: DeliveryOrder, cont
   const { id, details, platformName } = order;
   if (!details) throw new RejectionError("delivery.orderUnreadable");
   const source = getPlatformSource(order.platform);
+  // A discount above the subtotal would reduce the surcharge.
+  const discount = Math.min(details.discount, calculateSubtotal(details));
   createTab(
     transaction,
     {
@@ -106,8 +114,7 @@ export function acceptOrder(transaction: Transaction, order: DeliveryOrder, cont
       // The platform pays the tax and issues the invoice.
       taxPct: 0,
       roundingUnit: 1,
-      discountRule:
-        details.discount > 0 ? { kind: "amount", value: details.discount, reason: platformName } : null,
+      discountRule: discount > 0 ? { kind: "amount", value: discount, reason: platformName } : null,
     },
     context,
   );

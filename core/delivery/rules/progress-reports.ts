@@ -1,14 +1,17 @@
 import { difference, union } from "es-toolkit";
+import type { CommandContext } from "@/core/common/command";
 import { DAY_MS } from "@/core/common/time";
 import type { Transaction } from "@/core/common/transaction";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
+import { updateTab } from "@/core/orders/rules/update-tab";
 import {
   deliveryOrderCollection,
   type DeliveryOrder,
   type ProgressReport,
 } from "../models/delivery-order.model";
 import { getFeeLineIdPrefix } from "./accept-order";
+import { getOrderAuditDetails } from "./order-label";
 
 const REPORT_RETRY_PERIOD_MS = DAY_MS;
 
@@ -50,14 +53,26 @@ export function recordSentReport(
   });
 }
 
-/** Returns a declined order to the inbox after the platform has refused to cancel it. */
-export function reopenDeclinedOrder(transaction: Transaction, orderId: string, now: number): void {
-  if (transaction.get(deliveryOrderCollection, orderId)?.status !== "declined") return;
-  transaction.update(deliveryOrderCollection, orderId, {
-    status: "waiting",
-    holdCause: "declineRefused",
-    changedAt: now,
-    sentReports: [],
-    hasOpenReports: false,
-  });
+/**
+ * Applies the platform's refusal to cancel an order. A declined order returns to the inbox. An accepted order whose
+ * dishes were all voided has its tab flagged, because the customer still expects the food.
+ */
+export function applyDeclineRefusal(
+  transaction: Transaction,
+  orderId: string,
+  context: CommandContext,
+): void {
+  const order = transaction.get(deliveryOrderCollection, orderId);
+  if (order?.status === "declined") {
+    transaction.update(deliveryOrderCollection, orderId, {
+      status: "waiting",
+      holdCause: "declineRefused",
+      changedAt: context.now,
+      sentReports: [],
+      hasOpenReports: false,
+    });
+  } else if (order?.status === "accepted" && listExpectedReports(transaction, order).includes("declined")) {
+    updateTab(transaction, orderId, { needsReview: true });
+    context.recordAudit(getOrderAuditDetails(order));
+  }
 }

@@ -79,6 +79,11 @@ export function WaitingOrderCard({ order }: { order: DeliveryOrder }): ReactElem
               {details.note}
             </AppText>
           ) : null}
+          {details.amountToCollect > 0 && (
+            <AppText weight="medium">
+              {t("request.collect", { amount: formatMoney(details.amountToCollect) })}
+            </AppText>
+          )}
         </View>
       )}
       <HoldNotice order={order} />

@@ -20,6 +20,14 @@ test.each([
   expect(parseItem({ totalPrice: buildPrice(value) })?.unitPrice).toBe(expected);
 });
 
+test("the remainder of a price that its quantity does not divide becomes a fee", () => {
+  const items = [{ name: "Barfi", unit: "UN", quantity: 3, totalPrice: buildPrice(200) }];
+  expect(parseOrder({ overrides: { items, otherFees: [] } })).toMatchObject({
+    items: [{ qty: 3, unitPrice: 6666 }],
+    fees: [{ name: "Rounding", amount: 2 }],
+  });
+});
+
 test("a fractional quantity becomes one portion with its measure", () => {
   expect(parseItem({ quantity: 0.5, unit: "KG" })).toMatchObject({
     qty: 1,

@@ -53,6 +53,23 @@ test("voiding one of two dishes does not ask the platform to cancel", () => {
   expect(getDueReports()).toEqual(["accepted"]);
 });
 
+test("a refusal to cancel an order whose dishes were all voided flags its tab", () => {
+  voidLines("Cola", "Paneer Tikka");
+  restaurant.refuseDecline();
+  expect(restaurant.getTab().needsReview).toBe(true);
+});
+
+test("a refusal to cancel an order that is still being cooked flags nothing", () => {
+  restaurant.refuseDecline();
+  expect(restaurant.getTab().needsReview).toBe(false);
+});
+
+test("a refusal that arrives after the cancellation flags nothing", () => {
+  restaurant.cancelOrder();
+  restaurant.refuseDecline();
+  expect(restaurant.getTab().needsReview).toBe(false);
+});
+
 test("reports are not retried after a day", () => {
   restaurant.writeDocuments((transaction) =>
     expireReports(transaction, restaurant.getOrder(), restaurant.now + DAY_MS),
