@@ -1,15 +1,16 @@
-import { compact, uniq, uniqBy, withTimeout } from "es-toolkit";
+import { uniq, uniqBy, withTimeout } from "es-toolkit";
 import { createDocumentQuery } from "@/core/common/query";
 import { receiptCollection } from "@/core/common/receipt";
 import { filterChanges, Transaction } from "@/core/common/transaction";
 import { recentDevicesQuery } from "@/core/kitchen/queries/device.queries";
 import { buildOrderAlert } from "@/core/kitchen/rules/order-alert";
-import { orderLineCollection, type OrderLine } from "@/core/orders/models/order-line.model";
+import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { staffCollection } from "@/core/staff/models/staff.model";
 import type { Commit } from "../effects/commit-effect";
 import type { FunctionServices } from "../services";
 import { FirestoreSource } from "../store/firestore-source";
 import type { PushMessage } from "./push-sender";
+import { listSentLines } from "./sent-lines";
 
 /** The response to a send waits for this effect. */
 const PUSH_TIMEOUT_MS = 1000;
@@ -32,17 +33,14 @@ function buildMessages(
   });
 }
 
-/** Alerts the registered devices, except the sending one, to the order lines that `commit` created. */
+/** Alerts the registered devices, except the sending one, to the order lines that `commit` sent to the kitchen. */
 export async function sendTicketAlerts(
   { firestore, pushSender }: FunctionServices,
   commit: Commit,
 ): Promise<void> {
-  const createdLines = filterChanges(commit.changes, orderLineCollection).filter(
-    ({ before }) => before === null,
-  );
-  if (!pushSender || createdLines.length === 0) return;
+  const sentLines = listSentLines(commit.changes);
+  if (!pushSender || sentLines.length === 0) return;
 
-  const sentLines = compact(createdLines.map(({ after }) => after));
   const senderId = filterChanges(commit.changes, receiptCollection)[0]?.after?.sender?.senderId;
   const source = new FirestoreSource(firestore, commit.restaurantId);
   const messages = await source.evaluateWithReads(() =>

@@ -7,11 +7,18 @@ export interface LineChange {
   after: OrderLine;
 }
 
+/** Returns the line that a partial void, comp or move split `portion` off, or `null` for a newly sent line. */
+function findSourceLine(lines: readonly OrderLine[], portion: OrderLine): OrderLine | null {
+  const isSource = ({ sendId, sortIndex, voided }: OrderLine): boolean =>
+    sendId === portion.sendId && sortIndex === portion.sortIndex && !voided;
+  return lines.find(isSource) ?? null;
+}
+
 export function diffLines(previousLines: readonly OrderLine[], lines: readonly OrderLine[]): LineChange[] {
   const previousById = new Map(previousLines.map((line) => [line.id, line]));
   return lines
     .filter((line) => line !== previousById.get(line.id))
-    .map((after) => ({ before: previousById.get(after.id) ?? null, after }));
+    .map((after) => ({ before: previousById.get(after.id) ?? findSourceLine(previousLines, after), after }));
 }
 
 /** Shared by every line of a send, and by the push alert for it. */

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test, vi } from "vitest";
 import type { Role } from "@/core/common/permissions";
 import { systemClock } from "@/core/common/time";
-import { getKitchenEventId, hasBecomeReady } from "@/core/kitchen/rules/line-events";
+import { diffLines, getKitchenEventId, hasBecomeReady } from "@/core/kitchen/rules/line-events";
 import { buildOrderAlert } from "@/core/kitchen/rules/order-alert";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { staffCollection, type Staff } from "@/core/staff/models/staff.model";
@@ -53,6 +53,19 @@ describe("line events", () => {
     ["a table move", voidedLine, { ...voidedLine, tabLabel: "2" }, null],
   ])("the kitchen's event id for %s", (_name, before, after, expectedId) => {
     expect(getKitchenEventId({ before, after })).toBe(expectedId);
+  });
+
+  test("a portion that a comp splits off is not a send", () => {
+    const changes = diffLines([line], [line, { ...line, id: "portion", comped: true }]);
+
+    expect(changes.map(getKitchenEventId)).toEqual([null]);
+  });
+
+  test("a second voided portion of a line is a void", () => {
+    const previousLines = [{ ...voidedLine, id: "first" }, line];
+    const changes = diffLines(previousLines, [...previousLines, { ...voidedLine, id: "second" }]);
+
+    expect(changes.map(getKitchenEventId)).toEqual(["void/second"]);
   });
 
   test("a change to a line that is already ready is not a ready event", () => {
