@@ -41,9 +41,11 @@ export interface Command<Payload = unknown, Result = unknown, Input = Payload> {
   permission: Permission;
   canQueueOffline: boolean;
   /**
-   * The command records money that has changed hands. It also runs for staff who have since lost
-   * `permission` (`execute` must check `isActorAllowed`), and its rejection cannot be dismissed.
+   * Set if money has changed hands by the time the command is queued. The device cannot close the shift while
+   * the command is unsent or rejected. A rejected `payment` cannot be dismissed; `drawer` needs a confirmation.
    */
+  moneyKind?: "payment" | "drawer";
+  /** The command also runs for staff who have lost payment access, so `execute` must check `isActorAllowed`. */
   recordsMoney?: boolean;
   /** Reads known from the payload, loaded in the server's first round trip. Other reads load on demand. */
   getPrefetchQueries?(payload: Payload, restaurantId: string): Query[];

@@ -16,6 +16,7 @@ function defineMoveCashCommand(kind: CashMovement["kind"]): Command<MoveCash, vo
     schema: moveCashSchema,
     permission: "shifts.manage",
     canQueueOffline: true,
+    moneyKind: "drawer",
     getPrefetchQueries: () => [currentShiftQuery],
     execute(transaction, { id, amount, reason }, context): void {
       const shift = getOrCreateShift(transaction, context);

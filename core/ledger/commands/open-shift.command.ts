@@ -12,6 +12,7 @@ export const openShiftCommand = defineCommand({
   schema: z.strictObject({ openingFloat: amountSchema }),
   permission: "shifts.manage",
   canQueueOffline: true,
+  moneyKind: "drawer",
   getPrefetchQueries: () => [currentShiftQuery],
   execute(transaction, { openingFloat }, context): void {
     const shift = getOrCreateShift(transaction, context);

@@ -29,6 +29,7 @@ export const takePaymentCommand = defineCommand({
   }),
   permission: "payments.take",
   canQueueOffline: true,
+  moneyKind: "payment",
   recordsMoney: true,
   getPrefetchQueries: ({ paymentId, tabId }) => [
     createDocumentQuery(paymentCollection, paymentId),

@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
-import { findCommand } from "@/core/registry/registry";
 import type { OutboxEntry } from "@/core/sync/outbox";
 import { RestoreDraftButton } from "@/presentation/pos/components/restore-draft-button";
+import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { getCommandLabel, getRejectionMessage } from "@/presentation/shared/lib/error-message";
 import { formatClockTime } from "@/presentation/shared/lib/format-time";
@@ -17,28 +17,46 @@ import { tw } from "@/presentation/theme/lib/tw";
 import { useRestaurantClient } from "../context/restaurant-context";
 import { useSession } from "../context/session-context";
 import { describeEntry } from "../lib/describe-entry";
+import { getDismissalMode } from "../lib/dismissal-mode";
 import { PendingBadge } from "./pending-badge";
+
+function DismissButton({ entry }: { entry: OutboxEntry }): ReactElement | null {
+  const { t } = useTranslation(["sync", "common"]);
+  const { outbox } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const mode = getDismissalMode(entry);
+  const label = t("common:actions.dismiss");
+  const dismissEntry = (): Promise<void> =>
+    outbox.deleteEntries(({ sequence }) => sequence === entry.sequence);
+
+  if (mode === "forbidden") return null;
+  if (mode === "immediate") {
+    return <Button variant="text" label={label} onPress={() => dismissEntry().catch(showErrorToast)} />;
+  }
+  return (
+    <>
+      <Button variant="text" label={label} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t("queue.dismissCashTitle")}
+          message={t("queue.dismissCashMessage")}
+          confirmLabel={label}
+          onConfirm={dismissEntry}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
 
 function RejectionActions({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const client = useRestaurantClient();
-  const { outbox } = useSession();
   const isEditableSend = entry.type === sendOrderCommand.type && entry.restaurantId === client.restaurantId;
-  // The server holds the money of deactivated staff, so this code means that the restaurant was deleted.
-  const isRestaurantGone =
-    entry.outcome?.status === "rejected" && entry.outcome.rejection.code === "common.noStaffAccess";
-  const canDismiss = isRestaurantGone || !findCommand(entry.type)?.recordsMoney;
-  const dismissEntry = (): Promise<void> =>
-    outbox.deleteEntries(({ sequence }) => sequence === entry.sequence);
   return (
     <>
-      {canDismiss && (
-        <Button
-          variant="text"
-          label={t("actions.dismiss")}
-          onPress={() => dismissEntry().catch(showErrorToast)}
-        />
-      )}
+      <DismissButton entry={entry} />
       {isEditableSend && <RestoreDraftButton entry={entry} />}
       <Button label={t("actions.retry")} onPress={() => client.retryEntry(entry).catch(showErrorToast)} />
     </>
