@@ -2,6 +2,8 @@ import { sortBy } from "es-toolkit";
 import { html } from "hono/html";
 import { addDays, formatMinuteOfDay, parseLocalDate } from "@/core/common/time";
 import type { Hours } from "@/core/offers/models/hours.model";
+import { isAllDayWindow } from "@/core/offers/rules/time-windows";
+import { getDayWindows } from "@/core/offers/rules/weekly-hours";
 import type { GuestContext } from "../guest-context";
 import type { Markup } from "./elements";
 
@@ -10,11 +12,10 @@ const LISTED_DAY_COUNT = 7;
 const NON_BREAKING_DASH = "–\u2060";
 
 function describeDayHours({ t }: GuestContext, hours: Hours, localDate: string): string {
-  if (hours.closedDates.includes(localDate)) return t("page.hours.closed");
-  if (hours.spans.length === 0) return t("page.hours.allDay");
-  const spans = hours.spans.filter(({ weekday }) => weekday === parseLocalDate(localDate).day());
-  if (spans.length === 0) return t("page.hours.closed");
-  return sortBy(spans, ["start"])
+  const windows = getDayWindows(hours, parseLocalDate(localDate).day());
+  if (windows.length === 0 || hours.closedDates.includes(localDate)) return t("page.hours.closed");
+  if (windows.some(isAllDayWindow)) return t("page.hours.allDay");
+  return sortBy(windows, ["start"])
     .map(({ start, end }) => `${formatMinuteOfDay(start)}${NON_BREAKING_DASH}${formatMinuteOfDay(end)}`)
     .join(", ");
 }

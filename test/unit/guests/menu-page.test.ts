@@ -49,6 +49,15 @@ describe("the guest menu page", () => {
     expect(renderPage()).toContain(`<p>${expected}</p>`);
   });
 
+  it("describes an all-day weekday in words", () => {
+    setDocument(hoursCollection, {
+      id: SINGLETON_ID,
+      spans: [{ weekday: 5, start: 0, end: 0 }],
+      closedDates: [],
+    });
+    expect(renderPage()).toContain(`<dd>${getTranslator("en")("page.hours.allDay")}</dd>`);
+  });
+
   it("shows an offer price beside the base price", () => {
     setDocument(priceRuleCollection, {
       id: "lunch",
