@@ -11,6 +11,7 @@ import { menuIndexQuery } from "../queries/menu.queries";
 import { getOrCreateCategory } from "../rules/categories";
 import { getDishKey, updateMenuIndex } from "../rules/menu-index";
 import { mergeImportedDish } from "../rules/merge-imported-dish";
+import { auditPriceChanges } from "../rules/price-audit";
 import { recordPriceChange } from "../rules/price-history";
 import { appendStations, getDefaultStation } from "../rules/stations";
 import { applyStockAvailability } from "../rules/stock";
@@ -87,5 +88,6 @@ export const importDishesCommand = defineCommand({
     const resolvedDishes = resolveDishes(transaction, dishes, context.commandId);
     prefetchItemsAndStock(transaction, resolvedDishes);
     for (const dish of resolvedDishes) upsertDish(transaction, dish, stations, context);
+    auditPriceChanges(transaction, context);
   },
 });

@@ -3,6 +3,7 @@ import { createDocumentQuery } from "@/core/common/query";
 import { dishDetailsSchema } from "../models/dish-details.model";
 import { menuItemCollection } from "../models/menu-item.model";
 import { menuIndexQuery } from "../queries/menu.queries";
+import { auditPriceChanges } from "../rules/price-audit";
 import { saveDish } from "../rules/save-dish";
 
 export const updateDishCommand = defineCommand({
@@ -14,8 +15,6 @@ export const updateDishCommand = defineCommand({
   execute(transaction, details, context): void {
     const item = transaction.getOrReject(menuItemCollection, details.id);
     saveDish(transaction, item, details, context);
-    if (details.basePrice !== item.basePrice) {
-      context.recordAudit({ subject: details.name, reason: null, amount: details.basePrice });
-    }
+    auditPriceChanges(transaction, context);
   },
 });
