@@ -1,10 +1,11 @@
 import type { Page } from "@playwright/test";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { saveBillSettingsCommand } from "@/core/payments/commands/save-bill-settings.command";
+import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { recheckUpiRequests } from "@/functions/upi/recheck-upi-requests";
 import { buildBillSettings } from "../support/bill-settings";
 import { applyUpiAction } from "../support/fake-upi";
-import { buildLine, buildTableOrder } from "../support/sample-data";
+import { buildCashPayment, buildLine, buildTableOrder } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import {
   expectNoAccessibilityViolations,
@@ -13,14 +14,7 @@ import {
   getText,
   openNavigationTab,
 } from "./screens/common";
-import {
-  expectTabPaid,
-  getPayments,
-  openPaymentSheet,
-  openTableTab,
-  payCash,
-  scanUpiQr,
-} from "./screens/tab";
+import { expectTabPaid, getPayments, openPaymentSheet, openTableTab, scanUpiQr } from "./screens/tab";
 
 let page: Page;
 
@@ -65,13 +59,13 @@ test("a server with no provider falls back to the restaurant's own UPI ID", asyn
   expect(await scanUpiQr(page)).toContain("pa=sample@invalid");
 });
 
-test("UPI that arrives after the sheet was closed and cash was taken is flagged and refunded", async ({
-  restaurant,
-}) => {
+test("UPI that arrives after another device took cash is flagged and refunded", async ({ restaurant }) => {
   await openPaymentSheet(page, "UPI");
   const upiLink = await scanUpiQr(page);
+  await restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment("tab", 26_250));
+  await expect(getSheet(page)).toContainText("This bill has just been settled or changed.");
+  await expect(page.getByRole("img", { name: "UPI QR code" })).toHaveCount(0);
   await getButton(getSheet(page), "Close").click();
-  await payCash(page);
   await expect(getButton(page, "Refund")).toBeVisible();
 
   await applyUpiAction(upiLink, "pay");

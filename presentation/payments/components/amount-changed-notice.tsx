@@ -13,7 +13,7 @@ export function AmountChangedNotice({
 }): ReactElement {
   const { t } = useTranslation("payments");
   const amount = useFormatMoney()(amountDue);
-  if (amountDue === 0) return <Notice tone="warning" message={t("sheet.alreadySettled")} />;
+  if (amountDue === 0) return <Notice tone="warning" message={t("sheet.noLongerDue")} />;
   return (
     <Notice tone="warning" message={t("sheet.amountChanged", { amount })}>
       <Button variant="outline" label={t("sheet.useNewAmount", { amount })} onPress={onAccept} />

@@ -100,7 +100,7 @@ export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetP
           tabId={tab.id}
           amount={amountDue}
           splitIndex={splitIndex}
-          isSettled={currentAmountDue === 0}
+          hasAmountDue={currentAmountDue > 0}
           onPaid={() => onPaid(0)}
           onUseUpiId={settings.upiId ? () => setIsProviderBypassed(true) : undefined}
         />

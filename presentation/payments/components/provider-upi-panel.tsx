@@ -3,8 +3,10 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RejectionError } from "@/core/common/rejection";
 import { createUpiRequestProcedure, type UpiRequestInput } from "@/core/payments/procedures/upi.procedures";
+import { getTabPaymentsQuery } from "@/core/payments/queries/payment.queries";
 import { createId } from "@/helpers/adapters/create-id";
 import { getErrorMessage } from "@/presentation/shared/lib/error-message";
+import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
@@ -14,19 +16,19 @@ import { useUpiStatus } from "../hooks/use-upi-status";
 import { UpiQrPlaceholder, UpiQrView } from "./upi-qr-view";
 
 interface ProviderUpiPanelProps extends Omit<UpiRequestInput, "paymentId"> {
-  /** True once nothing is due. A listener usually reports this before the next poll does. */
-  isSettled: boolean;
+  /** When false, the QR code is hidden. Polling continues, because the guest may have scanned it already. */
+  hasAmountDue: boolean;
   onPaid: () => void;
   /** Switches to the restaurant's own UPI ID. It is called at once if the server has no provider. */
   onUseUpiId: (() => void) | undefined;
 }
 
 export function ProviderUpiPanel({
-  isSettled,
+  hasAmountDue,
   onPaid,
   onUseUpiId,
   ...input
-}: ProviderUpiPanelProps): ReactElement {
+}: ProviderUpiPanelProps): ReactElement | null {
   const { t } = useTranslation("payments");
   const createRequest = useProcedure(createUpiRequestProcedure);
   const [paymentId, setPaymentId] = useState(createId);
@@ -36,7 +38,11 @@ export function ProviderUpiPanel({
     staleTime: "static",
   });
   const { status, error: pollError } = useUpiStatus(request?.paymentId);
-  const isPaid = isSettled || status === "paid";
+  // The listener usually reports the payment before the next poll does.
+  const isPaymentRecorded = useDocuments(getTabPaymentsQuery(input.tabId)).some(
+    (payment) => payment.id === request?.paymentId && payment.status === "paid",
+  );
+  const isPaid = isPaymentRecorded || status === "paid";
   const isProviderMissing =
     creationError instanceof RejectionError && creationError.rejection.code === "payments.upiProviderMissing";
 
@@ -49,6 +55,7 @@ export function ProviderUpiPanel({
     if (isProviderMissing) notifyProviderMissing();
   }, [isProviderMissing]);
 
+  if (!hasAmountDue) return null;
   if (isProviderMissing) return <Notice tone="info" message={getErrorMessage(creationError)} />;
   if (creationError || status === "failed" || status === "expired") {
     const endedMessage = t(status === "expired" ? "upi.expired" : "upi.failed");
