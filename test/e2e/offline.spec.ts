@@ -17,7 +17,7 @@ import {
   reconnectToServer,
   waitForSavedQueries,
 } from "./screens/network";
-import { addDish, getDraftTotal, orderForTable, sendDraft } from "./screens/pos";
+import { addDish, getDishCard, getDraftTotal, orderForTable, sendDraft } from "./screens/pos";
 import { expectTabPaid, openTableTab, payCash } from "./screens/tab";
 
 test("acceptance 9: an order sent in airplane mode is queued, and reaches the kitchen after reconnecting", async ({
@@ -95,6 +95,11 @@ test("a refused send rolls back, shows its reason and can be edited", async ({ r
   await getButton(waiter, "1 change was refused").click();
   await expect(getText(waiter, /Paneer Tikka is sold out/)).toBeVisible();
   await getButton(waiter, "Edit").click();
+  await expect(getDraftTotal(waiter)).toContainText("1 item");
+
+  await expect(getDishCard(waiter, "Paneer Tikka")).toContainText("Sold out");
+  await sendDraft(waiter);
+  await expect(getText(waiter, /^Paneer Tikka is sold out/)).toBeVisible();
   await expect(getDraftTotal(waiter)).toContainText("1 item");
 });
 

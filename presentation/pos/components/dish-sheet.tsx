@@ -5,7 +5,8 @@ import { LIMITS } from "@/core/common/limits";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import { areSelectionsValid, resolveModifiers } from "@/core/menu/rules/modifiers";
 import { lineRequestSchema, type LineRequest } from "@/core/orders/models/line-request.model";
-import { getDraftUnitPrice, refreshDraftLine } from "@/core/orders/rules/draft";
+import { getDraftUnitPrice } from "@/core/orders/rules/draft";
+import { getLineToSend } from "@/core/orders/rules/draft-send";
 import { StoredImageView } from "@/presentation/shared/components/stored-image-view";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
@@ -18,7 +19,7 @@ import { Sheet } from "@/presentation/theme/components/sheet/sheet";
 import { StepperRow } from "@/presentation/theme/components/stepper";
 import { tw } from "@/presentation/theme/lib/tw";
 import { DEFAULT_LINE_OPTIONS, type LineOptions } from "../hooks/use-add-to-draft";
-import { useDraftPricing } from "../hooks/use-draft-pricing";
+import { useDraftPricing, useOpeningHours } from "../hooks/use-draft-pricing";
 import { usePortionLimit } from "../hooks/use-portion-limit";
 import { AvailabilityButton } from "./availability-button";
 import { ModifierPicker } from "./modifier-picker";
@@ -40,6 +41,7 @@ function DishOptionsSheet({ item, line, onSubmit, onClose }: DishSheetProps): Re
   const { t } = useTranslation("pos");
   const formatMoney = useFormatMoney();
   const now = useNow();
+  const isOpenAt = useOpeningHours();
   const schema = lineOptionsSchema.refine(({ selections }) => areSelectionsValid(item, selections), {
     path: ["selections"],
   });
@@ -56,7 +58,7 @@ function DishOptionsSheet({ item, line, onSubmit, onClose }: DishSheetProps): Re
     getDraftUnitPrice({ itemId: item.id, selections, addedAt }, pricing);
   // Units that are already in the draft keep their price.
   const keptQty = Math.min(qty, line?.qty ?? 0);
-  const keptAmount = line ? keptQty * getUnitPrice(refreshDraftLine(line, now).addedAt) : 0;
+  const keptAmount = line ? keptQty * getUnitPrice(getLineToSend(line, now, isOpenAt).addedAt) : 0;
   const amount = formatMoney(keptAmount + (qty - keptQty) * getUnitPrice(now));
 
   return (

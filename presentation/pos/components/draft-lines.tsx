@@ -7,10 +7,10 @@ import {
   DRAFT_PRICE_TTL_MINUTES,
   getDraftUnitPrice,
   isDraftPriceExpired,
-  refreshDraftLine,
   replaceDraftLine,
   type DraftPricing,
 } from "@/core/orders/rules/draft";
+import { getLineToSend } from "@/core/orders/rules/draft-send";
 import { createId } from "@/helpers/adapters/create-id";
 import { useNow } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
@@ -23,7 +23,7 @@ import { Stepper } from "@/presentation/theme/components/stepper";
 import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
 import type { LineOptions } from "../hooks/use-add-to-draft";
-import { useDraftPricing } from "../hooks/use-draft-pricing";
+import { useDraftPricing, useOpeningHours } from "../hooks/use-draft-pricing";
 import { usePortionLimit } from "../hooks/use-portion-limit";
 import { selectDraft, updateDraft, usePosState, usePosStore } from "../store/pos.store";
 import { DishSheet } from "./dish-sheet";
@@ -35,6 +35,7 @@ function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPric
   const formatMoney = useFormatMoney();
   const { clock } = useSyncClient();
   const now = useNow();
+  const isOpenAt = useOpeningHours();
   const [isEditing, setIsEditing] = useState(false);
   const item = pricing.itemsById.get(line.itemId);
   const portionLimit = usePortionLimit(item, line.id, pricing.itemsById);
@@ -62,7 +63,7 @@ function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPric
           </AppText>
         )}
         <AppText variant="secondary" weight="bold">
-          {formatMoney(line.qty * getDraftUnitPrice(refreshDraftLine(line, now), pricing))}
+          {formatMoney(line.qty * getDraftUnitPrice(getLineToSend(line, now, isOpenAt), pricing))}
         </AppText>
         {!item?.available && <StatusPill tone="danger" icon="ban-outline" label={t("dish.soldOut")} />}
         {item?.available && <StockLimitPill qty={line.qty} portionLimit={portionLimit} />}

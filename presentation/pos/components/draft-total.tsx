@@ -2,12 +2,13 @@ import { sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getDraftUnitPrice, refreshDraftLine } from "@/core/orders/rules/draft";
+import { getDraftUnitPrice } from "@/core/orders/rules/draft";
+import { getLineToSend } from "@/core/orders/rules/draft-send";
 import { useNow } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { tw } from "@/presentation/theme/lib/tw";
-import { useDraftPricing } from "../hooks/use-draft-pricing";
+import { useDraftPricing, useOpeningHours } from "../hooks/use-draft-pricing";
 import { selectDraft, usePosState } from "../store/pos.store";
 
 export function DraftTotal(): ReactElement {
@@ -16,6 +17,7 @@ export function DraftTotal(): ReactElement {
   const lines = usePosState(selectDraft);
   const pricing = useDraftPricing();
   const now = useNow();
+  const isOpenAt = useOpeningHours();
   return (
     <View testID="draft-total" style={tw`flex-1`}>
       <AppText variant="small" color="muted">
@@ -29,7 +31,7 @@ export function DraftTotal(): ReactElement {
         adjustsFontSizeToFit
       >
         {formatMoney(
-          sumBy(lines, (line) => line.qty * getDraftUnitPrice(refreshDraftLine(line, now), pricing)),
+          sumBy(lines, (line) => line.qty * getDraftUnitPrice(getLineToSend(line, now, isOpenAt), pricing)),
         )}
       </AppText>
     </View>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { refreshDraftLine } from "@/core/orders/rules/draft";
+import { getLineToSend } from "@/core/orders/rules/draft-send";
 import { createId } from "@/helpers/adapters/create-id";
 import { CoversSheet } from "@/presentation/floor/components/covers-sheet";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
@@ -25,7 +25,7 @@ export function SendButton({ onSent }: { onSent?: () => void }): ReactElement {
   const canOverrideHours = usePermission("hours.override");
   const { clock } = useSyncClient();
   const hasLineOutsideHours = (state: PosState, now: number): boolean =>
-    selectDraft(state).some((line) => !isOpenAt(refreshDraftLine(line, now).addedAt));
+    selectDraft(state).some((line) => !isOpenAt(getLineToSend(line, now, isOpenAt).addedAt));
   // The answer changes with the draft and with the time.
   usePosState((state) => hasLineOutsideHours(state, clock.getTime()));
   const overridesHours = useClockValue((now) => hasLineOutsideHours(store.getState(), now));
