@@ -12,6 +12,7 @@ import {
 } from "./screens/common";
 import { getTable, seatTable } from "./screens/floor";
 import { addDish, getDishCard, getDraftTotal, sendDraft } from "./screens/pos";
+import { openTableTab } from "./screens/tab";
 
 test("seating two, adding three dishes and sending takes six taps", async ({ restaurant, openDevice }) => {
   const waiter = await openDevice(restaurant.getEmail("waiter"));
@@ -63,6 +64,13 @@ test("an unsent dish stays with its table, and only there", async ({ restaurant,
   await waiter.getByRole("radio", { name: "Table 2" }).click();
   await getButton(getSheet(waiter), /^Table 1/).click();
   await expect(getDishCard(waiter, "Sweet Lassi").getByTestId("draft-count")).toHaveText("1");
+
+  await seatTable(waiter, "3");
+  await openNavigationTab(waiter, "Floor");
+  await openTableTab(waiter, "1");
+  await expect(getText(waiter, "1 dish has not been sent to the kitchen.")).toBeVisible();
+  await getButton(waiter, "Continue order").click();
+  await expect(getDraftTotal(waiter)).toContainText("1 item");
 });
 
 test("a takeaway records the customer's name and phone", async ({ restaurant, openDevice }) => {

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { fireCourseCommand } from "@/core/kitchen/commands/fire-course.command";
 import type { Tab } from "@/core/orders/models/tab.model";
 import { isLineHeld, isLineReady, needsManagerReview } from "@/core/orders/rules/line-progress";
+import { UnsentDishesNotice } from "@/presentation/pos/components/unsent-dishes-notice";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
@@ -68,6 +69,7 @@ export function TabLines({ tab }: { tab: Tab }): ReactElement {
   return (
     <View style={tw`gap-4`}>
       {needsManagerReview(tab, lines) && <ReviewNotice tab={tab} />}
+      {tab.state === "open" && <UnsentDishesNotice tab={tab} />}
       {!isOnline && <QueuedTicketsNotice lines={lines} />}
       {readyLines.length > 0 && <ServeReadyBar readyLines={readyLines} />}
       {courses.map(renderCourse)}

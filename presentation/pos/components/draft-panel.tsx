@@ -14,7 +14,7 @@ export function DraftPanel(): ReactElement {
   const { t } = useTranslation("pos");
   return (
     <View style={[tw`border-l border-outline`, { width: DRAFT_PANEL_WIDTH }]}>
-      <ScrollView contentContainerStyle={tw`px-3 pb-4`}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`px-3 pb-4`}>
         <Section title={t("draft.title")}>
           <DraftLines />
         </Section>

@@ -2,6 +2,7 @@ import { mapValues, omit } from "es-toolkit";
 import { createStore, useStore, type StoreApi } from "zustand";
 import { persist } from "zustand/middleware";
 import type { LineRequest } from "@/core/orders/models/line-request.model";
+import type { Tab } from "@/core/orders/models/tab.model";
 import { liveLinesQuery } from "@/core/orders/queries/order.queries";
 import type { DeviceStorage } from "@/core/sync/device-storage";
 import type { RestaurantClient } from "@/core/sync/restaurant-client";
@@ -25,6 +26,10 @@ export type PosStore = StoreApi<PosState>;
 
 const EMPTY_DRAFT: LineRequest[] = [];
 const INITIAL_STATE: PosState = { target: { kind: "unassigned" }, drafts: {}, customer: null, sendCount: 0 };
+
+export function getTabTarget({ id, tableId }: Tab): OrderTarget {
+  return tableId ? { kind: "table", id: tableId } : { kind: "tab", id };
+}
 
 export function getDraftKey(target: OrderTarget): string {
   return "id" in target ? `${target.kind}:${target.id}` : target.kind;
