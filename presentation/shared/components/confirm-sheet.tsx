@@ -4,6 +4,7 @@ import { Button } from "@/presentation/theme/components/button";
 import { Sheet } from "@/presentation/theme/components/sheet/sheet";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useAsyncAction } from "../hooks/use-async-action";
+import { useSubmitOnce } from "../hooks/use-submit-once";
 import { ErrorNotice } from "./error-notice";
 
 interface ConfirmSheetProps {
@@ -24,10 +25,11 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
 }: ConfirmSheetProps): ReactElement {
-  const { runAction, isPending, error } = useAsyncAction(async () => {
+  const confirmAction = useSubmitOnce(async () => {
     await onConfirm();
     onClose();
   });
+  const { runAction, isPending, error } = useAsyncAction(confirmAction);
   const variant = isDestructive ? "destructive" : "primary";
   return (
     <Sheet

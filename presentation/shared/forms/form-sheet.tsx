@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, type ButtonVariant } from "@/presentation/theme/components/button";
 import { ErrorNotice } from "../components/error-notice";
 import { useAsyncAction } from "../hooks/use-async-action";
+import { useSubmitOnce } from "../hooks/use-submit-once";
 import { GuardedSheet } from "./guarded-sheet";
 import type { ZodForm } from "./use-zod-form";
 
@@ -30,12 +31,11 @@ export function FormSheet<Input extends FieldValues, Output>({
 }: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const { runAction, isPending, error } = useAsyncAction(() =>
-    form.handleSubmit(async (values) => {
-      await onSubmit(values);
-      onClose();
-    })(),
-  );
+  const submitValues = useSubmitOnce(async (values: Output) => {
+    await onSubmit(values);
+    onClose();
+  });
+  const { runAction, isPending, error } = useAsyncAction(() => form.handleSubmit(submitValues)());
   const footer = (
     <>
       <ErrorNotice error={error} />

@@ -1,10 +1,11 @@
 import { sumBy } from "es-toolkit";
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { areSelectionsValid } from "@/core/menu/rules/modifiers";
 import type { ResolvedLine } from "@/core/voice/rules/review-entries";
 import { DEFAULT_LINE_OPTIONS, useAddToDraft } from "@/presentation/pos/hooks/use-add-to-draft";
+import { useSubmitOnce } from "@/presentation/shared/hooks/use-submit-once";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Button, IconButton } from "@/presentation/theme/components/button";
 import { tw } from "@/presentation/theme/lib/tw";
@@ -18,16 +19,12 @@ interface ReviewFooterProps {
 export function ReviewFooter({ lines, onListen, onAdded }: ReviewFooterProps): ReactElement {
   const { t } = useTranslation("voice");
   const addToDraft = useAddToDraft();
-  // A second tap can arrive before the sheet has closed.
-  const hasAddedRef = useRef(false);
-  const addLines = (): void => {
-    if (hasAddedRef.current) return;
-    hasAddedRef.current = true;
+  const addLines = useSubmitOnce(() => {
     for (const { item, qty, selections, note } of lines) {
       addToDraft(item, { ...DEFAULT_LINE_OPTIONS, qty, selections, note: note.trim() });
     }
     onAdded();
-  };
+  });
 
   if (lines.length === 0)
     return <Button size="large" icon="mic-outline" label={t("review.retry")} onPress={onListen} />;
@@ -45,7 +42,7 @@ export function ReviewFooter({ lines, onListen, onAdded }: ReviewFooterProps): R
           size="large"
           label={t("review.add", { count: sumBy(lines, ({ qty }) => qty) })}
           disabled={incompleteLine !== undefined}
-          onPress={addLines}
+          onPress={() => addLines()}
           style={tw`flex-1`}
         />
       </View>
