@@ -5,6 +5,7 @@ import { guestOrderCollection } from "@/core/guests/models/guest-order.model";
 import { placeGuestCall } from "@/core/guests/rules/place-guest-call";
 import { menuItemCollection } from "@/core/menu/models/menu-item.model";
 import { addMenuItem } from "../support/sample-data";
+import { recordSounds } from "./device-output";
 import { expect, test } from "./fixtures";
 import {
   expectNoAccessibilityViolations,
@@ -16,12 +17,15 @@ import {
   openNavigationTab,
 } from "./screens/common";
 import { getTable } from "./screens/floor";
+import { selectRadio } from "./screens/forms";
 import { getDishNames, getTableUrl, openCart } from "./screens/guest-page";
 import { decodeQr, getPixel, LOGO_RGBA, saveAppearance, saveQrImage } from "./screens/guest-qr";
 import { getTicketCard, getTicketCards } from "./screens/kitchen";
 import { getOrderCards } from "./screens/orders";
 
 const CREAM_RGBA = [255, 244, 220, 255];
+/** A device's estimate of the server's time can be ahead by this much. */
+const CLOCK_TOLERANCE_MS = 5000;
 
 test.afterEach(({ restaurant }) => restaurant.services.clock.setTime(null));
 
@@ -119,6 +123,20 @@ test("calls are listed longest first, and an acknowledgement records who gave it
   await expect
     .poll(() => restaurant.getDocument(guestCallCollection, "older"))
     .toMatchObject({ ackBy: restaurant.userIds.waiter });
+});
+
+test("a call plays a sound on the order history", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await openNavigationTab(waiter, "Orders");
+  await selectRadio(waiter, "History");
+  const getSounds = await recordSounds(waiter);
+
+  const createdAt = restaurant.services.clock.getTime() + CLOCK_TOLERANCE_MS;
+  await restaurant.writeDocuments((transaction) =>
+    placeGuestCall(transaction, { id: "call", tableId: "table-1", kind: "waiter", createdAt }),
+  );
+
+  await expect.poll(getSounds).toHaveLength(1);
 });
 
 test("a guest sees that staff declined the order", async ({ restaurant, openDevice, page: guest }) => {

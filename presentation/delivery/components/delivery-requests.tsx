@@ -2,7 +2,6 @@ import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { waitingDeliveryOrdersQuery } from "@/core/delivery/queries/delivery.queries";
-import { useEventSound } from "@/presentation/alerts/hooks/use-event-sound";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { tw } from "@/presentation/theme/lib/tw";
 import { WaitingOrderCard } from "./waiting-order-card";
@@ -10,10 +9,6 @@ import { WaitingOrderCard } from "./waiting-order-card";
 /** The delivery orders that wait for a decision, oldest first. */
 export function DeliveryRequests(): ReactElement | null {
   const orders = sortBy(useDocuments(waitingDeliveryOrdersQuery), ["receivedAt"]);
-  useEventSound(
-    orders.map(({ id, changedAt }) => ({ eventId: `${id}/${changedAt}`, occurredAt: changedAt })),
-  );
-
   if (orders.length === 0) return null;
   return (
     <View style={tw`gap-2 pb-2`}>

@@ -9,6 +9,7 @@ import { assertCanServeTable } from "@/core/tables/rules/table-access";
 import { listAreas, sortTables } from "@/core/tables/rules/table-labels";
 import { createId } from "@/helpers/adapters/create-id";
 import { ReadyFoodSound } from "@/presentation/alerts/components/ready-food-sound";
+import { RequestSound } from "@/presentation/alerts/components/request-sound";
 import { usePosStore } from "@/presentation/pos/store/pos.store";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { Screen } from "@/presentation/shared/components/screen";
@@ -119,6 +120,7 @@ export function FloorScreen(): ReactElement {
       {status !== "ready" && <QueryFallback status={status} columnCount={2} itemHeight={120} />}
       {status === "ready" && (tables.length === 0 ? <EmptyFloor /> : <FloorPlan tables={tables} />)}
       <ReadyFoodSound />
+      {status === "ready" && <RequestSound />}
     </Screen>
   );
 }

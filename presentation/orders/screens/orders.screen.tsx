@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EMPTY_INBOX_FILTER, type InboxFilter } from "@/core/orders/rules/inbox";
 import { ReadyFoodSound } from "@/presentation/alerts/components/ready-food-sound";
+import { RequestSound } from "@/presentation/alerts/components/request-sound";
 import { Screen } from "@/presentation/shared/components/screen";
 import { SearchField } from "@/presentation/theme/components/search-field";
 import { Segments } from "@/presentation/theme/components/segments";
@@ -55,6 +56,7 @@ export function OrdersScreen({ view, isUnpaidOnly }: OrdersScreenProps): ReactEl
         <OrderHistory channel={filter.channel} searchText={filter.searchText} />
       )}
       <ReadyFoodSound />
+      <RequestSound />
     </Screen>
   );
 }
