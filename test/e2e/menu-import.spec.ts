@@ -5,6 +5,7 @@ import { EmulatorRestaurant } from "../support/emulator-restaurant";
 import { buildMenuCsv } from "../support/menu-data";
 import { expect, test } from "./fixtures";
 import { expectNoAccessibilityViolations, getButton, getText, openFromHub } from "./screens/common";
+import { expectDiscardPromptOnBack } from "./screens/forms";
 import { getDishRow, getTextField, openMenuTool, previewCsvFile } from "./screens/menu";
 
 test("pasted cells are previewed before they are imported", async ({ restaurant, openDevice }) => {
@@ -23,6 +24,7 @@ test("pasted cells are previewed before they are imported", async ({ restaurant,
   await expect(getText(page, /^“APS” is not one clear price/)).toBeVisible();
   await expectNoAccessibilityViolations(page);
   expect(await restaurant.listDocuments(menuItemCollection)).toHaveLength(6);
+  await expectDiscardPromptOnBack(page);
 
   await getButton(page, "Import 2 dishes").click();
   await expect(getDishRow(page, "थाली")).toContainText("₹1,250.00");

@@ -14,7 +14,7 @@ import {
   openNavigationTab,
 } from "./screens/common";
 import { getTable } from "./screens/floor";
-import { submitSheet } from "./screens/forms";
+import { expectDiscardPromptOnBack, submitSheet } from "./screens/forms";
 import { createRestaurant } from "./screens/sign-in";
 import { expectNavigationTabs } from "./screens/team";
 
@@ -112,6 +112,8 @@ test("an owner upgrades, adds a second restaurant and switches back", async ({ r
   await expectNoAccessibilityViolations(page);
   await getButton(page, "Add a restaurant").click();
   await getButton(page, "Upgrade to Pro").click();
+  await page.getByLabel("Restaurant name").fill("Tiffin");
+  await expectDiscardPromptOnBack(page);
   await createRestaurant(page, "Tiffin Room");
   await openNavigationTab(page, "More");
   await expect(getText(page, "Tiffin Room")).toBeVisible();

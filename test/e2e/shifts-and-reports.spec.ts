@@ -18,6 +18,7 @@ import {
 import { testPorts } from "../support/test-stack";
 import { expect, test } from "./fixtures";
 import { expectNoAccessibilityViolations, getButton, getSheet, getText, openFromHub } from "./screens/common";
+import { expectDiscardPromptOnBack } from "./screens/forms";
 import { getHomeTile, getTodayRevenue, openCloseShift } from "./screens/home";
 import { createRestaurant, signInWithMailedCode } from "./screens/sign-in";
 
@@ -127,6 +128,7 @@ test("a shift with a float and a pay-out closes short and shows its summary", as
 
   await openCloseShift(page);
   await page.getByLabel("Counted cash").fill("612.50");
+  await expectDiscardPromptOnBack(page);
   await getButton(page, "Close shift").click();
 
   await expect(getText(page, "Shift summary")).toBeVisible();

@@ -14,6 +14,7 @@ import { useServices } from "@/presentation/sync/context/app-context";
 import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
 import { Button } from "@/presentation/theme/components/button";
 import { TextField } from "@/presentation/theme/components/text-field";
+import { useDismissKey } from "@/presentation/theme/hooks/use-dismiss-key";
 import { AuthPage } from "./auth-page";
 
 const CODE_INPUT_STYLE = { fontSize: 28, letterSpacing: 8, textAlign: "center" } as const;
@@ -32,6 +33,7 @@ export function CodeStep({
   const [code, setCode] = useState("");
   // A code is single-use, so a retry after a failed sign-in reuses the token that the code yielded.
   const customTokenRef = useRef<string | null>(null);
+  useDismissKey(onChangeEmail);
 
   const signIn = useAsyncAction(async (enteredCode: string) => {
     customTokenRef.current ??= (await verifyCode({ email, code: enteredCode })).customToken;

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";
 import { Screen } from "@/presentation/shared/components/screen";
-import { DiscardGuard } from "@/presentation/shared/forms/discard-guard";
 import { useAsyncAction } from "@/presentation/shared/hooks/use-async-action";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
@@ -87,7 +86,6 @@ export function ImportSourceStep({
         autoCorrect={false}
         style={tw`h-36`}
       />
-      <DiscardGuard hasUnsavedChanges={hasPastedText} />
     </Screen>
   );
 }

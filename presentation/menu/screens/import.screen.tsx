@@ -2,6 +2,7 @@ import { router, useNavigation } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { readMenuCsv, type MenuCsv } from "@/core/menu/rules/read-menu-csv";
+import { DiscardGuard } from "@/presentation/shared/forms/discard-guard";
 import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { showErrorToast, showSuccessToast } from "@/presentation/shared/lib/toast";
 import { ImportPreviewStep } from "../components/import-preview-step";
@@ -31,11 +32,7 @@ export function ImportScreen(): ReactElement {
     setCsv(readMenuCsv(text, currency));
   };
   if (progress) return <ImportProgressStep {...progress} />;
-  if (!csv)
-    return (
-      <ImportSourceStep pastedText={pastedText} onChangePastedText={setPastedText} onSubmit={previewText} />
-    );
-  return (
+  const step = csv ? (
     <MenuLoader title={t("import.preview")}>
       {(menu) => (
         <ImportPreviewStep
@@ -47,5 +44,13 @@ export function ImportScreen(): ReactElement {
         />
       )}
     </MenuLoader>
+  ) : (
+    <ImportSourceStep pastedText={pastedText} onChangePastedText={setPastedText} onSubmit={previewText} />
+  );
+  return (
+    <>
+      {step}
+      <DiscardGuard hasUnsavedChanges={pastedText.trim() !== ""} />
+    </>
   );
 }

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from "react";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { nameSchema } from "@/core/common/fields";
 import { createRestaurantProcedure } from "@/core/restaurant/procedures/restaurant.procedures";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";
+import { DiscardGuard } from "@/presentation/shared/forms/discard-guard";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { useAsyncAction } from "@/presentation/shared/hooks/use-async-action";
@@ -35,6 +37,7 @@ export function CreateRestaurantForm({
     taxPct: "5",
     timezone: getDeviceTimezone(),
   });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const { runAction, isPending, error } = useAsyncAction(() =>
     form.handleSubmit((values) => createRestaurant({ ...values, restaurantId }))(),
   );
@@ -57,6 +60,8 @@ export function CreateRestaurantForm({
       </FormField>
       <ErrorNotice error={error} />
       <Button size="large" label={t("create.submit")} isLoading={isPending} onPress={() => runAction()} />
+      {/* The new restaurant can open before the procedure has returned. */}
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting && !isSubmitSuccessful} />
     </>
   );
 }

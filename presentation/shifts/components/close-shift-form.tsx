@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { reasonSchema } from "@/core/common/fields";
@@ -12,6 +12,7 @@ import type { Tab } from "@/core/orders/models/tab.model";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";
 import { OnlineButton } from "@/presentation/shared/components/online-button";
 import { Screen } from "@/presentation/shared/components/screen";
+import { DiscardGuard } from "@/presentation/shared/forms/discard-guard";
 import { FormTextField } from "@/presentation/shared/forms/form-field";
 import { createMoneyTextSchema } from "@/presentation/shared/forms/text-schemas";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
@@ -48,13 +49,18 @@ export function CloseShiftForm({ shift, openTabs }: CloseShiftFormProps): ReactE
     await client.executeCommand(closeShiftCommand, { shiftId: shift.shiftId, cashCounted, forceClose });
   });
   const { runAction, isPending, error } = useAsyncAction(() => submitForm());
+  const { isDirty } = useFormState({ control: form.control });
+  const discardGuard = <DiscardGuard hasUnsavedChanges={isDirty && shift.closedAt === null} />;
 
   if (openTabs.some(({ id }) => !forcedTabIds.has(id))) {
     return (
-      <OpenTabsStep
-        tabs={openTabs}
-        onForceClose={() => setForcedTabIds(new Set(openTabs.map(({ id }) => id)))}
-      />
+      <>
+        <OpenTabsStep
+          tabs={openTabs}
+          onForceClose={() => setForcedTabIds(new Set(openTabs.map(({ id }) => id)))}
+        />
+        {discardGuard}
+      </>
     );
   }
   const footer = (
@@ -97,6 +103,7 @@ export function CloseShiftForm({ shift, openTabs }: CloseShiftFormProps): ReactE
         inputMode="decimal"
       />
       <CashDrawerCard shift={shift} cashCounted={typedCount} />
+      {discardGuard}
     </Screen>
   );
 }

@@ -17,3 +17,10 @@ export async function submitSheet(page: Page, buttonName = "Save") {
   await getButton(getSheet(page), buttonName).click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
 }
+
+/** Presses Back, expects the discard prompt, and closes it to stay on the screen. */
+export async function expectDiscardPromptOnBack(page: Page) {
+  await getButton(page, "Back").click();
+  await expect(getSheet(page)).toContainText("Discard your changes?");
+  await submitSheet(page, "Close");
+}
