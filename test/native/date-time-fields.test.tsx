@@ -1,9 +1,10 @@
 import { expect, jest, test } from "@jest/globals";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
 import { Platform } from "react-native";
+import { i18n } from "@/helpers/i18n";
 import { DateField, TimeField } from "@/presentation/theme/components/date-time/date-time-fields";
-import "@/helpers/i18n";
 
 /** Android opens a dialog, and iOS renders the picker inline. */
 async function pickDate(date: Date) {
@@ -27,3 +28,19 @@ test("a picked time becomes minutes since midnight", async () => {
   await pickDate(new Date(2020, 0, 15, 19, 30));
   expect(onChange).toHaveBeenCalledWith(19 * 60 + 30);
 });
+
+if (Platform.OS === "ios") {
+  test("the iOS time picker has a 24-hour locale", () => {
+    render(<TimeField label="Start" value={0} onChange={jest.fn()} />);
+    expect(screen.getByLabelText(/^Start/).props.locale).toBe("en_GB");
+  });
+
+  test("the iOS date picker has the app's language", () => {
+    render(
+      <I18nextProvider i18n={i18n.cloneInstance({ lng: "hi" })}>
+        <DateField label="Start" value="2027-01-08" onChange={jest.fn()} />
+      </I18nextProvider>,
+    );
+    expect(screen.getByLabelText(/^Start/).props.locale).toBe("hi_IN");
+  });
+}

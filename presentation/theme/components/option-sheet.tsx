@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { normalizeName } from "@/core/common/text";
 import { tw } from "../lib/tw";
 import { AppText } from "./app-text";
 import type { Option } from "./field";
@@ -20,9 +21,9 @@ interface OptionListProps<Value> {
 function OptionList<Value>({ options, selectedValue, onSelect }: OptionListProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
-  const searchTerm = searchText.trim().toLowerCase();
+  const searchTerm = normalizeName(searchText);
   const matches = options.filter(({ label, description = "" }) =>
-    `${label} ${description}`.toLowerCase().includes(searchTerm),
+    normalizeName(`${label} ${description}`).includes(searchTerm),
   );
   const hiddenCount = matches.length - MAX_VISIBLE_OPTIONS;
   return (

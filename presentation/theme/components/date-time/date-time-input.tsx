@@ -15,6 +15,9 @@ const MODES = {
   time: { valueFormat: "HH:mm", labelFormat: "HH:mm", icon: "time-outline" },
 } as const;
 
+/** The iOS picker has no `is24Hour`. It takes the hour cycle from its locale. */
+const IOS_24_HOUR_LOCALE = "en_GB";
+
 export function DateTimeInput({ mode, value, onChange, ...field }: DateTimeInputProps): ReactElement {
   const { i18n } = useTranslation();
   const { valueFormat, labelFormat, icon } = MODES[mode];
@@ -33,6 +36,7 @@ export function DateTimeInput({ mode, value, onChange, ...field }: DateTimeInput
         <DateTimePicker
           accessibilityLabel={field.label}
           mode={mode}
+          locale={mode === "time" ? IOS_24_HOUR_LOCALE : `${i18n.language}_IN`}
           display="compact"
           accentColor={COLORS.primary}
           value={localValue.toDate()}
