@@ -5,6 +5,7 @@ import { clearRegistration } from "@/presentation/alerts/lib/device-registration
 import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
 import { useServices, useSyncClient } from "@/presentation/sync/context/app-context";
 import { useSession } from "@/presentation/sync/context/session-context";
+import { listUnsentEntries } from "@/presentation/sync/lib/unsent-entries";
 import { Button } from "@/presentation/theme/components/button";
 
 export function SignOutButton(): ReactElement {
@@ -12,10 +13,7 @@ export function SignOutButton(): ReactElement {
   const { backend, createPushService } = useServices();
   const syncClient = useSyncClient();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentCount = useStore(
-    useSession().outbox.store,
-    ({ entries }) => entries.filter(({ outcome }) => outcome?.status !== "applied").length,
-  );
+  const unsentCount = useStore(useSession().outbox.store, ({ entries }) => listUnsentEntries(entries).length);
   const signOut = async (): Promise<void> => {
     if (createPushService) await clearRegistration(syncClient);
     await backend.signOut();

@@ -10,6 +10,7 @@ import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useSession } from "../context/session-context";
 import { useIsOnline } from "../hooks/use-is-online";
+import { countQueuedEntries } from "../lib/unsent-entries";
 
 const DELAY_THRESHOLD_MS = 8000;
 
@@ -33,22 +34,21 @@ export const SyncBanner = memo(function SyncBanner(): ReactElement {
   const { t } = useTranslation("sync");
   const isOnline = useIsOnline();
   const { store } = useSession().outbox;
-  const queuedCount = useStore(store, ({ entries }) =>
-    isOnline ? 0 : entries.filter(({ outcome }) => !outcome).length,
-  );
+  const queuedCount = useStore(store, ({ entries }) => (isOnline ? 0 : countQueuedEntries(entries)));
   const rejectedCount = useStore(
     store,
     ({ entries }) => entries.filter(({ outcome }) => outcome?.status === "rejected").length,
   );
-  const delayedCount = useClockValue(
-    (now) =>
-      store
-        .getState()
-        .entries.filter(({ outcome, issuedAt }) => !outcome && now - issuedAt > DELAY_THRESHOLD_MS).length,
+  const delayedCount = useClockValue((now) =>
+    isOnline
+      ? countQueuedEntries(
+          store.getState().entries.filter(({ issuedAt }) => now - issuedAt > DELAY_THRESHOLD_MS),
+        )
+      : 0,
   );
   return (
     <>
-      {isOnline && delayedCount > 0 && (
+      {delayedCount > 0 && (
         <BannerRow
           tone="warning"
           icon="cloud-upload-outline"

@@ -6,6 +6,7 @@ import { CardList } from "@/presentation/theme/components/card-list";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { OutboxEntryCard } from "../components/outbox-entry-card";
 import { useSession } from "../context/session-context";
+import { listUnsentEntries } from "../lib/unsent-entries";
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation("sync");
@@ -13,7 +14,7 @@ export function QueueScreen(): ReactElement {
   return (
     <Screen layout="list" title={t("queue.title")} subtitle={t("queue.subtitle")}>
       <CardList
-        items={entries.filter(({ outcome }) => outcome?.status !== "applied")}
+        items={listUnsentEntries(entries)}
         renderItem={(entry) => <OutboxEntryCard entry={entry} />}
         emptyState={
           <EmptyState

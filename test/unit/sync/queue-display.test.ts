@@ -1,11 +1,13 @@
 import { beforeEach, expect, test, vi } from "vitest";
 import { fireCourseCommand } from "@/core/kitchen/commands/fire-course.command";
 import { advanceLinesCommand } from "@/core/orders/commands/advance-lines.command";
+import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { liveLinesQuery } from "@/core/orders/queries/order.queries";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { selectQueuedTicketLines } from "@/presentation/orders/lib/queued-tickets";
 import { describeEntry } from "@/presentation/sync/lib/describe-entry";
+import { countQueuedEntries, listUnsentEntries } from "@/presentation/sync/lib/unsent-entries";
 import { MemoryRestaurant } from "../../support/memory-restaurant";
 import { buildCashPayment, buildLine, buildTableOrder } from "../../support/sample-data";
 import { MemoryDevice } from "./memory-device";
@@ -54,4 +56,20 @@ test("a queued status change names its dishes", async () => {
 test("a queued payment names its method", async () => {
   await device.client.enqueueCommand(takePaymentCommand, buildCashPayment("tab", 26_250));
   expect(listEntries().map(describeEntry)).toMatchObject([{ amount: 26_250, details: "Cash" }]);
+});
+
+function enqueueSeating(tabId: string) {
+  return device.client.enqueueCommand(openTableCommand, { tabId, tableId: "table-2", covers: 2 });
+}
+
+test("a seating and its order are listed as one order", async () => {
+  await enqueueSeating("new-tab");
+  await device.client.enqueueCommand(sendOrderCommand, buildTableOrder("new-tab", [buildLine("dal")]));
+  expect(listUnsentEntries(listEntries())).toMatchObject([{ type: sendOrderCommand.type }]);
+});
+
+test("a seating is counted separately from another tab's order", async () => {
+  await enqueueSeating("new-tab");
+  await device.client.enqueueCommand(sendOrderCommand, buildTableOrder("tab", [buildLine("dal")]));
+  expect(countQueuedEntries(listEntries())).toBe(2);
 });
