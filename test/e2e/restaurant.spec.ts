@@ -1,3 +1,4 @@
+import { deviceCollection } from "@/core/kitchen/models/device.model";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import { deactivateStaffCommand } from "@/core/staff/commands/deactivate-staff.command";
@@ -107,6 +108,9 @@ test("an owner upgrades, adds a second restaurant and switches back", async ({ r
     await getButton(page, "Settings").click();
     await getButton(page, /^Your restaurants /).click();
   };
+  const listPushTokens = async () =>
+    (await restaurant.listDocuments(deviceCollection)).map(({ pushToken }) => pushToken);
+  await expect.poll(listPushTokens).toEqual([expect.stringMatching(/^local-/)]);
 
   await openSwitcher();
   await expectNoAccessibilityViolations(page);
@@ -117,6 +121,7 @@ test("an owner upgrades, adds a second restaurant and switches back", async ({ r
   await createRestaurant(page, "Tiffin Room");
   await openNavigationTab(page, "More");
   await expect(getText(page, "Tiffin Room")).toBeVisible();
+  await expect.poll(listPushTokens).toEqual([""]);
 
   await openSwitcher();
   await getButton(page, /^Demo Restaurant /).click();
