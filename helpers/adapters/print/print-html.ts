@@ -3,7 +3,7 @@ import { printAsync, printToFileAsync, type FilePrintOptions } from "expo-print"
 import { shareAsync } from "expo-sharing";
 import type { PrintTarget } from "@/core/kitchen/models/printer.model";
 import { TaskQueue } from "@/core/sync/task-queue";
-import { hasErrorCode } from "./error-code";
+import { hasErrorCode } from "../error-code";
 
 const POINTS_PER_MM = 72 / 25.4;
 const DIRECT_PRINT_TIMEOUT_MS = 60_000;

@@ -1,6 +1,6 @@
 import { selectPrinterAsync, type Printer } from "expo-print";
 import { Platform } from "react-native";
-import { hasErrorCode } from "./error-code";
+import { hasErrorCode } from "../error-code";
 
 /** Only iOS has a printer picker, and only iOS can print with no dialog. */
 export const CAN_SELECT_PRINTER = Platform.OS === "ios";

@@ -6,8 +6,7 @@ import { formatMinuteOfDay, getLocalTime } from "@/core/common/time";
 import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
 import { getLastWeekTotalsQuery } from "@/core/ledger/queries/report.queries";
 import { calculatePercentChange, sumRevenueThroughHour } from "@/core/ledger/rules/report-figures";
-import { HeroAmount } from "@/presentation/payments/components/hero-amount";
-import { EmptyCard } from "@/presentation/reports/components/empty-card";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatLocalDate } from "@/presentation/shared/lib/format-time";
@@ -15,6 +14,7 @@ import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Card } from "@/presentation/theme/components/card";
+import { EmptyCard } from "@/presentation/theme/components/empty-card";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
 import { tw } from "@/presentation/theme/lib/tw";
 

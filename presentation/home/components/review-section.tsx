@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { flaggedLinesQuery, flaggedTabsQuery } from "@/core/ledger/queries/review.queries";
 import { paymentsNeedingReviewQuery } from "@/core/payments/queries/payment.queries";
 import { getUnrefundedExcess } from "@/core/payments/rules/payment-amounts";
-import { EmptyCard } from "@/presentation/reports/components/empty-card";
 import { StatusBadge } from "@/presentation/shared/components/status-badge";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
 import type { Query } from "@/core/common/query";
 import { useLiveQueries } from "@/presentation/sync/hooks/use-live-queries";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
+import { EmptyCard } from "@/presentation/theme/components/empty-card";
 import { ListGroup, ListRow } from "@/presentation/theme/components/list-row";
 import { Section } from "@/presentation/theme/components/section";
 

@@ -11,6 +11,7 @@ import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Card } from "@/presentation/theme/components/card";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
+import { SwitchIndicator } from "@/presentation/theme/components/switch-indicator";
 import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
 
@@ -27,9 +28,7 @@ function AvailabilitySwitch({ item }: { item: MenuItem }): ReactElement {
       onPress={() => setAvailability({ itemId: item.id, available: !item.available })}
       style={tw`justify-center pl-2 pr-4`}
     >
-      <View style={[tw`w-11 rounded-full p-1`, item.available ? tw`items-end bg-primary` : tw`bg-subtle`]}>
-        <View style={tw`h-5 w-5 rounded-full bg-canvas`} />
-      </View>
+      <SwitchIndicator isOn={item.available} />
     </Touchable>
   );
 }

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { MenuCsvProblem } from "@/core/menu/rules/csv/problem";
 import type { ImportPlan, PlannedDish } from "@/core/menu/rules/plan-import";
-import { WrappingRow } from "@/presentation/reports/components/wrapping-row";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { CardList } from "@/presentation/theme/components/card-list";
 import { Chip, ChipBar } from "@/presentation/theme/components/chip";
 import { ListGroup, ListRow } from "@/presentation/theme/components/list-row";
 import { Notice } from "@/presentation/theme/components/notice";
+import { WrappingRow } from "@/presentation/theme/components/wrapping-row";
 import { tw } from "@/presentation/theme/lib/tw";
 import { formatOptions } from "../lib/format-options";
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { moveTabCommand } from "@/core/adjustments/commands/move-tab.command";
+import { formatTableDetails } from "@/presentation/shared/lib/format-table-details";
 import { formatTableTitle } from "@/presentation/shared/lib/tab-title";
 import { showErrorToast } from "@/presentation/shared/lib/toast";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
@@ -9,12 +10,12 @@ import { useTransferTargets } from "../hooks/use-transfer-targets";
 import type { TabSheetProps } from "../lib/tab-sheet-props";
 
 export function MoveTabSheet({ tab, onClose }: TabSheetProps): ReactElement {
-  const { t } = useTranslation(["orders", "floor"]);
+  const { t } = useTranslation("orders");
   const client = useRestaurantClient();
-  const options = useTransferTargets(tab).freeTables.map(({ id, label, seats, area }) => ({
-    value: id,
-    label: formatTableTitle(label),
-    description: [t("floor:table.seats", { count: seats }), area].filter(Boolean).join(" · "),
+  const options = useTransferTargets(tab).freeTables.map((table) => ({
+    value: table.id,
+    label: formatTableTitle(table.label),
+    description: formatTableDetails(table),
   }));
   return (
     <OptionSheet

@@ -2,6 +2,7 @@ import { debounce, sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/constants/theme";
 import { LIMITS } from "@/core/common/limits";
 import { advanceLinesCommand } from "@/core/orders/commands/advance-lines.command";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
@@ -10,8 +11,6 @@ import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { tw } from "@/presentation/theme/lib/tw";
 import { formatLineList } from "../lib/line-text";
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 // Serving reorders the inbox, so the second tap of a double tap would land on another order's button.
 const runUnlessDoubleTap = debounce((action: () => void) => action(), DOUBLE_TAP_INTERVAL_MS, {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getNaturalSortKey } from "@/core/common/text";
 import { openTabsQuery } from "@/core/orders/queries/order.queries";
 import { applyExcessCommand } from "@/core/payments/commands/apply-excess.command";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { FormField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
@@ -14,7 +15,6 @@ import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { SelectField } from "@/presentation/theme/components/select-field";
 import type { PaymentActionProps } from "../lib/payment-action-props";
 import { formatPaymentTitle } from "../lib/payment-text";
-import { HeroAmount } from "./hero-amount";
 
 export function ApplyPaymentSheet({ payment, onClose }: PaymentActionProps): ReactElement {
   const { t } = useTranslation("payments");

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { correctMethodCommand } from "@/core/payments/commands/correct-method.command";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
@@ -9,7 +10,6 @@ import { useRestaurantClient } from "@/presentation/sync/context/restaurant-cont
 import type { PaymentActionProps } from "../lib/payment-action-props";
 import { getDefaultMethod } from "../lib/payment-methods";
 import { formatPaymentTitle } from "../lib/payment-text";
-import { HeroAmount } from "./hero-amount";
 import { MethodPicker } from "./method-picker";
 
 export function CorrectMethodSheet({ payment, onClose }: PaymentActionProps): ReactElement {

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { SplitPart } from "@/core/orders/models/tab-split.model";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Chip } from "@/presentation/theme/components/chip";
 import { tw } from "@/presentation/theme/lib/tw";
-import { HeroAmount } from "./hero-amount";
 
 const COMMON_PART_COUNTS = [2, 3, 4, 5, 6];
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { refundExcessCommand } from "@/core/payments/commands/refund-excess.command";
 import { refundDetailsSchema } from "@/core/payments/models/refund.model";
 import { getUnrefundedExcess } from "@/core/payments/rules/payment-amounts";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
@@ -10,7 +11,6 @@ import { useRestaurantClient } from "@/presentation/sync/context/restaurant-cont
 import { Notice } from "@/presentation/theme/components/notice";
 import type { PaymentActionProps } from "../lib/payment-action-props";
 import { getDefaultMethod } from "../lib/payment-methods";
-import { HeroAmount } from "./hero-amount";
 import { MethodPicker } from "./method-picker";
 
 export function ExcessRefundSheet({ payment, onClose }: PaymentActionProps): ReactElement {

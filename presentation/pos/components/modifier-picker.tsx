@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ModifierGroup, ModifierSelection } from "@/core/menu/models/modifier.model";
 import { findInvalidGroups, getMinimumSelectionCount } from "@/core/menu/rules/modifiers";
+import { formatOption } from "@/presentation/menu/lib/format-options";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { MultiChoiceField } from "@/presentation/theme/components/choice-field";
 
@@ -23,8 +24,6 @@ export function ModifierPicker({ groups, value, showsErrors, onChange }: Modifie
     const range = min === max ? t("modifiers.exactly", { min }) : t("modifiers.between", { min, max });
     return t(group.required ? "modifiers.required" : "modifiers.optional", { range });
   };
-  const formatDelta = (priceDelta: number): string =>
-    priceDelta === 0 ? "" : ` ${priceDelta > 0 ? "+" : ""}${formatMoney(priceDelta)}`;
   // Past the maximum, the newest selection replaces the oldest.
   const setGroupSelections = (group: ModifierGroup, optionNames: string[]): void =>
     onChange([
@@ -40,9 +39,9 @@ export function ModifierPicker({ groups, value, showsErrors, onChange }: Modifie
           label={group.name}
           hint={describeRule(group)}
           error={invalidGroups.includes(group) ? describeRule(group) : undefined}
-          options={group.options.map(({ name, priceDelta }) => ({
-            value: name,
-            label: name + formatDelta(priceDelta),
+          options={group.options.map((option) => ({
+            value: option.name,
+            label: formatOption(option, formatMoney),
           }))}
           value={value.filter(({ groupId }) => groupId === group.id).map(({ optionName }) => optionName)}
           onChange={(optionNames) => setGroupSelections(group, optionNames)}

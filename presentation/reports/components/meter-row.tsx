@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
+import { WrappingRow } from "@/presentation/theme/components/wrapping-row";
 import { tw } from "@/presentation/theme/lib/tw";
-import { WrappingRow } from "./wrapping-row";
 
 interface MeterRowProps {
   title: string;

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
 import { countDays, type DateRange } from "@/core/ledger/rules/date-range";
 import { calculateAverageBill, listTopDishes } from "@/core/ledger/rules/report-figures";
-import { HeroAmount } from "@/presentation/payments/components/hero-amount";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Card } from "@/presentation/theme/components/card";

@@ -15,6 +15,7 @@ import { FormField, FormTextField } from "@/presentation/shared/forms/form-field
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
+import { formatTableDetails } from "@/presentation/shared/lib/format-table-details";
 import { formatTableTitle } from "@/presentation/shared/lib/tab-title";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
@@ -22,7 +23,6 @@ import { DateField, TimeField } from "@/presentation/theme/components/date-time/
 import { SelectField } from "@/presentation/theme/components/select-field";
 import { StepperRow } from "@/presentation/theme/components/stepper";
 import { tw } from "@/presentation/theme/lib/tw";
-import { formatTableDetails } from "../lib/format-table-details";
 import { BookingWarnings } from "./booking-warnings";
 
 export interface ReservationEditor {

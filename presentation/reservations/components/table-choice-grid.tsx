@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { TableChoice } from "@/core/reservations/rules/table-availability";
 import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
+import { formatTableDetails } from "@/presentation/shared/lib/format-table-details";
 import { formatClockTime } from "@/presentation/shared/lib/format-time";
 import { formatTableTitle } from "@/presentation/shared/lib/tab-title";
 import { AppText } from "@/presentation/theme/components/app-text";
@@ -10,7 +11,6 @@ import { Card } from "@/presentation/theme/components/card";
 import { Field } from "@/presentation/theme/components/field";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
 import { tw } from "@/presentation/theme/lib/tw";
-import { formatTableDetails } from "../lib/format-table-details";
 
 interface TableChoiceGridProps {
   label: string;

@@ -6,8 +6,8 @@ import { useIsTablet } from "@/presentation/theme/hooks/use-is-tablet";
 import { tw } from "@/presentation/theme/lib/tw";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 
-/** Centres content at a readable width on tablets. Also use it as a list's wrapper. */
-export const CONTENT_WIDTH_STYLE = tw`w-full max-w-200 self-center`;
+/** Centres content at a readable width on tablets. */
+const CONTENT_WIDTH_STYLE = tw`w-full max-w-200 self-center`;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** `scroll` pads and scrolls the children. `list` centres a virtualized list. `fill` leaves layout to them. */

@@ -1,13 +1,19 @@
 import { useState, type ReactElement } from "react";
-import { DiscardSheet } from "./discard-sheet";
+import { DiscardSheet, type DiscardPrompt } from "./discard-sheet";
 import { Sheet, type SheetProps } from "@/presentation/theme/components/sheet/sheet";
+
+interface GuardedSheetProps extends SheetProps {
+  hasUnsavedChanges: boolean;
+  discardPrompt?: DiscardPrompt;
+}
 
 /** A sheet with a custom footer that asks before it discards input. */
 export function GuardedSheet({
   hasUnsavedChanges,
+  discardPrompt,
   onClose,
   ...props
-}: SheetProps & { hasUnsavedChanges: boolean }): ReactElement {
+}: GuardedSheetProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -16,7 +22,9 @@ export function GuardedSheet({
         canSwipeToClose={!hasUnsavedChanges}
         onClose={hasUnsavedChanges ? () => setIsConfirming(true) : onClose}
       />
-      {isConfirming && <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <DiscardSheet prompt={discardPrompt} onDiscard={onClose} onClose={() => setIsConfirming(false)} />
+      )}
     </>
   );
 }

@@ -5,16 +5,16 @@ import type { Shift } from "@/core/ledger/models/shift.model";
 import { getShiftHistoryQuery } from "@/core/ledger/queries/shift.queries";
 import type { DateRange } from "@/core/ledger/rules/date-range";
 import { calculateVariance } from "@/core/ledger/rules/shift-cash";
-import { EmptyCard } from "@/presentation/reports/components/empty-card";
-import { WrappingRow } from "@/presentation/reports/components/wrapping-row";
 import { HistoryFooter } from "@/presentation/shared/components/history-footer";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatDateTime } from "@/presentation/shared/lib/format-time";
 import { useHistoryQuery } from "@/presentation/sync/hooks/use-history-query";
 import { AppText } from "@/presentation/theme/components/app-text";
+import { EmptyCard } from "@/presentation/theme/components/empty-card";
 import { ListGroup } from "@/presentation/theme/components/list-row";
 import { Section } from "@/presentation/theme/components/section";
 import { Touchable } from "@/presentation/theme/components/touchable";
+import { WrappingRow } from "@/presentation/theme/components/wrapping-row";
 import { tw } from "@/presentation/theme/lib/tw";
 import { VariancePill } from "./variance-pill";
 

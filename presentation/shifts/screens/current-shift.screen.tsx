@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { CashMovement, Shift } from "@/core/ledger/models/shift.model";
 import { calculateExpectedCash } from "@/core/ledger/rules/shift-cash";
-import { HeroAmount } from "@/presentation/payments/components/hero-amount";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { OnlineButton } from "@/presentation/shared/components/online-button";
 import { Screen } from "@/presentation/shared/components/screen";
 import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { tabCollection, type Tab } from "@/core/orders/models/tab.model";
 import { getTabStatus } from "@/core/orders/rules/tab-status";
 import { getTabRefundsQuery } from "@/core/payments/queries/payment.queries";
-import { HeroAmount } from "@/presentation/payments/components/hero-amount";
+import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { StatusBadge } from "@/presentation/shared/components/status-badge";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";

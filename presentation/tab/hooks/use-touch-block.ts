@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from "@/constants/theme";
 
 /** A tap can put a payment button under the finger. A brief block stops a double tap from pressing it. */
 export function useTouchBlock(isInitiallyBlocked: boolean): {

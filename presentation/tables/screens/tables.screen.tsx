@@ -7,6 +7,7 @@ import { OnlineButton } from "@/presentation/shared/components/online-button";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { Screen } from "@/presentation/shared/components/screen";
 import { StatusBadge } from "@/presentation/shared/components/status-badge";
+import { formatTableDetails } from "@/presentation/shared/lib/format-table-details";
 import { formatTableTitle } from "@/presentation/shared/lib/tab-title";
 import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { CardList } from "@/presentation/theme/components/card-list";
@@ -23,7 +24,7 @@ export function TablesScreen(): ReactElement {
     <ListGroup>
       <ListRow
         title={formatTableTitle(table.label)}
-        subtitle={[t("floor:table.seats", { count: table.seats }), table.area].filter(Boolean).join(" · ")}
+        subtitle={formatTableDetails(table)}
         trailing={table.state === "free" ? undefined : <StatusBadge status={table.state} />}
         onPress={() => setEditor({ table })}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { tw } from "../lib/tw";
 import { AppText } from "./app-text";
+import { SwitchIndicator } from "./switch-indicator";
 import { Touchable } from "./touchable";
 
 interface SwitchRowProps {
@@ -32,9 +33,7 @@ export function SwitchRow({ label, hint, value, disabled, onChange }: SwitchRowP
           </AppText>
         ) : null}
       </View>
-      <View style={[tw`w-13 rounded-full p-1`, value ? tw`items-end bg-primary` : tw`bg-subtle`]}>
-        <View style={tw`h-6 w-6 rounded-full bg-canvas`} />
-      </View>
+      <SwitchIndicator isOn={value} />
     </Touchable>
   );
 }

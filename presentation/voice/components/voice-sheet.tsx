@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import { createReviewEntries, resolveReviewLine, type ReviewEntry } from "@/core/voice/rules/review-entries";
 import { createId } from "@/helpers/adapters/create-id";
-import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
 import { useDraftPricing } from "@/presentation/pos/hooks/use-draft-pricing";
+import { GuardedSheet } from "@/presentation/shared/forms/guarded-sheet";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { Notice } from "@/presentation/theme/components/notice";
-import { Sheet } from "@/presentation/theme/components/sheet/sheet";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useListening } from "../hooks/use-listening";
 import { ListeningView } from "./listening-view";
@@ -28,7 +27,6 @@ export function VoiceSheet({ onDenied, onClose }: VoiceSheetProps): ReactElement
   const items = useDocuments(menuItemsQuery);
   const { itemsById } = useDraftPricing();
   const [entries, setEntries] = useState<ReviewEntry[]>([]);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { isListening, transcript, failure, startListening, stopListening } = useListening(
     items,
     (finalTranscript, finalFailure) => {
@@ -76,25 +74,18 @@ export function VoiceSheet({ onDenied, onClose }: VoiceSheetProps): ReactElement
     <ReviewFooter lines={lines} onListen={startListening} onAdded={onClose} />
   );
   return (
-    <>
-      <Sheet
-        title={t(isListening ? "listening.title" : "review.title")}
-        footer={footer}
-        canSwipeToClose={lines.length === 0}
-        onClose={lines.length === 0 ? onClose : () => setIsConfirmingDiscard(true)}
-      >
-        {isListening ? <ListeningView transcript={transcript} /> : review}
-      </Sheet>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          isDestructive
-          title={t("discard.title")}
-          message={t("discard.message")}
-          confirmLabel={t("discard.confirm")}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </>
+    <GuardedSheet
+      title={t(isListening ? "listening.title" : "review.title")}
+      footer={footer}
+      hasUnsavedChanges={lines.length > 0}
+      discardPrompt={{
+        title: t("discard.title"),
+        message: t("discard.message"),
+        confirmLabel: t("discard.confirm"),
+      }}
+      onClose={onClose}
+    >
+      {isListening ? <ListeningView transcript={transcript} /> : review}
+    </GuardedSheet>
   );
 }

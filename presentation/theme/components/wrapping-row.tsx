@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { tw } from "@/presentation/theme/lib/tw";
+import { tw } from "../lib/tw";
 
 interface WrappingRowProps {
   trailing: ReactNode;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { AppText } from "@/presentation/theme/components/app-text";
-import { Card } from "@/presentation/theme/components/card";
-import type { IconName } from "@/presentation/theme/components/icon";
-import { IconTile } from "@/presentation/theme/components/icon-tile";
-import { tw } from "@/presentation/theme/lib/tw";
+import { tw } from "../lib/tw";
+import { AppText } from "./app-text";
+import { Card } from "./card";
+import type { IconName } from "./icon";
+import { IconTile } from "./icon-tile";
 
 /** The empty state of one section, where a full-screen `EmptyState` would be too large. */
 export function EmptyCard({ icon, message }: { icon: IconName; message: string }): ReactElement {

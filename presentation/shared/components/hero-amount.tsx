@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { tw } from "@/presentation/theme/lib/tw";
+import { useFormatMoney } from "../hooks/use-restaurant";
 
 /** The longest text that fits a 360-point screen at the hero size. */
 const MAX_HERO_LENGTH = 11;
