@@ -6,7 +6,7 @@ import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
 import { saveRegistration } from "../lib/device-registration";
 
-/** Keeps `pushService` and the server's registration in step with this device's sound. It retries on reconnect. */
+/** Writes this device's sound to `pushService` and to the server's registration. It retries on reconnect. */
 export function useDeviceRegistration(pushService: PushService): void {
   const syncClient = useSyncClient();
   const isOnline = useIsOnline();

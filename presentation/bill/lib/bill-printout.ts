@@ -111,7 +111,7 @@ function buildNoteRows({ kind }: Bill, notes: (string | false)[]): PrintoutRow[]
   }));
 }
 
-/** A bill with no invoice number is titled provisional, so it cannot pass for a tax invoice. */
+/** A bill with no invoice number is titled provisional, to distinguish it from a tax invoice. */
 export function buildBillPrintout(bill: Bill, settlement: Settlement): Printout {
   const { invoiceNumber, kind, currency } = bill;
   const sections: Printout = [

@@ -14,7 +14,13 @@ import { Notice } from "@/presentation/theme/components/notice";
 import { HeaderButton } from "./header-button";
 import { ImportPlanList } from "./import-plan-list";
 
-function ImportRefusal({ message, onStartOver }: { message: string; onStartOver: () => void }): ReactElement {
+function ImportErrorStep({
+  message,
+  onStartOver,
+}: {
+  message: string;
+  onStartOver: () => void;
+}): ReactElement {
   const { t } = useTranslation("menu");
   return (
     <Screen
@@ -51,9 +57,9 @@ export function ImportPreviewStep({
   const fileProblem = csv.problems.find(({ row }) => row === null);
   if (fileProblem) {
     const message = t(`import.problems.${fileProblem.cause}`, { value: fileProblem.value });
-    return <ImportRefusal message={message} onStartOver={onStartOver} />;
+    return <ImportErrorStep message={message} onStartOver={onStartOver} />;
   }
-  if (!plan) return <ImportRefusal message={getErrorMessage(planError)} onStartOver={onStartOver} />;
+  if (!plan) return <ImportErrorStep message={getErrorMessage(planError)} onStartOver={onStartOver} />;
 
   const dishCount = plan.added.length + plan.changed.length;
   const footer = (

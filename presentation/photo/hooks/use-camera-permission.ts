@@ -11,12 +11,17 @@ interface CameraPermission {
 
 /** Checks again when the app becomes active, because the user may have changed it in the system settings. */
 export function useCameraPermission({ requestsOnMount = false } = {}): CameraPermission {
-  const [permission, request, refresh] = useCameraPermissions({ request: requestsOnMount });
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions({
+    request: requestsOnMount,
+  });
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") void refresh();
+      if (state === "active") void refreshPermission();
     });
     return () => subscription.remove();
-  }, [refresh]);
-  return { status: permission?.status ?? null, requestPermission: async () => (await request()).granted };
+  }, [refreshPermission]);
+  return {
+    status: permission?.status ?? null,
+    requestPermission: async () => (await requestPermission()).granted,
+  };
 }

@@ -5,7 +5,7 @@ import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { Skeleton, type SkeletonProps } from "@/presentation/theme/components/skeleton";
 
-/** Stands in for the content of a query that is not ready. The listener retries by itself. */
+/** The placeholder for a query whose `status` is not `ready`. The listener retries by itself. */
 export function QueryFallback({
   status,
   ...skeleton

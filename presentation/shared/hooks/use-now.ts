@@ -8,7 +8,7 @@ let tickTimer: ReturnType<typeof setInterval> | undefined;
 /** One timer serves all subscribers, so their updates render together. */
 function subscribeToTicks(listener: () => void): () => void {
   if (tickListeners.size === 0)
-    tickTimer = setInterval(() => tickListeners.forEach((notify) => notify()), SECOND_MS);
+    tickTimer = setInterval(() => tickListeners.forEach((tickListener) => tickListener()), SECOND_MS);
   tickListeners.add(listener);
   return () => {
     tickListeners.delete(listener);
