@@ -11,6 +11,7 @@ import { usePosStore } from "@/presentation/pos/store/pos.store";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";
 import { useAsyncAction } from "@/presentation/shared/hooks/use-async-action";
 import { useNow } from "@/presentation/shared/hooks/use-now";
+import { useSubmitOnce } from "@/presentation/shared/hooks/use-submit-once";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
@@ -60,23 +61,20 @@ export function SeatSheet({
   const { t } = useTranslation("reservations");
   const client = useRestaurantClient();
   const posStore = usePosStore();
-  const {
-    runAction: seatParty,
-    isPending,
-    error,
-  } = useAsyncAction(async (tableId: string) => {
+  const seatParty = useSubmitOnce(async (tableId: string) => {
     await client.executeCommand(seatReservationCommand, { id: reservation.id, tableId, tabId: createId() });
     onClose();
     posStore.setState({ target: { kind: "table", id: tableId } });
     router.navigate("/pos");
   });
+  const { runAction, isPending, error } = useAsyncAction(seatParty);
   return (
     <Sheet title={t("seat.title", { name: reservation.name })} onClose={onClose}>
       <ErrorNotice error={error} />
       {isPending ? (
         <Skeleton rowCount={3} columnCount={2} />
       ) : (
-        <FreeTables reservation={reservation} onSelect={seatParty} />
+        <FreeTables reservation={reservation} onSelect={runAction} />
       )}
     </Sheet>
   );
