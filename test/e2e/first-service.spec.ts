@@ -86,6 +86,13 @@ test("a wrong code shows an inline error, and the right one then signs in", asyn
   await expect(page).toHaveURL("/floor");
 });
 
+test("the dismiss key returns from the code step to the address", async ({ openDevice }) => {
+  const page = await openDevice(null);
+  await requestCode(page, `${createTestId()}@example.com`);
+  await page.keyboard.press("Escape");
+  await expect(page.getByLabel("E-mail address")).toHaveValue(/@example\.com$/);
+});
+
 test("an unreachable server shows an inline error with a retry", async ({ openDevice }) => {
   const page = await openDevice(null);
   await disconnectFromServer(page);
