@@ -46,7 +46,7 @@ export interface Command<Payload = unknown, Result = unknown, Input = Payload> {
    */
   moneyKind?: "payment" | "drawer";
   /** The command also runs for staff who have lost payment access, so `execute` must check `isActorAllowed`. */
-  recordsMoney?: boolean;
+  runsAfterAccessLoss?: boolean;
   /** Reads known from the payload, loaded in the server's first round trip. Other reads load on demand. */
   getPrefetchQueries?(payload: Payload, restaurantId: string): Query[];
   /** Runs on the device before each transmission. `view` includes the effects of later queued commands. */

@@ -36,7 +36,8 @@ function getInitialQueries(userId: string, envelope: CommandEnvelope): Query[] {
 function authorizeCommand(type: string, staff: Staff): Command {
   const command = findCommand(type);
   if (!command) throw new RejectionError("common.unknownCommand");
-  if (!(command.recordsMoney && staff.hasLostPaymentAccess)) assertPermission(staff, command.permission);
+  if (!(command.runsAfterAccessLoss && staff.hasLostPaymentAccess))
+    assertPermission(staff, command.permission);
   return command;
 }
 

@@ -30,7 +30,7 @@ export const takePaymentCommand = defineCommand({
   permission: "payments.take",
   canQueueOffline: true,
   moneyKind: "payment",
-  recordsMoney: true,
+  runsAfterAccessLoss: true,
   getPrefetchQueries: ({ paymentId, tabId }) => [
     createDocumentQuery(paymentCollection, paymentId),
     createDocumentQuery(tabCollection, tabId),

@@ -9,7 +9,7 @@ import { dismissDeliveryOrderCommand } from "@/core/delivery/commands/dismiss-de
 import type { DeliveryOrder } from "@/core/delivery/models/delivery-order.model";
 import { calculateOrderTotal, type PlatformItem } from "@/core/delivery/models/platform-order.model";
 import { formatOrderLabel } from "@/core/delivery/rules/order-label";
-import { useWaitingTime } from "@/presentation/guests/hooks/use-waiting-time";
+import { useElapsedTime } from "@/presentation/shared/hooks/use-elapsed-time";
 import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatDateTime } from "@/presentation/shared/lib/format-time";
@@ -50,7 +50,7 @@ export function WaitingOrderCard({ order }: { order: DeliveryOrder }): ReactElem
   const { t } = useTranslation(["delivery", "common"]);
   const client = useRestaurantClient();
   const formatMoney = useFormatMoney();
-  const duration = useWaitingTime(order.receivedAt);
+  const duration = useElapsedTime(order.receivedAt);
   const isOffline = !useIsOnline();
   const [isDeclining, setIsDeclining] = useState(false);
   const { id, details } = order;

@@ -7,9 +7,8 @@ import { GuestCallBadge } from "@/presentation/guests/components/guest-call-badg
 import { selectDraft, usePosState } from "@/presentation/pos/store/pos.store";
 import { NextBookingBadge } from "@/presentation/reservations/components/next-booking-badge";
 import { STATUS_APPEARANCE } from "@/presentation/shared/components/status-badge";
-import { useClockValue } from "@/presentation/shared/hooks/use-now";
+import { useElapsedTime } from "@/presentation/shared/hooks/use-elapsed-time";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
-import { formatDuration } from "@/presentation/shared/lib/format-time";
 import { PendingBadge } from "@/presentation/sync/components/pending-badge";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Icon } from "@/presentation/theme/components/icon";
@@ -29,7 +28,7 @@ interface TableCardProps {
 function TabSummary({ tab }: { tab: Tab }): ReactElement {
   const { t } = useTranslation("floor");
   const formatMoney = useFormatMoney();
-  const seatedDuration = useClockValue((now) => formatDuration(now - tab.openedAt));
+  const seatedDuration = useElapsedTime(tab.openedAt);
   return (
     <View>
       <AppText variant="heading" weight="bold" numberOfLines={1} adjustsFontSizeToFit>

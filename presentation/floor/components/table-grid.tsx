@@ -3,6 +3,7 @@ import { groupBy, sumBy } from "es-toolkit";
 import { useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
+import { isLineReady } from "@/core/orders/rules/line-progress";
 import type { Table } from "@/core/tables/models/table.model";
 import { canServeTable } from "@/core/tables/rules/table-access";
 import { DeliveryRequests } from "@/presentation/delivery/components/delivery-requests";
@@ -44,7 +45,7 @@ export function TableGrid({ tables, area, onPress }: TableGridProps): ReactEleme
   // The rows beyond the viewport mount after the first frame.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const tabsById = new Map(tabs.map((tab) => [tab.id, tab]));
-  const readyLines = lines.filter(({ status, voided }) => status === "ready" && !voided);
+  const readyLines = lines.filter(isLineReady);
   const readyLinesByTabId = groupBy(readyLines, ({ tabId }) => tabId);
 
   const renderItem: ListRenderItem<Table> = ({ item: table }) => {

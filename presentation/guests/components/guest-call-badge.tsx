@@ -5,7 +5,7 @@ import { openGuestCallsQuery } from "@/core/guests/queries/guest.queries";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import type { IconName } from "@/presentation/theme/components/icon";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
-import { useWaitingTime } from "../hooks/use-waiting-time";
+import { useElapsedTime } from "@/presentation/shared/hooks/use-elapsed-time";
 
 export const CALL_ICONS: Record<CallKind, IconName> = {
   waiter: "hand-left-outline",
@@ -14,7 +14,7 @@ export const CALL_ICONS: Record<CallKind, IconName> = {
 
 function CallPill({ call }: { call: GuestCall }): ReactElement {
   const { t } = useTranslation("guests");
-  const waitingTime = useWaitingTime(call.createdAt);
+  const waitingTime = useElapsedTime(call.createdAt);
   return (
     <StatusPill
       tone="danger"

@@ -9,13 +9,13 @@ import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { Icon } from "@/presentation/theme/components/icon";
 import { tw } from "@/presentation/theme/lib/tw";
-import { useWaitingTime } from "../hooks/use-waiting-time";
+import { useElapsedTime } from "@/presentation/shared/hooks/use-elapsed-time";
 import { CALL_ICONS } from "./guest-call-badge";
 
 export function GuestCallRow({ call }: { call: GuestCall }): ReactElement {
   const { t } = useTranslation("guests");
   const acknowledgeCall = useEnqueueCommand(acknowledgeCallCommand);
-  const waitingTime = useWaitingTime(call.createdAt);
+  const waitingTime = useElapsedTime(call.createdAt);
   return (
     <View
       testID="guest-call"

@@ -18,12 +18,12 @@ import { Card } from "@/presentation/theme/components/card";
 import { IconTile } from "@/presentation/theme/components/icon-tile";
 import { Notice } from "@/presentation/theme/components/notice";
 import { tw } from "@/presentation/theme/lib/tw";
-import { useWaitingTime } from "../hooks/use-waiting-time";
+import { useElapsedTime } from "@/presentation/shared/hooks/use-elapsed-time";
 
 function OrderHeader({ order }: { order: GuestOrder }): ReactElement {
   const { t } = useTranslation("guests");
   const formatMoney = useFormatMoney();
-  const waitingTime = useWaitingTime(order.createdAt);
+  const waitingTime = useElapsedTime(order.createdAt);
   return (
     <View style={tw`flex-row items-center gap-3`}>
       <IconTile icon="qr-code-outline" tone="warning" />

@@ -1,8 +1,8 @@
+import { isEqual } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
-import type { Ticket } from "@/core/kitchen/models/ticket.model";
-import { sumWaitingDishes, type DishTotal } from "@/core/kitchen/rules/display-tickets";
+import type { DishTotal } from "@/core/kitchen/rules/display-tickets";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { tw } from "@/presentation/theme/lib/tw";
 
@@ -19,14 +19,15 @@ const DishTotalLabel = memo(function DishTotalLabel({ name, qty }: DishTotal): R
   );
 });
 
-/** It keeps its height when empty, so that the cards beneath it do not move. */
-export const AllDayStrip = memo(function AllDayStrip({
-  tickets,
-}: {
-  tickets: readonly Ticket[];
-}): ReactElement {
+interface AllDayStripProps {
+  totals: DishTotal[];
+  isHidden: boolean;
+}
+
+/** It keeps its height when empty or hidden, so that the cards beneath it do not move. */
+export const AllDayStrip = memo(function AllDayStrip({ totals, isHidden }: AllDayStripProps): ReactElement {
   const { t } = useTranslation("kitchen");
-  const totals = sumWaitingDishes(tickets);
+  if (isHidden) return <View style={tw`min-h-12`} />;
   return (
     <View testID="all-day-strip" style={tw`min-h-12 flex-row items-center gap-3 pl-5`}>
       <AppText variant="secondary" weight="bold" color="muted">
@@ -50,4 +51,4 @@ export const AllDayStrip = memo(function AllDayStrip({
       )}
     </View>
   );
-});
+}, isEqual);

@@ -1,15 +1,13 @@
 import { isEqual } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Ticket } from "@/core/kitchen/models/ticket.model";
-import { isTicketCooking } from "@/core/kitchen/rules/display-tickets";
 import { includesStation } from "@/core/kitchen/rules/stations";
 import { Chip, ChipBar } from "@/presentation/theme/components/chip";
 import type { StationSelection } from "../hooks/use-station-selection";
 
 interface StationPickerProps extends StationSelection {
-  /** The tickets of every station. */
-  tickets: readonly Ticket[];
+  /** The station of each ticket that is pending or preparing. */
+  ticketStations: string[];
 }
 
 export const StationPicker = memo(function StationPicker({
@@ -17,15 +15,14 @@ export const StationPicker = memo(function StationPicker({
   assignedStations,
   selectedStations,
   selectStations,
-  tickets,
+  ticketStations,
 }: StationPickerProps): ReactElement {
   const { t } = useTranslation("kitchen");
-  const cookingTickets = tickets.filter(isTicketCooking);
   const renderChip = (label: string, stations: string[]): ReactElement => (
     <Chip
       key={JSON.stringify(stations)}
       label={label}
-      count={cookingTickets.filter(({ station }) => includesStation(stations, station)).length}
+      count={ticketStations.filter((station) => includesStation(stations, station)).length}
       isSelected={isEqual(stations, selectedStations)}
       onPress={() => selectStations(stations)}
     />
@@ -40,4 +37,4 @@ export const StationPicker = memo(function StationPicker({
         .map((station) => renderChip(station, [station]))}
     </ChipBar>
   );
-});
+}, isEqual);

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type GestureResponderEvent } from "react-native";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
+import { formatLineModifiers } from "@/presentation/orders/lib/line-text";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Icon } from "@/presentation/theme/components/icon";
 import { Touchable } from "@/presentation/theme/components/touchable";
@@ -45,7 +46,7 @@ export function TicketLine({ line, onToggle }: TicketLineProps): ReactElement {
             color={inactiveColor ?? "info"}
             style={[tw`max-w-full`, strikeStyle]}
           >
-            {line.modifiers.map(({ name }) => name).join(" · ")}
+            {formatLineModifiers(line)}
           </AppText>
         )}
         {line.note !== "" && (

@@ -1,6 +1,4 @@
-import { identity } from "es-toolkit";
 import { useCallback, useMemo } from "react";
-import { useShallow } from "zustand/react/shallow";
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
 import { createStationChoice, listStations, resolveSelectedStations } from "@/core/kitchen/rules/stations";
 import { staffQuery } from "@/core/staff/queries/staff.queries";
@@ -17,12 +15,6 @@ export interface StationSelection {
   selectStations: (stations: string[]) => void;
 }
 
-/** Returns the previous array while `stations` has the same names. */
-function useStableStations(stations: string[]): string[] {
-  return useShallow<string[], string[]>(identity)(stations);
-}
-
-/** Each field keeps its identity until its value changes. */
 export function useStationSelection(tickets: readonly Ticket[]): StationSelection {
   const restaurant = useRestaurant();
   const actor = useActor();
@@ -37,11 +29,11 @@ export function useStationSelection(tickets: readonly Ticket[]): StationSelectio
     (stations: string[]) => saveSetting("stationChoice", createStationChoice(assignment, stations)),
     [assignment, saveSetting],
   );
-  const availableStations = useStableStations(listStations(restaurant.stations, tickets));
+  const availableStations = listStations(restaurant.stations, tickets);
   return {
     availableStations,
-    assignedStations: useStableStations(resolveSelectedStations(null, assignment, availableStations)),
-    selectedStations: useStableStations(resolveSelectedStations(choice, assignment, availableStations)),
+    assignedStations: resolveSelectedStations(null, assignment, availableStations),
+    selectedStations: resolveSelectedStations(choice, assignment, availableStations),
     selectStations,
   };
 }

@@ -1,15 +1,16 @@
-import { compact } from "es-toolkit";
-import { useDeferredValue, useMemo, type ReactElement } from "react";
+import { compact, identity } from "es-toolkit";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
-import { isTicketCooking, listDisplayTickets } from "@/core/kitchen/rules/display-tickets";
+import { isTicketCooking, sumWaitingDishes } from "@/core/kitchen/rules/display-tickets";
 import { includesStation } from "@/core/kitchen/rules/stations";
 import { liveLinesQuery } from "@/core/orders/queries/order.queries";
 import { BlockedSoundNotice } from "@/presentation/alerts/components/blocked-sound-notice";
 import { useDeviceSettings } from "@/presentation/settings/store/device-settings.store";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { Screen } from "@/presentation/shared/components/screen";
-import { useDocuments, useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
+import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { AllDayStrip } from "../components/all-day-strip";
 import { ConnectionAlert } from "../components/connection-alert";
@@ -18,6 +19,7 @@ import { TicketGrid } from "../components/ticket-grid";
 import { useDisconnectedSince } from "../hooks/use-disconnected-since";
 import { useStationSelection } from "../hooks/use-station-selection";
 import { useTicketArrivals } from "../hooks/use-ticket-arrivals";
+import { useTickets } from "../hooks/use-tickets";
 import { useWakeLock } from "../hooks/use-wake-lock";
 
 /** It says that there are no tickets only when the server has confirmed that. */
@@ -44,20 +46,13 @@ function useTicketSummary(tickets: readonly Ticket[]): string {
   return compact([counts, isSilent && t("alerts.soundOff")]).join(" · ");
 }
 
-export function KitchenScreen(): ReactElement {
+function KitchenDisplay(): ReactElement {
   const { t } = useTranslation();
-  const lines = useDocuments(liveLinesQuery);
-  const allTickets = useMemo(() => listDisplayTickets(lines), [lines]);
+  const allTickets = useTickets(identity);
   const selection = useStationSelection(allTickets);
   const { selectedStations } = selection;
-  const tickets = useMemo(
-    () => allTickets.filter(({ station }) => includesStation(selectedStations, station)),
-    [allTickets, selectedStations],
-  );
-  // The cards answer a tap, so they render before the counts above them.
-  const countedTickets = useDeferredValue(tickets);
-  const allCountedTickets = useDeferredValue(allTickets);
-  const summary = useTicketSummary(countedTickets);
+  const tickets = allTickets.filter(({ station }) => includesStation(selectedStations, station));
+  const summary = useTicketSummary(tickets);
   const disconnectedSince = useDisconnectedSince();
   useTicketArrivals(selectedStations);
   useWakeLock();
@@ -66,14 +61,28 @@ export function KitchenScreen(): ReactElement {
     <Screen isTab layout="fill" title={t("navigation.kitchen")} subtitle={summary}>
       {disconnectedSince !== null && <ConnectionAlert disconnectedSince={disconnectedSince} />}
       <BlockedSoundNotice />
-      <StationPicker {...selection} tickets={allCountedTickets} />
-      {tickets.length > 0 && <AllDayStrip tickets={countedTickets} />}
-      {/* The key resets the scroll position, so that another station opens at its oldest ticket. */}
-      <TicketGrid
-        key={selectedStations.join()}
-        tickets={tickets}
-        emptyState={<EmptyKitchen isDisconnected={disconnectedSince !== null} />}
+      <StationPicker
+        {...selection}
+        ticketStations={allTickets.filter(isTicketCooking).map(({ station }) => station)}
       />
+      <AllDayStrip totals={sumWaitingDishes(tickets)} isHidden={tickets.length === 0} />
+      <DefersLiveUpdatesContext value={false}>
+        {/* The key resets the scroll position, so that another station opens at its oldest ticket. */}
+        <TicketGrid
+          key={selectedStations.join()}
+          stations={selectedStations}
+          emptyState={<EmptyKitchen isDisconnected={disconnectedSince !== null} />}
+        />
+      </DefersLiveUpdatesContext>
     </Screen>
+  );
+}
+
+/** The cards render before the counts above them. */
+export function KitchenScreen(): ReactElement {
+  return (
+    <DefersLiveUpdatesContext value>
+      <KitchenDisplay />
+    </DefersLiveUpdatesContext>
   );
 }

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { View } from "react-native";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import { stockItemsQuery } from "@/core/menu/queries/stock.queries";
 import { countRemainingPortions, isLowStock } from "@/core/menu/rules/stock";
@@ -8,12 +9,13 @@ import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { useColumnCount } from "@/presentation/theme/hooks/use-column-count";
 import { tw } from "@/presentation/theme/lib/tw";
 import { DEFAULT_LINE_OPTIONS, useAddToDraft } from "../hooks/use-add-to-draft";
+import { useDeferredTail } from "../hooks/use-deferred-tail";
 import { useActiveRules } from "../hooks/use-draft-pricing";
 import { DishCard } from "./dish-card";
 import { DishSheet } from "./dish-sheet";
 
 const MIN_CARD_WIDTH = 164;
-/** Every keystroke of a search renders all mounted cards, so few are kept beyond the viewport. */
+const MIN_ROW_HEIGHT = 132;
 const DRAW_DISTANCE = 100;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -28,6 +30,9 @@ interface DishGridProps {
 export function DishGrid({ items, filterKey, reservedWidth, emptyState }: DishGridProps): ReactElement {
   const listRef = useRef<FlashListRef<MenuItem>>(null);
   const columnCount = useColumnCount(MIN_CARD_WIDTH, reservedWidth);
+  const [visibleRowCount, setVisibleRowCount] = useState(Infinity);
+  // A keystroke replaces every mounted card, so those below the viewport render after the frame.
+  const shownItems = useDeferredTail(items, visibleRowCount * columnCount);
   const activeRules = useActiveRules();
   const stockItems = useDocuments(stockItemsQuery);
   const lowStockById = useMemo(
@@ -65,10 +70,15 @@ export function DishGrid({ items, filterKey, reservedWidth, emptyState }: DishGr
   );
 
   return (
-    <>
+    <View
+      style={tw`flex-1`}
+      onLayout={({ nativeEvent }) =>
+        setVisibleRowCount(Math.ceil(nativeEvent.layout.height / MIN_ROW_HEIGHT))
+      }
+    >
       <FlashList
         ref={listRef}
-        data={items}
+        data={shownItems}
         renderItem={renderItem}
         drawDistance={DRAW_DISTANCE}
         numColumns={columnCount}
@@ -85,6 +95,6 @@ export function DishGrid({ items, filterKey, reservedWidth, emptyState }: DishGr
           onClose={() => setOpenItem(null)}
         />
       )}
-    </>
+    </View>
   );
 }

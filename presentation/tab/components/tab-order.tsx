@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Tab } from "@/core/orders/models/tab.model";
 import { TabLines } from "@/presentation/orders/components/tab-lines";
 import { ReturnedLineNotices } from "@/presentation/pos/components/returned-line-notices";
-import { usePosStore } from "@/presentation/pos/store/pos.store";
+import { getTabTarget, usePosStore } from "@/presentation/pos/store/pos.store";
 import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
 import { Chip } from "@/presentation/theme/components/chip";
 import { Section } from "@/presentation/theme/components/section";
@@ -16,9 +16,7 @@ export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElem
   const posStore = usePosStore();
   const canEdit = useCanEditTab(tab);
   const openPos = (): void => {
-    posStore.setState({
-      target: tab.tableId ? { kind: "table", id: tab.tableId } : { kind: "tab", id: tab.id },
-    });
+    posStore.setState({ target: getTabTarget(tab) });
     router.dismissTo("/pos");
   };
   const canAddDishes = canEdit && tab.state === "open" && tab.type !== "delivery";

@@ -8,7 +8,7 @@ import { ModifierPicker } from "@/presentation/pos/components/modifier-picker";
 import { StockLimitPill } from "@/presentation/pos/components/stock-limit-pill";
 import { useDraftPricing } from "@/presentation/pos/hooks/use-draft-pricing";
 import { usePortionLimit } from "@/presentation/pos/hooks/use-portion-limit";
-import { useNow } from "@/presentation/shared/hooks/use-now";
+import { useClockValue } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Stepper } from "@/presentation/theme/components/stepper";
@@ -26,7 +26,7 @@ export function ReviewLineFields({ line: { item, ...line }, onChange }: ReviewLi
   const formatMoney = useFormatMoney();
   const [spokenLine] = useState(line);
   const pricing = useDraftPricing();
-  const unitPrice = getDraftUnitPrice({ ...line, addedAt: useNow() }, pricing);
+  const unitPrice = useClockValue((now) => getDraftUnitPrice({ ...line, addedAt: now }, pricing));
   const portionLimit = usePortionLimit(item, undefined, pricing.itemsById);
   const groups = item.modifierGroups.filter(
     ({ id, required }) => required || spokenLine.selections.some(({ groupId }) => groupId === id),
