@@ -40,6 +40,8 @@ export interface Command<Payload = unknown, Result = unknown, Input = Payload> {
   schema: z.ZodType<Payload, Input>;
   permission: Permission;
   canQueueOffline: boolean;
+  /** The device transmits it before rendering its result, instead of just after. */
+  isUrgent?: boolean;
   /**
    * Set if money has changed hands by the time the command is queued. The device cannot close the shift while
    * the command is unsent or rejected. A rejected `payment` cannot be dismissed; `drawer` needs a confirmation.

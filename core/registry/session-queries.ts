@@ -18,34 +18,31 @@ import { getRestaurantQuery } from "@/core/restaurant/queries/restaurant.queries
 import { staffQuery } from "@/core/staff/queries/staff.queries";
 import { tablesQuery } from "@/core/tables/queries/table.queries";
 
-const SERVICE_QUERIES: Query[] = [tablesQuery, openTabsQuery, liveLinesQuery];
-
-const BACKGROUND_QUERIES: Query[] = [
-  billSettingsQuery,
-  categoriesQuery,
-  currentShiftQuery,
-  hoursQuery,
-  menuItemsQuery,
-  openGuestCallsQuery,
-  pendingGuestOrdersQuery,
-  priceRulesQuery,
-  recentlyEndedTabsQuery,
-  returnedLinesQuery,
-  staffQuery,
-  stockItemsQuery,
-  waitingDeliveryOrdersQuery,
-];
-
 function filterReadable(queries: Query[], role: Role): Query[] {
   return queries.filter(({ collection }) => canReadCollection(role, collection));
 }
 
 /** The session queries that the first screen waits for. */
 export function getStartupQueries(restaurantId: string, role: Role): Query[] {
-  return filterReadable([getRestaurantQuery(restaurantId), ...SERVICE_QUERIES], role);
+  return filterReadable([getRestaurantQuery(restaurantId), tablesQuery, openTabsQuery, liveLinesQuery], role);
 }
 
 /** The queries that a device keeps open and saved for the whole session. */
 export function getSessionQueries(restaurantId: string, role: Role): Query[] {
-  return [...getStartupQueries(restaurantId, role), ...filterReadable(BACKGROUND_QUERIES, role)];
+  const backgroundQueries = [
+    billSettingsQuery,
+    categoriesQuery,
+    currentShiftQuery,
+    hoursQuery,
+    menuItemsQuery,
+    openGuestCallsQuery,
+    pendingGuestOrdersQuery,
+    priceRulesQuery,
+    recentlyEndedTabsQuery,
+    returnedLinesQuery,
+    staffQuery,
+    stockItemsQuery,
+    waitingDeliveryOrdersQuery,
+  ];
+  return [...getStartupQueries(restaurantId, role), ...filterReadable(backgroundQueries, role)];
 }

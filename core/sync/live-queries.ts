@@ -81,7 +81,7 @@ export class LiveQueries implements DocumentSource {
     this.sessionSubscriptions = new SessionSubscriptions(this.subscriptions);
   }
 
-  startListening(startupQueries: Query[], sessionQueries: Query[]): Unsubscribe {
+  startListening(startupQueries: Query[], getSessionQueries: () => Query[]): Unsubscribe {
     const unsubscribers = [
       this.queryClient.getQueryCache().subscribe((event) => this.handleCacheEvent(event)),
       this.dependencies.backend.subscribeToSnapshotsInSync(() => this.handleSnapshotsInSync()),
@@ -91,7 +91,7 @@ export class LiveQueries implements DocumentSource {
         this.markEntriesChanged(previous.entries.filter((entry) => !current.has(entry)));
         this.publishChanges();
       }),
-      this.sessionSubscriptions.openQueries(startupQueries, [this.cursorQuery, ...sessionQueries]),
+      this.sessionSubscriptions.openQueries(startupQueries, () => [this.cursorQuery, ...getSessionQueries()]),
     ];
     return () => {
       for (const unsubscribe of unsubscribers) unsubscribe();
@@ -173,7 +173,7 @@ export class LiveQueries implements DocumentSource {
   private handleSnapshotsInSync(): void {
     if (this.changedCollectionNames.size === 0) return;
     const cursor = this.subscriptions.getDocuments(this.cursorQuery)[0]?.data as SenderCursor | undefined;
-    const isCurrent = !this.sessionSubscriptions.hasUnopenedQueries() && !this.subscriptions.hasStaleResult();
+    const isCurrent = this.sessionSubscriptions.areAllQueriesOpen() && !this.subscriptions.hasStaleResult();
     if (cursor && cursor.sequence > this.confirmedSequence && isCurrent) {
       this.markEntriesChanged(this.getOverlaidEntries());
       this.confirmedSequence = cursor.sequence;

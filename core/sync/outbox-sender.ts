@@ -5,6 +5,8 @@ import type { Connection } from "./connection";
 import type { Outbox, OutboxEntry } from "./outbox";
 
 const RETRY_DELAY_MS = 500;
+/** Lets the screen show a new entry before the request and its snapshots use the thread. */
+const FLUSH_DELAY_MS = 60;
 
 function isUnanswered(entry: OutboxEntry): boolean {
   return entry.outcome === null;
@@ -27,7 +29,9 @@ export class OutboxSender {
 
   startSending(): Unsubscribe {
     this.isStarted = true;
-    const unsubscribeFromOutbox = this.outbox.store.subscribe(() => this.flushOutbox());
+    const unsubscribeFromOutbox = this.outbox.store.subscribe(() =>
+      setTimeout(() => this.flushOutbox(), FLUSH_DELAY_MS),
+    );
     const unsubscribeFromConnection = this.connection.store.subscribe(() => {
       // A request from before the connection changed may hang until its timeout, so it is abandoned.
       this.activeAttempt = null;
@@ -41,7 +45,7 @@ export class OutboxSender {
     };
   }
 
-  private flushOutbox(): void {
+  flushOutbox(): void {
     if (!this.isStarted || this.activeAttempt || !this.connection.isOnline()) return;
     if (!this.outbox.getEntries().some(isUnanswered)) return;
 

@@ -23,6 +23,7 @@ interface RestaurantClientDependencies {
   userId: string;
   deviceId: string;
   membership: Membership;
+  flushOutbox(): void;
   onListenerError(): void;
 }
 
@@ -56,7 +57,7 @@ export class RestaurantClient {
     const { connection, environment } = this.dependencies;
     const stopListening = this.liveQueries.startListening(
       getStartupQueries(this.restaurantId, this.actor.role),
-      getSessionQueries(this.restaurantId, this.actor.role),
+      () => getSessionQueries(this.restaurantId, this.actor.role),
     );
     const stopWatchdog = startListenerWatchdog(
       environment.backend,
@@ -78,12 +79,14 @@ export class RestaurantClient {
   ): Promise<OutboxEntry> {
     const { clock, connection, environment } = this.dependencies;
     if (!command.canQueueOffline && !connection.isOnline()) throw new RejectionError("common.offline");
-    return this.appendCommand(
+    const entry = await this.appendCommand(
       command,
       parseInput(command.schema, input),
       environment.createId(),
       clock.getTime(),
     );
+    if (command.isUrgent) this.dependencies.flushOutbox();
+    return entry;
   }
 
   /** Like `enqueueCommand`, but waits for the server and throws its rejection, for a form to show. */
@@ -92,6 +95,7 @@ export class RestaurantClient {
     input: NoInfer<Input>,
   ): Promise<CommandResult<Result>> {
     const { sequence } = await this.enqueueCommand(command, input);
+    this.dependencies.flushOutbox();
     const outcome = await this.waitForOutcome(sequence);
     if (!outcome) return { status: "queued" };
     if (outcome.status === "applied") return { status: "applied", result: outcome.result as Result };

@@ -1,4 +1,4 @@
-import { remove } from "es-toolkit";
+import { once } from "es-toolkit";
 import type { Collection } from "@/core/common/collection";
 import { getQueryKey, type Query } from "@/core/common/query";
 import type { Unsubscribe } from "./backend";
@@ -8,41 +8,40 @@ const STARTUP_CHECK_INTERVAL_MS = 1500;
 
 /** Opens the session's queries in stages, so that the first screen waits for no data that it does not show. */
 export class SessionSubscriptions {
-  private queryKeys = new Set<string>();
-  private unopenedQueries: Query[] = [];
+  private getSessionQueries: () => Query[] = () => [];
+  private isComplete = false;
 
   constructor(private readonly subscriptions: QuerySubscriptions) {}
 
-  /** Opens `startupQueries` now, and the rest of `sessionQueries` after those have results. */
-  openQueries(startupQueries: Query[], sessionQueries: Query[]): Unsubscribe {
-    this.queryKeys = new Set(sessionQueries.map(getQueryKey));
-    this.unopenedQueries = [...sessionQueries];
+  /**
+   * Opens `startupQueries` now, and the other session queries after those have results.
+   * `getSessionQueries` is called on demand, because it loads every domain's models.
+   */
+  openQueries(startupQueries: Query[], getSessionQueries: () => Query[]): Unsubscribe {
+    this.getSessionQueries = once(getSessionQueries);
     for (const query of startupQueries) this.subscriptions.addQuery(query);
     const timer = setInterval(() => {
       if (!startupQueries.every((query) => this.subscriptions.hasResult(query))) return;
       clearInterval(timer);
-      this.openRemainingQueries();
+      this.isComplete = true;
+      for (const query of this.getSessionQueries()) this.subscriptions.addQuery(query);
     }, STARTUP_CHECK_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      this.unopenedQueries = [];
+      this.getSessionQueries = () => [];
     };
   }
 
   openCollectionQueries(collection: Collection): void {
-    const queries = remove(this.unopenedQueries, (query) => query.collection === collection);
+    const queries = this.getSessionQueries().filter((query) => query.collection === collection);
     for (const query of queries) this.subscriptions.addQuery(query);
   }
 
-  openRemainingQueries(): void {
-    for (const query of this.unopenedQueries.splice(0)) this.subscriptions.addQuery(query);
-  }
-
-  hasUnopenedQueries(): boolean {
-    return this.unopenedQueries.length > 0;
+  areAllQueriesOpen(): boolean {
+    return this.isComplete;
   }
 
   includesQuery(query: Query): boolean {
-    return this.queryKeys.has(getQueryKey(query));
+    return this.getSessionQueries().map(getQueryKey).includes(getQueryKey(query));
   }
 }

@@ -42,6 +42,7 @@ export class UserSession {
   }));
   readonly outbox: Outbox;
   readonly connection: Connection;
+  private readonly sender: OutboxSender;
   private readonly accountStorageKey: string;
   private readonly accountUpdates = new TaskQueue();
   private unsubscribers: Unsubscribe[] = [];
@@ -64,6 +65,11 @@ export class UserSession {
   ) {
     this.outbox = new Outbox(environment.storage, userId);
     this.connection = new Connection(environment, clock, userId);
+    this.sender = new OutboxSender(
+      this.outbox,
+      this.connection,
+      (entry) => this.store.getState().restaurantClient?.preparePayload(entry) ?? entry.payload,
+    );
     this.accountStorageKey = `${userId}/account`;
   }
 
@@ -75,14 +81,9 @@ export class UserSession {
     ]);
     if (savedAccount) await this.applyAccount(accountSchema.parse(savedAccount));
 
-    const sender = new OutboxSender(
-      this.outbox,
-      this.connection,
-      (entry) => this.store.getState().restaurantClient?.preparePayload(entry) ?? entry.payload,
-    );
     this.unsubscribers = [
       this.connection.startHeartbeat(),
-      sender.startSending(),
+      this.sender.startSending(),
       storage.subscribeToOutbox(() => this.outbox.loadEntries().catch(logBackgroundError)),
       backend.subscribeToAccount(this.userId, (account) => {
         this.accountUpdates.runTask(() => this.handleAccountSnapshot(account)).catch(logBackgroundError);
@@ -147,6 +148,7 @@ export class UserSession {
         userId,
         deviceId,
         membership,
+        flushOutbox: () => this.sender.flushOutbox(),
         onListenerError,
       });
     this.stopRestaurantSync?.();

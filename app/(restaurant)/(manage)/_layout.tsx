@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { GuardedStackLayout } from "@/presentation/shell/layouts/guarded-stack.layout";
-
-export default function ManageLayout(): ReactElement {
-  return <GuardedStackLayout permission="restaurant.edit" />;
-}
+export { ManageLayout as default } from "@/presentation/shell/layouts/manage.layout";

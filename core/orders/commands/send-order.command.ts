@@ -112,6 +112,7 @@ export const sendOrderCommand = defineCommand({
   schema: sendOrderSchema,
   permission: "orders.take",
   canQueueOffline: true,
+  isUrgent: true,
   getPrefetchQueries: ({ tabId, destination, lines }) => [
     createDocumentQuery(tabCollection, tabId),
     ...(destination.type === "dineIn" ? [createDocumentQuery(tableCollection, destination.tableId)] : []),

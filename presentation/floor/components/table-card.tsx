@@ -11,6 +11,7 @@ import { useElapsedTime } from "@/presentation/shared/hooks/use-elapsed-time";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { PendingBadge } from "@/presentation/sync/components/pending-badge";
 import { AppText } from "@/presentation/theme/components/app-text";
+import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { Icon } from "@/presentation/theme/components/icon";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
 import { Touchable } from "@/presentation/theme/components/touchable";
@@ -67,13 +68,17 @@ export const TableCard = memo(function TableCard({
           <Icon name={icon} size={12} color={tone} /> {t(`common:status.${table.state}`)}
         </AppText>
       </View>
-      <GuestCallBadge tableId={table.id} />
+      <DeferredMount>
+        <GuestCallBadge tableId={table.id} />
+      </DeferredMount>
       {readyCount > 0 && (
         <StatusPill {...STATUS_APPEARANCE.ready} label={t("table.ready", { count: readyCount })} />
       )}
       {hasDraft && <StatusPill tone="warning" icon="create-outline" label={t("table.draft")} />}
       {isPending && <PendingBadge />}
-      <NextBookingBadge tableId={table.id} />
+      <DeferredMount>
+        <NextBookingBadge tableId={table.id} />
+      </DeferredMount>
       {tab ? (
         <TabSummary tab={tab} />
       ) : (

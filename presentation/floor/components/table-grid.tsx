@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { groupBy, sumBy } from "es-toolkit";
-import { useDeferredValue, type ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
 import { isLineReady } from "@/core/orders/rules/line-progress";
@@ -11,6 +11,7 @@ import { GuestRequests } from "@/presentation/guests/components/guest-requests";
 import { ReturnedLineNotices } from "@/presentation/pos/components/returned-line-notices";
 import { useActor } from "@/presentation/shared/hooks/use-restaurant";
 import { useDocuments, useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { useColumnCount } from "@/presentation/theme/hooks/use-column-count";
 import { tw } from "@/presentation/theme/lib/tw";
 import { TableCard } from "./table-card";
@@ -23,9 +24,11 @@ const FIRST_BATCH = { initialDrawBatchSize: 6 };
 function FloorNotices(): ReactElement {
   return (
     <View style={tw`gap-2 px-1.5`}>
-      <ReturnedLineNotices />
-      <GuestRequests />
-      <DeliveryRequests />
+      <DeferredMount>
+        <ReturnedLineNotices />
+        <GuestRequests />
+        <DeliveryRequests />
+      </DeferredMount>
     </View>
   );
 }
@@ -37,7 +40,7 @@ interface TableGridProps {
   onPress: (table: Table) => void;
 }
 
-export function TableGrid({ tables, area, onPress }: TableGridProps): ReactElement {
+export const TableGrid = memo(function TableGrid({ tables, area, onPress }: TableGridProps): ReactElement {
   const actor = useActor();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const { documents: tabs, pendingIds } = useLiveQuery(openTabsQuery);
@@ -74,4 +77,4 @@ export function TableGrid({ tables, area, onPress }: TableGridProps): ReactEleme
       contentContainerStyle={tw`px-2.5 pb-3`}
     />
   );
-}
+});

@@ -19,6 +19,7 @@ import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command
 import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { Button } from "@/presentation/theme/components/button";
 import { Chip, ChipBar } from "@/presentation/theme/components/chip";
+import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { CoversSheet } from "../components/covers-sheet";
 import { TableGrid } from "../components/table-grid";
@@ -73,7 +74,8 @@ function FloorPlan({ tables }: { tables: Table[] }): ReactElement {
   // POS opens without waiting: if the tab could not be opened, the first send opens it.
   const seatParty = (tableId: string, covers: number): void => {
     posStore.setState({ target: { kind: "table", id: tableId } });
-    router.navigate("/pos");
+    // `router.navigate` would match a path against every route first.
+    navigation.dispatch(CommonActions.navigate("pos"));
     void openTable({ tabId: createId(), tableId, covers });
   };
 
@@ -119,8 +121,10 @@ export function FloorScreen(): ReactElement {
     <Screen isTab layout="fill" title={t("common:navigation.floor")} subtitle={subtitle}>
       {status !== "ready" && <QueryFallback status={status} columnCount={2} itemHeight={120} />}
       {status === "ready" && (tables.length === 0 ? <EmptyFloor /> : <FloorPlan tables={tables} />)}
-      <ReadyFoodSound />
-      {status === "ready" && <RequestSound />}
+      <DeferredMount>
+        <ReadyFoodSound />
+        {status === "ready" && <RequestSound />}
+      </DeferredMount>
     </Screen>
   );
 }

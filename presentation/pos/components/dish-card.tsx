@@ -81,11 +81,7 @@ export const DishCard = memo(function DishCard({
         <AppText weight="bold" color={color} style={tw`pb-1 pr-10`}>
           {formatMoney(price)}
         </AppText>
-        {item.diet && (
-          <View style={tw`absolute right-3.5 top-4`}>
-            <DietMark diet={item.diet} />
-          </View>
-        )}
+        {item.diet && <DietMark diet={item.diet} style={tw`absolute right-3.5 top-4`} />}
       </Touchable>
       <DraftCountOverlay itemId={item.id} />
       {item.available && (

@@ -11,7 +11,7 @@ import { StoredImageView } from "@/presentation/shared/components/stored-image-v
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
-import { useNow } from "@/presentation/shared/hooks/use-now";
+import { useClockValue, useNow } from "@/presentation/shared/hooks/use-now";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Notice } from "@/presentation/theme/components/notice";
@@ -59,7 +59,8 @@ function DishOptionsSheet({ item, line, onSubmit, onClose }: DishSheetProps): Re
   // Units that are already in the draft keep their price.
   const keptQty = Math.min(qty, line?.qty ?? 0);
   const keptAmount = line ? keptQty * getUnitPrice(getLineToSend(line, now, isOpenAt).addedAt) : 0;
-  const amount = formatMoney(keptAmount + (qty - keptQty) * getUnitPrice(now));
+  const currentUnitPrice = useClockValue(getUnitPrice);
+  const amount = formatMoney(keptAmount + (qty - keptQty) * currentUnitPrice);
 
   return (
     <FormSheet

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import type { Tone } from "@/constants/theme";
 import type { Diet } from "@/core/menu/models/menu-item.model";
 import { Icon, type IconName } from "@/presentation/theme/components/icon";
@@ -12,7 +12,13 @@ const MARKS: Record<Diet, { icon: IconName; tone: Tone }> = {
   egg: { icon: "egg", tone: "warning" },
 };
 
-export const DietMark = memo(function DietMark({ diet }: { diet: Diet }): ReactElement {
+export const DietMark = memo(function DietMark({
+  diet,
+  style,
+}: {
+  diet: Diet;
+  style?: ViewStyle;
+}): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = MARKS[diet];
   return (
@@ -20,7 +26,7 @@ export const DietMark = memo(function DietMark({ diet }: { diet: Diet }): ReactE
       accessible
       role="img"
       aria-label={t(`diet.${diet}`)}
-      style={tw`h-4 w-4 items-center justify-center rounded-sm border border-${tone}`}
+      style={[tw`h-4 w-4 items-center justify-center rounded-sm border border-${tone}`, style]}
     >
       <Icon name={icon} size={10} color={tone} />
     </View>

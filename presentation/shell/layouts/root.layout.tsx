@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { Toaster } from "sonner-native";
 import { FONTS } from "@/constants/theme";
+import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { PortalHost } from "@/presentation/theme/components/portal";
 import { tw } from "@/presentation/theme/lib/tw";
 
@@ -21,13 +22,15 @@ export function RootLayout(): ReactElement {
       <PortalHost>
         <Slot />
       </PortalHost>
-      <Toaster
-        animation={TOAST_ANIMATION}
-        theme="light"
-        position="top-center"
-        duration={2500}
-        toastOptions={TOAST_OPTIONS}
-      />
+      <DeferredMount>
+        <Toaster
+          animation={TOAST_ANIMATION}
+          theme="light"
+          position="top-center"
+          duration={2500}
+          toastOptions={TOAST_OPTIONS}
+        />
+      </DeferredMount>
     </GestureHandlerRootView>
   );
 }

@@ -18,7 +18,12 @@ export function TabsLayout(): ReactElement {
       screenLayout={({ route, children }) =>
         allowedRoutes.some(({ name }) => name === route.name) ? children : <FirstTabRedirect />
       }
-      screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: COLORS.canvas } }}
+      screenOptions={({ navigation }) => ({
+        headerShown: false,
+        tabBarPosition,
+        // A transparent scene keeps its layout but is not painted.
+        sceneStyle: { backgroundColor: COLORS.canvas, opacity: navigation.isFocused() ? 1 : 0 },
+      })}
     />
   );
 }

@@ -89,7 +89,7 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
       layout="fill"
       title={formatTabTitle(tab.type, tab.label)}
       subtitle={useTabSubtitle(tab)}
-      headerActions={<TabActionsButton tab={tab} />}
+      headerActions={<TabActionsButton tab={deferredTab} />}
     >
       <TabLayout
         scrollRef={scrollRef}

@@ -3,6 +3,7 @@ import {
   createContext,
   Fragment,
   use,
+  useDeferredValue,
   useId,
   useLayoutEffect,
   useState,
@@ -26,12 +27,18 @@ type Portals = ReadonlyMap<string, PortalProps>;
 // The context holds only the setter. A changing value would make React search every screen for its consumers.
 const SetPortalsContext = createContext<Dispatch<SetStateAction<Portals>>>(() => undefined);
 
-function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactElement {
+interface LayerProps {
+  isCovered: boolean;
+  isClosed?: boolean;
+  children: ReactNode;
+}
+
+function Layer({ isCovered, isClosed, children }: LayerProps): ReactElement {
   return (
     <View
       collapsable={false}
       importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
-      style={tw`absolute inset-0`}
+      style={[tw`absolute inset-0`, isClosed && tw`hidden`]}
     >
       {children}
     </View>
@@ -41,12 +48,16 @@ function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNod
 /** Fills its parent, and draws the content of the portals among `children` above them. */
 export function PortalHost({ children }: { children: ReactNode }): ReactElement {
   const [portals, setPortals] = useState<Portals>(new Map());
-  const [modals, overlays] = partition([...portals], ([, { isModal }]) => isModal);
+  // A closed modal is hidden at once, and unmounted after the frame that shows what closed it.
+  const mountedPortals = new Map([...useDeferredValue(portals), ...portals]);
+  const mountedModals = [...mountedPortals].filter(([, { isModal }]) => isModal);
+  const [openModals, overlays] = partition([...portals], ([, { isModal }]) => isModal);
+  const topModalId = openModals.at(-1)?.[0];
   return (
     <SetPortalsContext value={setPortals}>
-      <Layer isCovered={modals.length > 0}>{children}</Layer>
-      {modals.map(([id, portal], index) => (
-        <Layer key={id} isCovered={index < modals.length - 1}>
+      <Layer isCovered={topModalId !== undefined}>{children}</Layer>
+      {mountedModals.map(([id, portal]) => (
+        <Layer key={id} isCovered={id !== topModalId} isClosed={!portals.has(id)}>
           {portal.children}
         </Layer>
       ))}

@@ -16,5 +16,5 @@ const getStyle = memoize(
 );
 
 export function tw(strings: TemplateStringsArray, ...values: (string | number)[]): Style {
-  return getStyle(String.raw(strings, ...values));
+  return getStyle(values.length === 0 ? (strings[0] ?? "") : String.raw(strings, ...values));
 }
