@@ -15,8 +15,8 @@ export default defineConfig({
           include: ["test/server/**/*.test.ts"],
           globalSetup: "test/server/global-setup.ts",
           setupFiles: "test/server/setup.ts",
-          // The files share one emulator and one settable clock.
-          fileParallelism: false,
+          // One per stack in `WORKER_PORT_OFFSETS`.
+          maxWorkers: 2,
           isolate: false,
           sequence: { groupOrder: 1 },
           testTimeout: 120_000,

@@ -6,7 +6,7 @@ import {
   type QueryCacheNotifyEvent,
   type SkipToken,
 } from "@tanstack/react-query";
-import { isEqual, throttle } from "es-toolkit";
+import { throttle } from "es-toolkit";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Entity } from "@/core/common/collection";
 import { createDocumentQuery, getQueryKey, type Query } from "@/core/common/query";
@@ -207,7 +207,7 @@ export class LiveQueries implements DocumentSource {
         status: next.status,
         isStale: next.isStale,
         documents: shallow(previous.documents, next.documents) ? previous.documents : next.documents,
-        pendingIds: isEqual(previous.pendingIds, next.pendingIds) ? previous.pendingIds : next.pendingIds,
+        pendingIds: shallow(previous.pendingIds, next.pendingIds) ? previous.pendingIds : next.pendingIds,
       };
       return shallow(previous, merged) ? undefined : merged;
     });

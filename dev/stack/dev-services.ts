@@ -1,4 +1,5 @@
-import { getApps, initializeApp } from "firebase-admin/app";
+import { randomUUID } from "node:crypto";
+import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { createOpenDeliveryPlatform } from "@/functions/delivery/open-delivery-platform";
@@ -21,7 +22,8 @@ export function createDevServices(portOffset: number): DevServices {
   process.env.METADATA_SERVER_DETECTION = "none";
   process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${ports.auth}`;
-  const app = getApps()[0] ?? initializeApp({ projectId: EMULATOR_PROJECT_ID });
+  // A client reads those variables when it is created, so each call needs its own app.
+  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, randomUUID());
   const devServerUrl = `http://127.0.0.1:${ports.devServer}`;
   return {
     firestore: getFirestore(app),

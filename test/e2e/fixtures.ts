@@ -1,12 +1,7 @@
-import {
-  test as baseTest,
-  expect,
-  type BrowserContext,
-  type BrowserContextOptions,
-  type Page,
-} from "@playwright/test";
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from "@playwright/test";
 import { EmulatorRestaurant } from "../support/emulator-restaurant";
 import { getTestServices } from "../support/test-stack";
+import { DevicePool } from "./device-pool";
 
 interface Fixtures {
   /** A new restaurant with the sample menu, six tables and one user per role. */
@@ -15,26 +10,23 @@ interface Fixtures {
   openDevice: (email: string | null, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, { devicePool: DevicePool }>({
   // Playwright requires a destructuring pattern as the first parameter.
   // eslint-disable-next-line no-empty-pattern
   restaurant: async ({}, provide) => provide(await EmulatorRestaurant.createWithSampleData()),
 
-  openDevice: async ({ browser }, provide) => {
-    const contexts: BrowserContext[] = [];
-    const uncaughtErrors: string[] = [];
+  devicePool: [({ browser }, provide) => provide(new DevicePool(browser)), { scope: "worker" }],
+
+  openDevice: async ({ devicePool }, provide) => {
     await provide(async (email, options) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
-      context.on("weberror", (webError) => uncaughtErrors.push(String(webError.error().stack)));
-      const page = await context.newPage();
+      const page = await devicePool.acquireDevice(options);
       await page.goto(email ? `/sign-in?login=${encodeURIComponent(email)}` : "/");
       if (email) await page.waitForURL(/\/(home|floor|kitchen|welcome)$/);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await devicePool.releaseDevices();
     getTestServices().clock.setTime(null);
-    expect(uncaughtErrors).toEqual([]);
+    expect(devicePool.uncaughtErrors.splice(0)).toEqual([]);
   },
 });
 

@@ -1,13 +1,16 @@
-import { ensureTestStack } from "../support/ensure-test-stack";
-import { testPorts } from "../support/test-stack";
+import { getStackPorts } from "@/dev/stack-address";
+import { ensureTestStacks } from "../support/ensure-test-stacks";
+import { WORKER_PORT_OFFSETS } from "../support/test-stack";
 import { buildWebExport, serveWebExport } from "../support/web-export";
 
 export default async function setUpJourneys() {
   const exportDirectory = await buildWebExport();
-  const stopStack = await ensureTestStack();
-  const stopWebServer = await serveWebExport(exportDirectory, testPorts.app);
+  const stopStacks = await ensureTestStacks();
+  const webServerStoppers = await Promise.all(
+    WORKER_PORT_OFFSETS.map((portOffset) => serveWebExport(exportDirectory, getStackPorts(portOffset).app)),
+  );
   return async () => {
-    stopWebServer();
-    await stopStack();
+    for (const stopWebServer of webServerStoppers) stopWebServer();
+    await stopStacks();
   };
 }

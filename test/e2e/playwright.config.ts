@@ -1,13 +1,13 @@
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions, PHONE_VIEWPORT } from "../support/browser";
-import { appUrl } from "../support/test-stack";
+import { appUrl, WORKER_PORT_OFFSETS } from "../support/test-stack";
 
 export default defineConfig({
   testDir: ".",
   outputDir: "../../.cache/e2e-results",
   globalSetup: "./global-setup.ts",
-  // The journeys share one settable clock.
-  workers: 1,
+  workers: WORKER_PORT_OFFSETS.length,
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -3,12 +3,15 @@ import { compLineCommand } from "@/core/adjustments/commands/comp-line.command";
 import { mergeTabsCommand } from "@/core/adjustments/commands/merge-tabs.command";
 import { moveTabCommand } from "@/core/adjustments/commands/move-tab.command";
 import { voidLineCommand } from "@/core/adjustments/commands/void-line.command";
+import { Transaction } from "@/core/common/transaction";
 import { stockItemCollection } from "@/core/menu/models/stock-item.model";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { tabCollection } from "@/core/orders/models/tab.model";
+import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { paymentCollection } from "@/core/payments/models/payment.model";
+import { FirestoreSource } from "@/functions/store/firestore-source";
 import { EmulatorRestaurant } from "../support/emulator-restaurant";
 import { buildCashPayment, buildLine, buildTableOrder, linkStock } from "../support/sample-data";
 
@@ -28,6 +31,24 @@ beforeEach(async () => {
     sendOrderCommand,
     buildTableOrder("tab-2", [buildLine("dal")], "table-2"),
   );
+});
+
+test("a query is read again when the tab that guards it was written after it", async () => {
+  const source = new FirestoreSource(restaurant.services.firestore, restaurant.id);
+  const transaction = new Transaction(source);
+  await source.evaluateWithReads(() => transaction.query(getTabLinesQuery("tab-2")));
+  await restaurant.runCommand(
+    "waiter",
+    sendOrderCommand,
+    buildTableOrder("tab-2", [buildLine("cola")], "table-2"),
+  );
+
+  const lineCounts = await source.evaluateWithReads(() => ({
+    onTab: transaction.getOrReject(tabCollection, "tab-2").lineCount,
+    inQuery: transaction.query(getTabLinesQuery("tab-2")).length,
+  }));
+
+  expect(lineCounts).toEqual({ onTab: 2, inQuery: 2 });
 });
 
 test("two simultaneous voids of one line restore its stock once", async () => {

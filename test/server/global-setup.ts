@@ -1,1 +1,5 @@
-export { ensureTestStack as setup } from "../support/ensure-test-stack";
+import { ensureTestStacks } from "../support/ensure-test-stacks";
+
+export default function setUpServerTests() {
+  return ensureTestStacks();
+}

@@ -1,13 +1,14 @@
 import { waitForShutdownSignal } from "@/dev/stack/shutdown-signal";
-import { startStack } from "@/dev/stack/start-stack";
-import { TEST_PORT_OFFSET } from "./test-stack";
+import { ensureTestStacks } from "./ensure-test-stacks";
 
 async function runTestStack() {
   const shutdownSignal = waitForShutdownSignal();
-  const { stopStack } = await startStack({ portOffset: TEST_PORT_OFFSET, watchesFunctions: true });
-  console.log(`The test stack is ready (pid ${process.pid}). Test runs reuse it until it stops.`);
+  const stopStacks = await ensureTestStacks({ watchesFunctions: true });
+  console.log(
+    `The test stacks are ready (pid ${process.pid}). Test runs reuse them until this process ends.`,
+  );
   await shutdownSignal;
-  await stopStack();
+  await stopStacks();
 }
 
 void runTestStack();

@@ -1,10 +1,10 @@
-import { memo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Tab } from "@/core/orders/models/tab.model";
 import { IconButton } from "@/presentation/theme/components/button";
 import { TabActionsSheet } from "./tab-actions-sheet";
 
-export const TabActionsButton = memo(function TabActionsButton({ tab }: { tab: Tab }): ReactElement | null {
+export function TabActionsButton({ tab }: { tab: Tab }): ReactElement | null {
   const { t } = useTranslation("orders");
   const [isOpen, setIsOpen] = useState(false);
   if (tab.state === "voided" || tab.state === "merged") return null;
@@ -14,4 +14,4 @@ export const TabActionsButton = memo(function TabActionsButton({ tab }: { tab: T
       {isOpen && <TabActionsSheet tab={tab} onClose={() => setIsOpen(false)} />}
     </>
   );
-});
+}

@@ -2,18 +2,10 @@ import { Slot } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { FadeInUp, FadeOutUp } from "react-native-reanimated";
-import { Toaster } from "sonner-native";
-import { FONTS } from "@/constants/theme";
 import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { PortalHost } from "@/presentation/theme/components/portal";
 import { tw } from "@/presentation/theme/lib/tw";
-
-const TOAST_ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
-const TOAST_OPTIONS = {
-  titleStyle: { fontFamily: FONTS.medium },
-  descriptionStyle: { fontFamily: FONTS.regular },
-};
+import { AppToaster } from "../components/app-toaster";
 
 export function RootLayout(): ReactElement {
   return (
@@ -23,13 +15,7 @@ export function RootLayout(): ReactElement {
         <Slot />
       </PortalHost>
       <DeferredMount>
-        <Toaster
-          animation={TOAST_ANIMATION}
-          theme="light"
-          position="top-center"
-          duration={2500}
-          toastOptions={TOAST_OPTIONS}
-        />
+        <AppToaster />
       </DeferredMount>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useRef, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, type ScrollView } from "react-native";
 import { getBusinessDate } from "@/core/common/time";
@@ -61,6 +61,7 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
   const { isTouchBlocked, blockTouches } = useTouchBlock(showsParts);
   // The summary and the footer confirm a payment, so they render before the lists.
   const deferredTab = useDeferredValue(tab);
+  const headerActions = useMemo(() => <TabActionsButton tab={deferredTab} />, [deferredTab]);
   const scrollRef = useRef<ScrollView>(null);
 
   const closeSheet = (): void => setSheet(null);
@@ -89,7 +90,7 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
       layout="fill"
       title={formatTabTitle(tab.type, tab.label)}
       subtitle={useTabSubtitle(tab)}
-      headerActions={<TabActionsButton tab={deferredTab} />}
+      headerActions={headerActions}
     >
       <TabLayout
         scrollRef={scrollRef}

@@ -1,4 +1,4 @@
-import { use, useState, type ReactElement } from "react";
+import { memo, use, useState, type ReactElement } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { COLORS, FONTS } from "@/constants/theme";
 import { tw } from "../lib/tw";
@@ -31,7 +31,13 @@ export function BaseInput({ style, onFocus, onBlur, ...props }: TextInputProps):
 
 export type TextFieldProps = FieldProps & TextInputProps;
 
-export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactElement {
+export const TextField = memo(function TextField({
+  label,
+  hint,
+  error,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
   return (
     <Field label={label} hint={hint} error={error}>
       <BaseInput
@@ -42,4 +48,4 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
       />
     </Field>
   );
-}
+});

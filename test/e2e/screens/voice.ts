@@ -16,7 +16,7 @@ declare global {
 
 /** Restarts the app with a recognizer that the test drives. */
 export async function installRecognizer(page: Page, access: SpeechAccess = "available") {
-  await page.addInitScript((scriptedAccess) => {
+  const initScript = await page.addInitScript((scriptedAccess) => {
     window.scriptedSpeechRecognizer = {
       getAccess: async () => scriptedAccess,
       startListening(request) {
@@ -26,6 +26,7 @@ export async function installRecognizer(page: Page, access: SpeechAccess = "avai
     };
   }, access);
   await page.reload();
+  await initScript.dispose();
 }
 
 export async function emitTranscript(page: Page, transcript: string) {

@@ -1,7 +1,9 @@
 import fc from "fast-check";
 import { range, sumBy } from "es-toolkit";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test, vi } from "vitest";
 import { voidLineCommand } from "@/core/adjustments/commands/void-line.command";
+import { getQueryKey } from "@/core/common/query";
+import { addDishCommand } from "@/core/menu/commands/add-dish.command";
 import { addStockItemCommand } from "@/core/menu/commands/add-stock-item.command";
 import { adjustStockCommand } from "@/core/menu/commands/adjust-stock.command";
 import { deleteStockItemCommand } from "@/core/menu/commands/delete-stock-item.command";
@@ -10,10 +12,12 @@ import { updateStockItemCommand } from "@/core/menu/commands/update-stock-item.c
 import { menuItemCollection } from "@/core/menu/models/menu-item.model";
 import { MAX_STOCK_MILLI, stockItemCollection } from "@/core/menu/models/stock-item.model";
 import { stockMovementCollection } from "@/core/menu/models/stock-movement.model";
+import { getLinkedMenuItemsQuery } from "@/core/menu/queries/stock.queries";
 import { isLowStock } from "@/core/menu/rules/stock";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import type { LineRequest } from "@/core/orders/models/line-request.model";
 import { MemoryRestaurant } from "../../support/memory-restaurant";
+import { buildDishDetails } from "../../support/menu-data";
 import { buildLine, buildTableOrder } from "../../support/sample-data";
 
 const PANEER = { id: "paneer", name: "Paneer", unit: "kg", thresholdMilli: 300 };
@@ -65,6 +69,27 @@ describe("deduction", () => {
     sendLines(buildLine("tikka", { qty: 8 }));
 
     expect(["dal", "tikka"].filter(isAvailable)).toEqual(["tikka"]);
+  });
+
+  test("a send reads no linked dish while stock is ample", () => {
+    sendLines(buildLine("tikka"));
+    const readQueries = vi.spyOn(restaurant, "readQueries");
+
+    sendLines(buildLine("tikka"));
+
+    expect(readQueries.mock.calls.flat(2).map(getQueryKey)).not.toContain(
+      getQueryKey(getLinkedMenuItemsQuery("paneer")),
+    );
+  });
+
+  test("a dish linked later with a larger portion sells out at that portion", () => {
+    sendLines(buildLine("tikka"));
+    const stockLink = { stockItemId: "paneer", stockMilliPerUnit: 850 };
+    restaurant.runCommand("manager", addDishCommand, buildDishDetails({ id: "platter", stockLink }));
+
+    sendLines(buildLine("tikka"));
+
+    expect(isAvailable("platter")).toBe(false);
   });
 
   test("a line that exceeds what the earlier lines of its send left is returned", () => {
