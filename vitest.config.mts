@@ -1,13 +1,27 @@
 import { defineConfig } from "vitest/config";
 
+/** Files that call `vi.mock` need their own module registry. The others share one, which loads `core` once. */
+const MOCKED_UNIT_TESTS = "test/unit/**/*.mocked.test.ts";
+
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
     // Many tests provoke failures that the Functions log.
     silent: "passed-only",
+    maxWorkers: "100%",
+    testTimeout: 60_000,
     projects: [
-      { extends: true, test: { name: "unit", include: ["test/unit/**/*.test.ts"], testTimeout: 60_000 } },
-      { extends: true, test: { name: "bundles", include: ["test/native/*.test.ts"], testTimeout: 60_000 } },
+      {
+        extends: true,
+        test: {
+          name: "unit",
+          include: ["test/unit/**/*.test.ts"],
+          exclude: [MOCKED_UNIT_TESTS],
+          isolate: false,
+        },
+      },
+      { extends: true, test: { name: "unit-mocked", include: [MOCKED_UNIT_TESTS] } },
+      { extends: true, test: { name: "bundles", include: ["test/native/*.test.ts"] } },
       {
         extends: true,
         test: {

@@ -1,6 +1,6 @@
 import { parseArgs } from "node:util";
 import { z } from "zod";
-import { ensureTestStack } from "../support/ensure-test-stack";
+import { ensureTestStacks } from "../support/ensure-test-stacks";
 import { clearFirestore } from "../support/test-stack";
 import { runSoakRound } from "./soak-round";
 
@@ -16,7 +16,7 @@ async function runSoak() {
   const { values } = parseArgs({ options: { seed: { type: "string" }, commands: { type: "string" } } });
   const { seed, commands } = optionsSchema.parse(values);
   const summary = { commands: 0, faults: 0, lost: 0, doubled: 0, mismatched: 0 };
-  const stopStack = await ensureTestStack();
+  const stopStack = await ensureTestStacks();
   try {
     for (let offset = 0; offset < commands; offset += COMMANDS_PER_ROUND) {
       await clearFirestore();
