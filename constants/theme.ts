@@ -23,5 +23,3 @@ export const FONTS = { regular: "Sen_400Regular", medium: "Sen_500Medium", bold:
 
 export const TABLET_MIN_WIDTH = 768;
 export const SIDE_RAIL_WIDTH = 104;
-
-export const DOUBLE_TAP_INTERVAL_MS = 400;

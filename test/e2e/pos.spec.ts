@@ -1,7 +1,8 @@
+import { range } from "es-toolkit";
 import { setAvailabilityCommand } from "@/core/menu/commands/set-availability.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { tabCollection, tabContactCollection } from "@/core/orders/models/tab.model";
-import { linkStock } from "../support/sample-data";
+import { addTable, linkStock } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import {
   expectNoAccessibilityViolations,
@@ -115,4 +116,22 @@ test("a draft takes no more portions than are in stock", async ({ restaurant, op
 
   await expect(getText(waiter, "1 × Paneer Tikka not added. No more is in stock.")).toBeVisible();
   await expect(getDraftTotal(waiter)).toContainText("₹200.00");
+});
+
+test("a double tap on Send does not press the table that appears under it", async ({
+  restaurant,
+  openDevice,
+}) => {
+  await restaurant.writeDocuments((transaction) =>
+    range(7, 15).forEach((number) => addTable(transaction, number)),
+  );
+  const page = await openDevice(restaurant.getEmail("waiter"));
+  await seatTable(page, "1");
+  await addDish(page, "Cola");
+  const { x, y } = (await getButton(page, "Send").boundingBox())!;
+
+  await page.mouse.click(x + 40, y + 20, { clickCount: 2, delay: 100 });
+
+  await expect(getTable(page, "1")).toContainText("₹63.00");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 });

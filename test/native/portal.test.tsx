@@ -8,7 +8,7 @@ function ScreenWithModals({ titles }: { titles: string[] }) {
     <PortalHost>
       <Text>Screen</Text>
       {titles.map((title) => (
-        <Portal key={title} isModal>
+        <Portal key={title}>
           <Text>{title}</Text>
         </Portal>
       ))}

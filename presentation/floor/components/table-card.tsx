@@ -35,6 +35,11 @@ function TabSummary({ tab }: { tab: Tab }): ReactElement {
       <AppText variant="heading" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(tab.total)}
       </AppText>
+      {tab.paid > 0 && (
+        <AppText variant="secondary" weight="bold" color="warning">
+          {t("table.due", { amount: formatMoney(Math.max(0, tab.balance)) })}
+        </AppText>
+      )}
       <AppText variant="secondary" color="muted">
         {t("covers.count", { count: tab.covers })} · {seatedDuration}
       </AppText>

@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { groupBy, sumBy } from "es-toolkit";
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
 import { isLineReady } from "@/core/orders/rules/line-progress";
@@ -13,6 +13,7 @@ import { useActor } from "@/presentation/shared/hooks/use-restaurant";
 import { useDocuments, useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { useColumnCount } from "@/presentation/theme/hooks/use-column-count";
+import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
 import { tw } from "@/presentation/theme/lib/tw";
 import { TableCard } from "./table-card";
 
@@ -46,7 +47,7 @@ export const TableGrid = memo(function TableGrid({ tables, area, onPress }: Tabl
   const { documents: tabs, pendingIds } = useLiveQuery(openTabsQuery);
   const lines = useDocuments(liveLinesQuery);
   // The rows beyond the viewport mount after the first frame.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const drawDistance = useValueAfterFrame(DRAW_DISTANCE, 0);
   const tabsById = new Map(tabs.map((tab) => [tab.id, tab]));
   const readyLines = lines.filter(isLineReady);
   const readyLinesByTabId = groupBy(readyLines, ({ tabId }) => tabId);

@@ -26,7 +26,7 @@ function AddDishButtons({ categoryId }: { categoryId: string | null }): ReactEle
           icon="camera-outline"
           label={t("photo:title")}
           onPress={() => router.navigate("/menu/photo")}
-          style={tw`shrink grow px-2`}
+          style={tw`shrink grow px-3`}
         />
       )}
       <OnlineButton
@@ -36,7 +36,7 @@ function AddDishButtons({ categoryId }: { categoryId: string | null }): ReactEle
         onPress={() =>
           router.navigate({ pathname: "/menu/new-dish", params: categoryId ? { categoryId } : {} })
         }
-        style={tw`shrink grow px-2`}
+        style={tw`shrink grow px-3`}
       />
     </View>
   );

@@ -3,10 +3,14 @@ import { router } from "expo-router";
 import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { categoriesQuery, menuItemsQuery } from "@/core/menu/queries/menu.queries";
+import { stockItemsQuery } from "@/core/menu/queries/stock.queries";
+import { priceRulesQuery } from "@/core/offers/queries/offer.queries";
+import type { LiveResult } from "@/core/sync/live-queries";
 import { createDishSearch } from "@/core/voice/rules/search-dishes";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { usePermission } from "@/presentation/shared/hooks/use-restaurant";
-import { useDocuments, useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
+import { useDocuments, useLiveQuery, useLiveValue } from "@/presentation/sync/hooks/use-live-query";
 import { Button } from "@/presentation/theme/components/button";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { usePosStore } from "../store/pos.store";
@@ -30,6 +34,17 @@ function EmptyMenu(): ReactElement {
   );
 }
 
+/** True while a query that orders or prices the cards is on its way. A card must not move under a finger. */
+function useIsMenuDetailLoading(): boolean {
+  const isLoading = ({ status }: LiveResult): boolean => status === "loading";
+  const loadingStates = [
+    useLiveValue(categoriesQuery, isLoading),
+    useLiveValue(priceRulesQuery, isLoading),
+    useLiveValue(stockItemsQuery, isLoading),
+  ];
+  return useIsOnline() && loadingStates.includes(true);
+}
+
 /** Search, category tabs and the dish grid. A search covers every category. */
 export const MenuBrowser = memo(function MenuBrowser({
   reservedWidth,
@@ -39,6 +54,7 @@ export const MenuBrowser = memo(function MenuBrowser({
   const { t } = useTranslation("pos");
   const { documents: items, status } = useLiveQuery(menuItemsQuery);
   const categories = useDocuments(categoriesQuery);
+  const isDetailLoading = useIsMenuDetailLoading();
   const [filter, setFilter] = useState(NO_FILTER);
   const selectCategory = useCallback(
     (categoryId: string | null) => setFilter({ searchText: "", categoryId }),
@@ -67,7 +83,8 @@ export const MenuBrowser = memo(function MenuBrowser({
     [filter, searchDishes, sortedItems],
   );
 
-  if (status !== "ready") return <QueryFallback status={status} columnCount={2} itemHeight={120} />;
+  if (status !== "ready" || isDetailLoading)
+    return <QueryFallback status={status} columnCount={2} itemHeight={120} />;
   if (items.length === 0) return <EmptyMenu />;
   return (
     <>

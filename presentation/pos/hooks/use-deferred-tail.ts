@@ -1,8 +1,9 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
+import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
 
 /** Returns `items`. After a change, those past `headLength` keep their previous values until a deferred render. */
 export function useDeferredTail<Item>(items: readonly Item[], headLength: number): readonly Item[] {
-  const deferredItems = useDeferredValue(items);
+  const deferredItems = useValueAfterFrame(items);
   return useMemo(
     () =>
       deferredItems === items

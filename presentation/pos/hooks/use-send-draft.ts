@@ -11,6 +11,7 @@ import { showErrorToast } from "@/presentation/shared/lib/toast";
 import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
 import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command";
+import { blockRepeatedTap } from "@/presentation/theme/components/tap-shield";
 import { selectDraft, updateDraft, usePosStore } from "../store/pos.store";
 import { useOpeningHours } from "./use-draft-pricing";
 
@@ -52,6 +53,7 @@ export function useSendDraft(onQueued: () => void): (options: SendOptions) => vo
     const customer = state.target.kind === "takeaway" ? null : state.customer;
     store.setState({ target: { kind: "unassigned" }, customer, sendCount: state.sendCount + 1 });
     onQueued();
+    blockRepeatedTap();
     router.navigate(options.destination.type === "dineIn" ? "/floor" : `/tab/${options.tabId}`);
   }).runAction;
 }

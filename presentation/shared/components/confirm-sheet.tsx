@@ -11,6 +11,8 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Adds a button that closes the sheet. */
+  cancelLabel?: string;
   isDestructive?: boolean;
   /** The sheet closes when this resolves, and shows the error when it throws. */
   onConfirm: () => unknown;
@@ -21,6 +23,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   isDestructive,
   onConfirm,
   onClose,
@@ -36,13 +39,16 @@ export function ConfirmSheet({
       title={title}
       onClose={onClose}
       footer={
-        <Button
-          size="large"
-          variant={variant}
-          label={confirmLabel}
-          isLoading={isPending}
-          onPress={() => runAction()}
-        />
+        <>
+          <Button
+            size="large"
+            variant={variant}
+            label={confirmLabel}
+            isLoading={isPending}
+            onPress={() => runAction()}
+          />
+          {cancelLabel !== undefined && <Button variant="text" label={cancelLabel} onPress={onClose} />}
+        </>
       }
     >
       <AppText color="muted" style={tw`text-center`}>

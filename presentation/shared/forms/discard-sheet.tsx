@@ -23,6 +23,12 @@ export function DiscardSheet({ prompt, onDiscard, onClose }: DiscardSheetProps):
     confirmLabel: t("discard.confirm"),
   };
   return (
-    <ConfirmSheet isDestructive {...(prompt ?? defaultPrompt)} onConfirm={onDiscard} onClose={onClose} />
+    <ConfirmSheet
+      isDestructive
+      cancelLabel={t("discard.keep")}
+      {...(prompt ?? defaultPrompt)}
+      onConfirm={onDiscard}
+      onClose={onClose}
+    />
   );
 }

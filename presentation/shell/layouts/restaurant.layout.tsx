@@ -12,7 +12,6 @@ import {
 import { useSession } from "@/presentation/sync/context/session-context";
 import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { useStore } from "zustand";
-import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { PortalHost } from "@/presentation/theme/components/portal";
 import { STACK_OPTIONS } from "../lib/stack-options";
 import { SessionLayout } from "./session.layout";
@@ -25,9 +24,7 @@ function RestaurantStack(): ReactElement {
     <RestaurantContext value={restaurant}>
       <PortalHost>
         <Stack screenOptions={STACK_OPTIONS} />
-        <DeferredMount>
-          <PushAlerts />
-        </DeferredMount>
+        <PushAlerts />
       </PortalHost>
     </RestaurantContext>
   );

@@ -1,14 +1,15 @@
 import { NavigationContext } from "expo-router/react-navigation";
-import { startTransition, use, useReducer } from "react";
+import { use, useReducer } from "react";
+import { runAfterFrame } from "@/presentation/theme/lib/run-after-frame";
 import { DefersLiveUpdatesContext } from "../context/update-priority-context";
 
-/** Returns a function that renders the component again. On a covered screen, the render is a transition. */
+/** Returns a function that renders the component again. A covered screen renders after the visible one. */
 export function useScheduleRender(): () => void {
   const navigation = use(NavigationContext);
   const defersUpdates = use(DefersLiveUpdatesContext);
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   return () => {
-    if (defersUpdates || navigation?.isFocused() === false) startTransition(forceRender);
+    if (defersUpdates || navigation?.isFocused() === false) runAfterFrame(forceRender);
     else forceRender();
   };
 }

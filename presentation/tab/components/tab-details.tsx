@@ -1,6 +1,6 @@
-import { memo, useDeferredValue, useMemo, useRef, useState, type ReactElement } from "react";
+import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, type ScrollView } from "react-native";
+import type { ScrollView } from "react-native";
 import { getBusinessDate } from "@/core/common/time";
 import { tabContactCollection, type Tab } from "@/core/orders/models/tab.model";
 import { playHaptic } from "@/helpers/adapters/haptics";
@@ -17,9 +17,9 @@ import { formatClockTime, formatDateTime } from "@/presentation/shared/lib/forma
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
 import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
 import { useLiveDocument } from "@/presentation/sync/hooks/use-live-query";
-import { Portal } from "@/presentation/theme/components/portal";
+import { blockRepeatedTap } from "@/presentation/theme/components/tap-shield";
+import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
 import { tw } from "@/presentation/theme/lib/tw";
-import { useTouchBlock } from "../hooks/use-touch-block";
 import { TabFooter } from "./tab-footer";
 import { TabHero } from "./tab-hero";
 import { TabLayout } from "./tab-layout";
@@ -58,26 +58,25 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
   const showsParts = tab.state === "open" && tab.balance > 0 && tab.split !== null;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [changeAmount, setChangeAmount] = useState(0);
-  const { isTouchBlocked, blockTouches } = useTouchBlock(showsParts);
   // The summary and the footer confirm a payment, so they render before the lists.
-  const deferredTab = useDeferredValue(tab);
+  const deferredTab = useValueAfterFrame(tab);
   const headerActions = useMemo(() => <TabActionsButton tab={deferredTab} />, [deferredTab]);
   const scrollRef = useRef<ScrollView>(null);
+  // The tap that opened the tab can leave a payment button under the finger.
+  useLayoutEffect(() => blockRepeatedTap(), []);
 
   const closeSheet = (): void => setSheet(null);
   const scrollToSummary = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
   const openPaymentSheet = (splitIndex: number | null): void => {
-    blockTouches();
     setChangeAmount(0);
     setSheet({ kind: "payment", splitIndex });
   };
   const handleSplitSaved = (): void => {
-    blockTouches();
     closeSheet();
     scrollToSummary();
   };
   const handlePaid = (change: number): void => {
-    blockTouches();
+    blockRepeatedTap();
     closeSheet();
     setChangeAmount(change);
     playHaptic();
@@ -114,11 +113,6 @@ export function TabDetails({ tab }: { tab: Tab }): ReactElement {
           />
         }
       />
-      {isTouchBlocked && (
-        <Portal isModal={false}>
-          <Pressable aria-hidden tabIndex={-1} style={tw`absolute inset-0`} />
-        </Portal>
-      )}
       {sheet?.kind === "bill" && <BillSheet tab={tab} onClose={closeSheet} />}
       {sheet?.kind === "split" && tab.state === "open" && (
         <SplitSheet tab={tab} onSaved={handleSplitSaved} onClose={closeSheet} />

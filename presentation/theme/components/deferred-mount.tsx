@@ -1,7 +1,8 @@
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { useValueAfterFrame } from "../hooks/use-value-after-frame";
 
 /** Mounts `children` after the frame that first shows the surrounding screen. */
 export function DeferredMount({ children }: { children: ReactNode }): ReactNode {
-  const isMounted = useDeferredValue(true, false);
+  const isMounted = useValueAfterFrame(true, false);
   return isMounted ? children : null;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { tw } from "../lib/tw";
+import { recordTap } from "./tap-shield";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -20,6 +21,7 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
+      onPressIn={recordTap}
       style={({ pressed }) => [style, pressed && tw`opacity-60`, isDimmed && tw`opacity-40`]}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
 import { useDismissKey } from "../../hooks/use-dismiss-key";
@@ -7,6 +7,7 @@ import { tw } from "../../lib/tw";
 import { AppText } from "../app-text";
 import { IconButton } from "../button";
 import { Portal } from "../portal";
+import { blockRepeatedTap } from "../tap-shield";
 import { BottomFrame } from "./bottom-frame";
 import { PanelFrame } from "./panel-frame";
 
@@ -22,7 +23,6 @@ export interface SheetProps {
 
 /**
  * A bottom sheet on phones and a centred panel on tablets. It is open while it is mounted.
- * Its content renders in a portal, one commit late, so keep a text input's state inside `children`.
  */
 export function Sheet({
   title,
@@ -36,6 +36,11 @@ export function Sheet({
   useDismissKey(onClose);
   // A keyboard that an input behind the sheet opened would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
+  // Opening and closing each put other controls under the finger.
+  useLayoutEffect(() => {
+    blockRepeatedTap();
+    return blockRepeatedTap;
+  }, []);
 
   const header = (
     <View style={tw`flex-row items-center pl-11`}>
@@ -46,7 +51,7 @@ export function Sheet({
     </View>
   );
   return (
-    <Portal isModal>
+    <Portal>
       <View
         role="dialog"
         aria-modal
