@@ -31,4 +31,9 @@ function createProject(platform) {
 }
 
 // The app's heartbeat and cache timers run for the life of the process.
-module.exports = { forceExit: true, projects: ["android", "ios"].map(createProject), testTimeout: 300_000 };
+module.exports = {
+  forceExit: true,
+  maxWorkers: 2,
+  projects: ["android", "ios"].map(createProject),
+  testTimeout: 300_000,
+};

@@ -12,6 +12,8 @@ async function ensureStack(portOffset: number, watchesFunctions: boolean) {
 
 /** Starts each worker's stack, unless `npm run test:stack` is serving it. Resolves with the teardown function. */
 export async function ensureTestStacks({ watchesFunctions = false } = {}) {
+  // A test run is too short for the optimizing compiler of the Firestore emulator's JVM to repay its cost.
+  process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC";
   const stacks = await Promise.all(
     WORKER_PORT_OFFSETS.map((portOffset) => ensureStack(portOffset, watchesFunctions)),
   );
