@@ -1,6 +1,7 @@
 import { execFile } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 import { getRequestListener } from "@hono/node-server";
@@ -9,7 +10,9 @@ import { Hono } from "hono";
 import { ROOT_DIRECTORY } from "@/scripts/bundle-functions";
 
 export async function runExpoExport(exportArguments: string[]) {
-  await promisify(execFile)("npx", ["expo", "export", ...exportArguments], {
+  // By default Metro leaves a core unused.
+  const workerArguments = ["--max-workers", String(availableParallelism())];
+  await promisify(execFile)("npx", ["expo", "export", ...workerArguments, ...exportArguments], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });

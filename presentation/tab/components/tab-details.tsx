@@ -19,7 +19,6 @@ import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-pri
 import { useLiveDocument } from "@/presentation/sync/hooks/use-live-query";
 import { blockRepeatedTap } from "@/presentation/theme/components/tap-shield";
 import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
-import { tw } from "@/presentation/theme/lib/tw";
 import { TabFooter } from "./tab-footer";
 import { TabHero } from "./tab-hero";
 import { TabLayout } from "./tab-layout";
