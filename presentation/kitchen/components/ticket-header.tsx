@@ -11,6 +11,7 @@ import { PendingBadge } from "@/presentation/sync/components/pending-badge";
 import { useLiveValue } from "@/presentation/sync/hooks/use-live-query";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Icon } from "@/presentation/theme/components/icon";
+import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
 import { tw } from "@/presentation/theme/lib/tw";
 import { TicketTimer } from "./ticket-timer";
 
@@ -21,7 +22,7 @@ function TicketSyncBadge({ ticket }: { ticket: Ticket }): ReactElement | null {
   const isPending = useLiveValue(liveLinesQuery, ({ pendingIds }) =>
     ticket.lines.some(({ id }) => pendingIds.has(id)),
   );
-  return isPending ? <PendingBadge /> : null;
+  return useValueAfterFrame(isPending) ? <PendingBadge /> : null;
 }
 
 export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {

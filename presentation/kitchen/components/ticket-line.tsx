@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { pick } from "es-toolkit";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type GestureResponderEvent } from "react-native";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
@@ -20,13 +21,19 @@ function getInactiveColor({ voided, held, status }: OrderLine): ContentColor | n
   return held || status === "ready" ? "muted" : null;
 }
 
-export function TicketLine({ line, onToggle }: TicketLineProps): ReactElement {
+const LINE_TEXT_FIELDS = ["qty", "nameSnapshot", "modifiers", "note", "voided", "reason"] as const;
+
+interface LineTextProps extends Pick<OrderLine, (typeof LINE_TEXT_FIELDS)[number]> {
+  inactiveColor: ContentColor | null;
+}
+
+/** It takes only the fields that it shows, so starting a ticket does not render it. */
+const LineText = memo(function LineText({ inactiveColor, ...line }: LineTextProps): ReactElement {
   const { t } = useTranslation("kitchen");
-  const isReady = line.status === "ready";
-  const inactiveColor = getInactiveColor(line);
   const strikeStyle = line.voided && tw`line-through`;
   return (
-    <View testID="ticket-line" style={[tw`flex-row gap-2 pl-4 pr-2`, line.voided && tw`bg-danger-fill`]}>
+    <>
+      {" "}
       <AppText
         variant="display"
         weight="bold"
@@ -67,6 +74,16 @@ export function TicketLine({ line, onToggle }: TicketLineProps): ReactElement {
           </AppText>
         )}
       </View>
+    </>
+  );
+});
+
+export function TicketLine({ line, onToggle }: TicketLineProps): ReactElement {
+  const { t } = useTranslation("kitchen");
+  const isReady = line.status === "ready";
+  return (
+    <View testID="ticket-line" style={[tw`flex-row gap-2 pl-4 pr-2`, line.voided && tw`bg-danger-fill`]}>
+      <LineText {...pick(line, LINE_TEXT_FIELDS)} inactiveColor={getInactiveColor(line)} />
       {!line.voided && !line.held && (
         <Touchable
           role="checkbox"

@@ -10,6 +10,6 @@ export function formatLineList(lines: readonly OrderLine[]): string {
   return lines.map(({ qty, nameSnapshot }) => `${qty}\u00A0×\u00A0${nameSnapshot}`).join(", ");
 }
 
-export function formatLineModifiers({ modifiers }: OrderLine): string {
+export function formatLineModifiers({ modifiers }: Pick<OrderLine, "modifiers">): string {
   return modifiers.map(({ name }) => name).join(" · ");
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/presentation/theme/components/button";
@@ -8,6 +8,19 @@ import { MicrophonePrompt } from "@/presentation/voice/components/microphone-pro
 import { VoiceSheet } from "@/presentation/voice/components/voice-sheet";
 import { useSpeechAccess } from "@/presentation/voice/hooks/use-speech-access";
 
+const VoiceButton = memo(function VoiceButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation("voice");
+  return (
+    <IconButton
+      icon="mic-outline"
+      variant="primary"
+      label={t("open")}
+      onPress={onPress}
+      style={tw`h-12 w-12`}
+    />
+  );
+});
+
 export function MenuSearchBar({
   value,
   onChange,
@@ -15,9 +28,10 @@ export function MenuSearchBar({
   value: string;
   onChange: (text: string) => void;
 }): ReactElement {
-  const { t } = useTranslation(["pos", "voice"]);
+  const { t } = useTranslation("pos");
   const { access, markDenied } = useSpeechAccess();
   const [isVoiceOpen, setIsVoiceOpen] = useState(false);
+  const openVoice = useCallback(() => setIsVoiceOpen(true), []);
   const handleDenied = (): void => {
     setIsVoiceOpen(false);
     markDenied();
@@ -28,15 +42,7 @@ export function MenuSearchBar({
         <View style={tw`flex-1`}>
           <SearchField label={t("menu.search")} value={value} onChange={onChange} />
         </View>
-        {access === "available" && (
-          <IconButton
-            icon="mic-outline"
-            variant="primary"
-            label={t("voice:open")}
-            onPress={() => setIsVoiceOpen(true)}
-            style={tw`h-12 w-12`}
-          />
-        )}
+        {access === "available" && <VoiceButton onPress={openVoice} />}
       </View>
       {access === "denied" && <MicrophonePrompt />}
       {isVoiceOpen && <VoiceSheet onDenied={handleDenied} onClose={() => setIsVoiceOpen(false)} />}
