@@ -108,7 +108,14 @@ export class LiveQueries implements DocumentSource {
 
   /** `listener` is called on each change, not for the current result. */
   observeQuery<T extends Entity>(query: Query<T>, listener: (result: LiveResult<T>) => void): Unsubscribe {
-    return this.getObserver(query).subscribe(({ data }) => listener(data as LiveResult<T>));
+    return this.getObserver(query).subscribe(({ data }) => {
+      // An error here must not reach `enqueueCommand`, whose caller would repeat a command that is stored.
+      try {
+        listener(data as LiveResult<T>);
+      } catch (error) {
+        logBackgroundError(error);
+      }
+    });
   }
 
   /** The cached result, which keeps its identity until it changes. */

@@ -42,6 +42,13 @@ async function reconnectDevice() {
   await device.waitForAnswers();
 }
 
+test("a stored send is reported as stored when an observer throws", async () => {
+  device.client.liveQueries.observeQuery(liveLinesQuery, () => {
+    throw new Error("Injected observer failure");
+  });
+  await expect(sendDish("naan")).resolves.toMatchObject({ type: sendOrderCommand.type });
+});
+
 describe("with replies and snapshots in any order", () => {
   test("a send is shown once when its snapshot arrives and its reply is lost", async () => {
     device.backend.dropsReplies = true;
