@@ -7,7 +7,7 @@ import { closeShiftCommand } from "@/core/ledger/commands/close-shift.command";
 import { payOutCommand } from "@/core/ledger/commands/move-cash.command";
 import { openShiftCommand } from "@/core/ledger/commands/open-shift.command";
 import { currentShiftCollection } from "@/core/ledger/models/shift.model";
-import { getBusinessDayStart, listDates } from "@/core/ledger/rules/date-range";
+import { getBusinessDayStart, listDates } from "@/core/common/date-range";
 import { calculateExpectedCash } from "@/core/ledger/rules/shift-cash";
 import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import { priceRulesQuery } from "@/core/offers/queries/offer.queries";

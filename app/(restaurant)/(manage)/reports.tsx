@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { RANGE_PRESETS } from "@/core/ledger/rules/date-range";
+import { RANGE_PRESETS } from "@/core/common/date-range";
 import { ReportsScreen } from "@/presentation/reports/screens/reports.screen";
 
 export default function ReportsRoute(): ReactElement {

@@ -4,7 +4,7 @@ import { addDays } from "@/core/common/time";
 import { tabCollection, type Tab } from "@/core/orders/models/tab.model";
 import { refundCollection, type Refund } from "@/core/payments/models/refund.model";
 import { dayTotalsCollection, monthTotalsCollection, type PeriodTotals } from "../models/sales-totals.model";
-import { getMonthId, getMonthRange, type DateRange } from "../rules/date-range";
+import { getMonthId, getMonthRange, type DateRange } from "@/core/common/date-range";
 
 function createRangeFilters<Field extends string>(
   field: Field,

@@ -4,7 +4,7 @@ import { createDocumentQuery, createQuery, type Query } from "@/core/common/quer
 import { addDays, type BusinessCalendar } from "@/core/common/time";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { currentShiftCollection, shiftCollection, type Shift } from "../models/shift.model";
-import { getBusinessDayStart, type DateRange } from "../rules/date-range";
+import { getBusinessDayStart, type DateRange } from "@/core/common/date-range";
 
 /** Bounds the size of the batch that closes a shift. The next close serves any remaining lines. */
 const MAX_LINES_SERVED_ON_CLOSE = 3000;

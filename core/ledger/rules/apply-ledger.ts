@@ -17,7 +17,7 @@ import {
 import { serialCounterCollection } from "../models/serial-counter.model";
 import { currentShiftCollection, shiftCollection } from "../models/shift.model";
 import { getOrCreateShift } from "./current-shift";
-import { getMonthId } from "./date-range";
+import { getMonthId } from "@/core/common/date-range";
 import { getLedgerEntries, type LedgerEntry } from "./ledger-entries";
 import { listTopDishes } from "./report-figures";
 import { allocateSerialNumber, getSeriesId } from "./serial-number";

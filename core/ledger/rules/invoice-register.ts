@@ -6,7 +6,7 @@ import { getOrderChannel, type OrderChannel } from "@/core/orders/rules/order-ch
 import type { Refund } from "@/core/payments/models/refund.model";
 import { splitGst } from "@/core/payments/rules/build-bill";
 import { getRangeRefundsQuery, getRangeTabsQuery } from "../queries/report.queries";
-import { splitRange, type DateRange } from "./date-range";
+import { splitRange, type DateRange } from "@/core/common/date-range";
 import { getWriteOff } from "./write-off";
 
 const DAYS_PER_PAGE = 7;

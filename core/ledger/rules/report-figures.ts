@@ -1,7 +1,7 @@
 import { groupBy, orderBy, range, sumBy } from "es-toolkit";
 import { scaleAmount } from "@/core/common/money";
 import type { SalesTotals } from "../models/sales-totals.model";
-import { getMonthId, listDates, type DateRange } from "./date-range";
+import { getMonthId, listDates, type DateRange } from "@/core/common/date-range";
 
 const HOURS_PER_DAY = 24;
 

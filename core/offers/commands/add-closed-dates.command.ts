@@ -2,7 +2,7 @@ import { union } from "es-toolkit";
 import { defineCommand } from "@/core/common/command";
 import { RejectionError } from "@/core/common/rejection";
 import { addDays, getBusinessDate } from "@/core/common/time";
-import { countDays, dateRangeSchema, isDateRangeOrdered, listDates } from "@/core/ledger/rules/date-range";
+import { countDays, dateRangeSchema, isDateRangeOrdered, listDates } from "@/core/common/date-range";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
 import { hoursCollection, MAX_CLOSED_DATES } from "../models/hours.model";
 import { hoursQuery } from "../queries/offer.queries";

@@ -1,6 +1,6 @@
 import { SINGLETON_ID } from "@/core/common/collection";
 import { defineCommand } from "@/core/common/command";
-import { dateRangeSchema, isDateRangeOrdered } from "@/core/ledger/rules/date-range";
+import { dateRangeSchema, isDateRangeOrdered } from "@/core/common/date-range";
 import { hoursCollection } from "../models/hours.model";
 
 export const removeClosedDatesCommand = defineCommand({

@@ -3,7 +3,7 @@ import { idSchema, nameSchema } from "@/core/common/fields";
 import { RejectionError } from "@/core/common/rejection";
 import { imageInputSchema } from "@/core/images/models/image.model";
 import { replaceImage } from "@/core/images/rules/replace-image";
-import { dateRangeSchema, isDateRangeOrdered } from "@/core/ledger/rules/date-range";
+import { dateRangeSchema, isDateRangeOrdered } from "@/core/common/date-range";
 import { MAX_PROMOS, promoCollection } from "../models/promo.model";
 import { promosQuery } from "../queries/offer.queries";
 

@@ -1,6 +1,6 @@
 import { createQuery, type Filter, type Query } from "@/core/common/query";
 import { addDays, type BusinessCalendar } from "@/core/common/time";
-import { getBusinessDayStart } from "@/core/ledger/rules/date-range";
+import { getBusinessDayStart } from "@/core/common/date-range";
 import {
   reservationCollection,
   reservationContactCollection,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { dateRangeSchema, isDateRangeOrdered, type DateRange } from "@/core/ledger/rules/date-range";
+import { dateRangeSchema, isDateRangeOrdered, type DateRange } from "@/core/common/date-range";
 import type { TimeWindow } from "@/core/offers/models/hours.model";
 import { i18n } from "@/helpers/i18n";
 import { MultiChoiceField } from "@/presentation/theme/components/choice-field";

@@ -1,5 +1,5 @@
 import { addDays, formatMinuteOfDay } from "@/core/common/time";
-import type { DateRange } from "@/core/ledger/rules/date-range";
+import type { DateRange } from "@/core/common/date-range";
 import type { TimeWindow } from "@/core/offers/models/hours.model";
 import { isAllDayWindow } from "@/core/offers/rules/time-windows";
 import { i18n } from "@/helpers/i18n";

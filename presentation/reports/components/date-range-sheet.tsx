@@ -6,7 +6,7 @@ import {
   isDateRangeOrdered,
   MAX_RANGE_DAYS,
   type DateRange,
-} from "@/core/ledger/rules/date-range";
+} from "@/core/common/date-range";
 import { i18n } from "@/helpers/i18n";
 import { FormField } from "@/presentation/shared/forms/form-field";
 import { FormSheet } from "@/presentation/shared/forms/form-sheet";

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { DateRange } from "@/core/ledger/rules/date-range";
+import type { DateRange } from "@/core/common/date-range";
 import { readInvoiceRegister } from "@/core/ledger/rules/invoice-register";
 import { shareFile } from "@/helpers/adapters/share/share-file";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
-import { countDays, type DateRange } from "@/core/ledger/rules/date-range";
+import { countDays, type DateRange } from "@/core/common/date-range";
 import { calculateAverageBill, listTopDishes } from "@/core/ledger/rules/report-figures";
 import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";

@@ -1,7 +1,7 @@
 import { dropRightWhile, dropWhile } from "es-toolkit";
 import { formatMinuteOfDay } from "@/core/common/time";
 import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
-import { countDays, type DateRange } from "@/core/ledger/rules/date-range";
+import { countDays, type DateRange } from "@/core/common/date-range";
 import { listRevenueByDate, listRevenueByHour, listRevenueByMonth } from "@/core/ledger/rules/report-figures";
 import { formatLocalDate } from "@/presentation/shared/lib/format-time";
 import type { AmountRow } from "./amount-rows";

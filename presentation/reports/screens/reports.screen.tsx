@@ -2,12 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { getRangeTotalsQueries } from "@/core/ledger/queries/report.queries";
-import {
-  getPresetRange,
-  RANGE_PRESETS,
-  type DateRange,
-  type RangePreset,
-} from "@/core/ledger/rules/date-range";
+import { getPresetRange, RANGE_PRESETS, type DateRange, type RangePreset } from "@/core/common/date-range";
 import { sumTotals } from "@/core/ledger/rules/sum-totals";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { Screen } from "@/presentation/shared/components/screen";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Shift } from "@/core/ledger/models/shift.model";
 import { getShiftHistoryQuery } from "@/core/ledger/queries/shift.queries";
-import type { DateRange } from "@/core/ledger/rules/date-range";
+import type { DateRange } from "@/core/common/date-range";
 import { calculateVariance } from "@/core/ledger/rules/shift-cash";
 import { HistoryFooter } from "@/presentation/shared/components/history-footer";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";

@@ -6,7 +6,7 @@ import { voidLineCommand } from "@/core/adjustments/commands/void-line.command";
 import { HOUR_MS } from "@/core/common/time";
 import { payInCommand, payOutCommand } from "@/core/ledger/commands/move-cash.command";
 import { openShiftCommand } from "@/core/ledger/commands/open-shift.command";
-import { listDates, type DateRange } from "@/core/ledger/rules/date-range";
+import { listDates, type DateRange } from "@/core/common/date-range";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import type { LineRequest } from "@/core/orders/models/line-request.model";
 import { tabCollection } from "@/core/orders/models/tab.model";

@@ -4,7 +4,7 @@ import { Transaction } from "@/core/common/transaction";
 import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
 import { shiftCollection } from "@/core/ledger/models/shift.model";
 import { getTodayTotalsQuery } from "@/core/ledger/queries/report.queries";
-import { listDates } from "@/core/ledger/rules/date-range";
+import { listDates } from "@/core/common/date-range";
 import { readInvoiceRegister } from "@/core/ledger/rules/invoice-register";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { tabCollection } from "@/core/orders/models/tab.model";

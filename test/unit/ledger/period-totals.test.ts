@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { beforeEach, expect, test } from "vitest";
 import { HOUR_MS } from "@/core/common/time";
 import { dayTotalsCollection, monthTotalsCollection } from "@/core/ledger/models/sales-totals.model";
-import { getMonthId, listDates } from "@/core/ledger/rules/date-range";
+import { getMonthId, listDates } from "@/core/common/date-range";
 import { sumTotals } from "@/core/ledger/rules/sum-totals";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { correctMethodCommand } from "@/core/payments/commands/correct-method.command";

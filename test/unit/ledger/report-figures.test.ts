@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { EMPTY_TOTALS } from "@/core/ledger/models/sales-totals.model";
-import { getPresetRange } from "@/core/ledger/rules/date-range";
+import { getPresetRange } from "@/core/common/date-range";
 import {
   calculateAverageBill,
   calculatePercentChange,

@@ -1,12 +1,6 @@
 import { z } from "zod";
-import { localDateSchema } from "@/core/common/fields";
-import {
-  addDays,
-  getTimestamp,
-  LOCAL_DATE_FORMAT,
-  parseLocalDate,
-  type BusinessCalendar,
-} from "@/core/common/time";
+import { localDateSchema } from "./fields";
+import { addDays, getTimestamp, LOCAL_DATE_FORMAT, parseLocalDate, type BusinessCalendar } from "./time";
 
 /** Dates as `YYYY-MM-DD`. Both ends are inclusive. */
 export const dateRangeSchema = z.strictObject({ from: localDateSchema, to: localDateSchema });
