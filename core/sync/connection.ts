@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { CommandEnvelope, CommandResponse } from "@/core/common/command";
 import type { Unsubscribe } from "./backend";
 import type { ServerClock } from "./server-clock";
-import { logBackgroundError, type SyncEnvironment } from "./sync-environment";
+import type { SyncEnvironment } from "./sync-environment";
 
 const ONLINE_HEARTBEAT_INTERVAL_MS = 4000;
 const OFFLINE_HEARTBEAT_INTERVAL_MS = 1500;
@@ -81,7 +81,5 @@ export class Connection {
     if (!this.isStarted || isOnline === this.isOnline()) return;
     this.store.setState({ isOnline });
     this.scheduleHeartbeat();
-    // Firestore's own backoff can take over 30 seconds to reconnect.
-    if (isOnline) this.environment.backend.restartListeners().catch(logBackgroundError);
   }
 }

@@ -25,6 +25,7 @@ import type { ProcedureRequest } from "@/core/common/procedure";
 import type { Query } from "@/core/common/query";
 import { getAppliedSequences } from "@/core/common/sender";
 import type { Backend, ConfirmedDocument, QueryListener, Unsubscribe } from "./backend";
+import { logBackgroundError } from "./sync-environment";
 
 export interface FirebaseClients {
   auth: Auth;
@@ -78,8 +79,13 @@ function subscribeToCollection(
     next: (snapshot) => {
       const changes = snapshot.docChanges();
       for (const change of changes) {
-        if (change.type === "removed") documents.delete(change.doc.id);
-        else documents.set(change.doc.id, parseDocument(query, change.doc.data()));
+        // Changes are delivered once, so a document that fails its schema must not discard the others.
+        try {
+          if (change.type === "removed") documents.delete(change.doc.id);
+          else documents.set(change.doc.id, parseDocument(query, change.doc.data()));
+        } catch (error) {
+          logBackgroundError(error);
+        }
       }
       const { fromCache } = snapshot.metadata;
       hasServerResult ||= !fromCache;

@@ -178,14 +178,14 @@ export class LiveQueries implements DocumentSource {
   }
 
   private handleSnapshotsInSync(): void {
-    if (this.changedCollectionNames.size === 0) return;
     const cursor = this.subscriptions.getDocuments(this.cursorQuery)[0]?.data as SenderCursor | undefined;
-    const isCurrent = this.sessionSubscriptions.areAllQueriesOpen() && !this.subscriptions.hasStaleResult();
+    const isCurrent = this.sessionSubscriptions.areResultsLive() && !this.subscriptions.hasStaleResult();
     if (cursor && cursor.sequence > this.confirmedSequence && isCurrent) {
       this.markEntriesChanged(this.getOverlaidEntries());
       this.confirmedSequence = cursor.sequence;
+      this.scheduleSave();
     }
-    this.publishChanges();
+    if (this.changedCollectionNames.size > 0) this.publishChanges();
   }
 
   private markEntriesChanged(entries: readonly OutboxEntry[]): void {

@@ -2,15 +2,11 @@ import type { CommandEnvelope, Outcome } from "@/core/common/command";
 import { LIMITS } from "@/core/common/limits";
 import type { Unsubscribe } from "./backend";
 import type { Connection } from "./connection";
-import type { Outbox, OutboxEntry } from "./outbox";
+import { isUnanswered, type Outbox, type OutboxEntry } from "./outbox";
 
 const RETRY_DELAY_MS = 500;
 /** Lets the screen show a new entry before the request and its snapshots use the thread. */
 const FLUSH_DELAY_MS = 60;
-
-function isUnanswered(entry: OutboxEntry): boolean {
-  return entry.outcome === null;
-}
 
 /**
  * Sends unanswered entries, always starting from the oldest. A duplicate request is harmless:

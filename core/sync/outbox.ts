@@ -24,6 +24,10 @@ export interface OutboxState {
   entries: readonly OutboxEntry[];
 }
 
+export function isUnanswered(entry: OutboxEntry): boolean {
+  return entry.outcome === null;
+}
+
 /** One user's commands, persisted on the device. `store` changes only after the storage write has succeeded. */
 export class Outbox {
   readonly store: StoreApi<OutboxState> = createStore<OutboxState>(() => ({ entries: [] }));

@@ -15,6 +15,8 @@ import type { OptimisticWrite, Outbox, OutboxEntry } from "./outbox";
 import { SavedQueries } from "./saved-queries";
 import { logBackgroundError, type SyncEnvironment } from "./sync-environment";
 
+const RETRY_ID_SEPARATOR = "-retry-";
+
 interface RestaurantClientDependencies {
   environment: SyncEnvironment;
   clock: Clock;
@@ -79,12 +81,12 @@ export class RestaurantClient {
   ): Promise<OutboxEntry> {
     const { clock, connection, environment } = this.dependencies;
     if (!command.canQueueOffline && !connection.isOnline()) throw new RejectionError("common.offline");
-    const entry = await this.appendCommand(
-      command,
-      parseInput(command.schema, input),
-      environment.createId(),
-      clock.getTime(),
-    );
+    const entry = await this.appendCommand(command, {
+      id: environment.createId(),
+      restaurantId: this.restaurantId,
+      payload: parseInput(command.schema, input),
+      issuedAt: clock.getTime(),
+    });
     if (command.isUrgent) this.dependencies.flushOutbox();
     return entry;
   }
@@ -104,18 +106,17 @@ export class RestaurantClient {
   }
 
   /**
-   * Queues a rejected command again. The new id is derived from the rejected entry, so that a double
+   * Queues a rejected command again, for its own restaurant. The new id is derived from the entry, so that a double
    * tap or a second browser tab produces the same id and the server applies it once.
    */
   async retryEntry(entry: OutboxEntry): Promise<void> {
     const command = findCommand(entry.type);
     if (!command) throw new RejectionError("common.unknownCommand");
-    await this.appendCommand(
-      command,
-      entry.payload,
-      `${entry.deviceId}-retry-${entry.sequence}`,
-      entry.issuedAt,
-    );
+    const [originalId] = entry.id.split(RETRY_ID_SEPARATOR);
+    await this.appendCommand(command, {
+      ...entry,
+      id: `${originalId}${RETRY_ID_SEPARATOR}${entry.sequence}`,
+    });
     await this.dependencies.outbox.deleteEntries(({ sequence }) => sequence === entry.sequence);
   }
 
@@ -126,24 +127,27 @@ export class RestaurantClient {
 
   private async appendCommand(
     command: Command,
-    payload: unknown,
-    id: string,
-    issuedAt: number,
+    {
+      id,
+      restaurantId,
+      payload,
+      issuedAt,
+    }: Pick<OutboxEntry, "id" | "restaurantId" | "payload" | "issuedAt">,
   ): Promise<OutboxEntry> {
     const { clock, deviceId, outbox } = this.dependencies;
-    const { restaurantId, actor } = this;
     const now = clock.getTime();
     const context: CommandContext = {
       commandId: id,
       restaurantId,
-      actor,
+      actor: this.actor,
       issuedAt,
       now,
       recordAudit: () => undefined,
     };
     try {
       return await outbox.appendEntry(() => {
-        const optimisticWrites = this.predictWrites(command, payload, context);
+        const optimisticWrites =
+          restaurantId === this.restaurantId ? this.predictWrites(command, payload, context) : [];
         return { id, restaurantId, deviceId, type: command.type, payload, issuedAt, optimisticWrites };
       });
     } catch (error) {

@@ -37,8 +37,11 @@ export class SessionSubscriptions {
     for (const query of queries) this.subscriptions.addQuery(query);
   }
 
-  areAllQueriesOpen(): boolean {
-    return this.isComplete;
+  /** False until every session query is open, and while one shows a result that its listener does not update. */
+  areResultsLive(): boolean {
+    const isOutdated = (query: Query): boolean =>
+      this.subscriptions.hasResult(query) && !this.subscriptions.isLive(query);
+    return this.isComplete && !this.getSessionQueries().some(isOutdated);
   }
 
   includesQuery(query: Query): boolean {

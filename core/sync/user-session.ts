@@ -13,6 +13,7 @@ import { Connection } from "./connection";
 import { readStoredValue, writeStoredValue } from "./device-storage";
 import { Outbox } from "./outbox";
 import { OutboxSender } from "./outbox-sender";
+import { restartListenersOnReconnect } from "./restart-on-reconnect";
 import { RestaurantClient } from "./restaurant-client";
 import { deleteSavedQueries } from "./saved-queries";
 import type { ServerClock } from "./server-clock";
@@ -84,6 +85,7 @@ export class UserSession {
     this.unsubscribers = [
       this.connection.startHeartbeat(),
       this.sender.startSending(),
+      restartListenersOnReconnect(backend, this.connection, this.outbox),
       storage.subscribeToOutbox(() => this.outbox.loadEntries().catch(logBackgroundError)),
       backend.subscribeToAccount(this.userId, (account) => {
         this.accountUpdates.runTask(() => this.handleAccountSnapshot(account)).catch(logBackgroundError);

@@ -4,6 +4,7 @@ import { getTestServices } from "../support/test-stack";
 import { DevicePool } from "./device-pool";
 
 interface Fixtures {
+  resetsClock: void;
   /** A new restaurant with the sample menu, six tables and one user per role. */
   restaurant: EmulatorRestaurant;
   /** Opens the app on a new device. With an `email`, it signs in and waits for that user's first screen. */
@@ -15,6 +16,12 @@ export const test = baseTest.extend<Fixtures, { devicePool: DevicePool }>({
   // eslint-disable-next-line no-empty-pattern
   restaurant: async ({}, provide) => provide(await EmulatorRestaurant.createWithSampleData()),
 
+  resetsClock: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => provide(getTestServices().clock.setTime(null)),
+    { auto: true },
+  ],
+
   devicePool: [({ browser }, provide) => provide(new DevicePool(browser)), { scope: "worker" }],
 
   openDevice: async ({ devicePool }, provide) => {
@@ -25,7 +32,6 @@ export const test = baseTest.extend<Fixtures, { devicePool: DevicePool }>({
       return page;
     });
     await devicePool.releaseDevices();
-    getTestServices().clock.setTime(null);
     expect(devicePool.uncaughtErrors.splice(0)).toEqual([]);
   },
 });

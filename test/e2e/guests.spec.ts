@@ -27,8 +27,6 @@ const CREAM_RGBA = [255, 244, 220, 255];
 /** A device's estimate of the server's time can be ahead by this much. */
 const CLOCK_TOLERANCE_MS = 5000;
 
-test.afterEach(({ restaurant }) => restaurant.services.clock.setTime(null));
-
 test("a guest scans a saved QR, calls and orders, and the kitchen gets the accepted order", async ({
   restaurant,
   openDevice,

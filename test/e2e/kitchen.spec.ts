@@ -21,6 +21,7 @@ import {
   pressCardButton,
   selectStation,
 } from "./screens/kitchen";
+import { listStoredKeys, waitForSavedQueries } from "./screens/network";
 import { orderForTable } from "./screens/pos";
 import { completePairing, openSettings } from "./screens/settings";
 
@@ -95,11 +96,11 @@ test("a double tap moves one card one step", async ({ restaurant, openDevice }) 
   await restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("dal")]));
   const kitchen = await openDevice(restaurant.getEmail("kitchen"));
 
-  await getTicketCard(kitchen, "Butter Naan").dblclick({ delay: 60 });
+  await getTicketCard(kitchen, "Butter Naan").dblclick();
   await expect(getTicketCards(kitchen)).toHaveText([/Preparing.*Butter Naan/, /Pending.*Dal Makhani/]);
 
   await kitchen.waitForTimeout(TAP_GUARD_MS);
-  await getTicketCard(kitchen, "Butter Naan").dblclick({ delay: 60 });
+  await getTicketCard(kitchen, "Butter Naan").dblclick();
   await expect(getTicketCards(kitchen).filter({ hasText: /Ready.*Butter Naan/ })).toBeVisible();
   await expect(getTicketCard(kitchen, "Dal Makhani")).toContainText("Pending");
 });
@@ -177,6 +178,7 @@ test("the picker remembers its station until the cook is reassigned", async ({ r
   await expect(getText(kitchen, "No tickets")).toBeVisible();
   await selectStation(kitchen, "Bar");
   await expect(getStationChip(kitchen, "Bar")).toBeChecked();
+  await expect.poll(() => listStoredKeys(kitchen, "DeviceSetting")).not.toHaveLength(0);
 
   await kitchen.reload();
   await expect(getStationChip(kitchen, "Bar")).toBeChecked();
@@ -226,6 +228,7 @@ test("the chosen sound is previewed, survives a restart and announces an alert t
   expect(await getPreviews()).toEqual(["marimba"]);
   await expectNoAccessibilityViolations(manager);
 
+  await waitForSavedQueries(manager, ["staff"]);
   await manager.goto("/floor");
   const getSounds = await recordSounds(manager);
   await expect(getTable(manager, "1")).toContainText("₹");
@@ -259,6 +262,7 @@ test("with 200 tickets, neither a clock tick nor one card's move renders another
   const kitchen = await openDevice(restaurant.getEmail("kitchen"), { viewport: TABLET_VIEWPORT });
   const card = getTicketCard(kitchen, "Table 0");
   const timer = card.getByRole("timer");
+  await waitForSavedQueries(kitchen, ["menuItems"]);
   await expect(timer).not.toHaveText(await timer.innerText());
   const listRenderedTitles = await trackCardRenders(kitchen);
 

@@ -28,7 +28,7 @@ let page: Page;
 async function startTapCounter() {
   const counter = await page.evaluateHandle(() => {
     const state = { tapCount: 0 };
-    addEventListener("pointerup", () => (state.tapCount += 1), { capture: true });
+    addEventListener("pointerup", () => (state.tapCount += 1));
     return state;
   });
   return () => counter.evaluate(({ tapCount }) => tapCount);

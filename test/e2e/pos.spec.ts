@@ -128,6 +128,7 @@ test("a double tap on Send does not press the table that appears under it", asyn
   const page = await openDevice(restaurant.getEmail("waiter"));
   await seatTable(page, "1");
   await addDish(page, "Cola");
+  await getButton(page, "Send").click({ trial: true });
   const { x, y } = (await getButton(page, "Send").boundingBox())!;
 
   await page.mouse.click(x + 40, y + 20, { clickCount: 2, delay: 100 });

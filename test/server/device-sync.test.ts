@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
+import { getCollectionPath } from "@/core/common/collection";
 import { recordTombstones } from "@/core/common/tombstone";
 import { HOUR_MS } from "@/core/common/time";
 import { menuItemCollection } from "@/core/menu/models/menu-item.model";
@@ -137,4 +138,22 @@ describe("after a restart with a saved menu", () => {
     await device.restartApp();
     await expect.poll(() => findDish("naan"), POLL_OPTIONS).toBeUndefined();
   });
+});
+
+test("a document that fails its schema does not hide the others in its snapshot", async () => {
+  const device = await startWaiterDevice();
+  vi.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+  const { firestore } = restaurant.services;
+  const getItemReference = (id: string) =>
+    firestore.collection(getCollectionPath(restaurant.id, menuItemCollection.name)).doc(id);
+
+  await firestore
+    .batch()
+    .update(getItemReference("cola"), { diet: "unknown-to-this-release" })
+    .update(getItemReference("dal"), { name: "Dal Tadka" })
+    .commit();
+
+  await expect
+    .poll(() => device.readDocuments(menuItemsQuery).map(({ name }) => name), POLL_OPTIONS)
+    .toContain("Dal Tadka");
 });

@@ -33,7 +33,6 @@ const LineText = memo(function LineText({ inactiveColor, ...line }: LineTextProp
   const strikeStyle = line.voided && tw`line-through`;
   return (
     <>
-      {" "}
       <AppText
         variant="display"
         weight="bold"

@@ -9,7 +9,7 @@ import { BlockedSoundNotice } from "@/presentation/alerts/components/blocked-sou
 import { useDeviceSettings } from "@/presentation/settings/store/device-settings.store";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { Screen } from "@/presentation/shared/components/screen";
-import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
+import { DefersLiveUpdatesContext } from "@/presentation/sync/context/defers-live-updates-context";
 import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
 import { AllDayStrip } from "../components/all-day-strip";

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { deleteAccountProcedure } from "@/core/auth/procedures/auth.procedures";
 import { RejectionError } from "@/core/common/rejection";
+import { isUnanswered } from "@/core/sync/outbox";
 import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
 import { useServices } from "@/presentation/sync/context/app-context";
 import { useSession } from "@/presentation/sync/context/session-context";
@@ -17,8 +18,7 @@ export function DeleteAccountButton(): ReactElement {
 
   const deleteAccount = async (): Promise<void> => {
     // Nobody could send these commands after the deletion.
-    if (outbox.getEntries().some(({ outcome }) => outcome === null))
-      throw new RejectionError("restaurant.unsentChanges");
+    if (outbox.getEntries().some(isUnanswered)) throw new RejectionError("restaurant.unsentChanges");
     await callDeleteAccount({});
     await backend.signOut();
   };

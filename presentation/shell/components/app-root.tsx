@@ -31,11 +31,9 @@ export function createAppQueryClient(): QueryClient {
 
 async function startSyncClient({ backend }: AppServices): Promise<SyncClient> {
   const storage = await openDeviceStorage();
-  const [syncClient] = await Promise.all([
-    SyncClient.startClient({ backend, storage, deviceClock: systemClock, createId, subscribeToNetwork }),
-    loadDeviceSettings(storage),
-  ]);
-  return syncClient;
+  // The client starts last, so that a failure leaves none running for Retry to duplicate.
+  await loadDeviceSettings(storage);
+  return SyncClient.startClient({ backend, storage, deviceClock: systemClock, createId, subscribeToNetwork });
 }
 
 async function initializeApp(

@@ -13,6 +13,7 @@ import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { Card } from "@/presentation/theme/components/card";
 import { Notice } from "@/presentation/theme/components/notice";
+import { blockRepeatedTap } from "@/presentation/theme/components/tap-shield";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useRestaurantClient } from "../context/restaurant-context";
 import { useSession } from "../context/session-context";
@@ -26,8 +27,10 @@ function DismissButton({ entry }: { entry: OutboxEntry }): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
   const mode = getDismissalMode(entry);
   const label = t("common:actions.dismiss");
-  const dismissEntry = (): Promise<void> =>
-    outbox.deleteEntries(({ sequence }) => sequence === entry.sequence);
+  const dismissEntry = (): Promise<void> => {
+    blockRepeatedTap();
+    return outbox.deleteEntries(({ sequence }) => sequence === entry.sequence);
+  };
 
   if (mode === "forbidden") return null;
   if (mode === "immediate") {
@@ -54,11 +57,15 @@ function RejectionActions({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const client = useRestaurantClient();
   const isEditableSend = entry.type === sendOrderCommand.type && entry.restaurantId === client.restaurantId;
+  const retryEntry = (): void => {
+    blockRepeatedTap();
+    client.retryEntry(entry).catch(showErrorToast);
+  };
   return (
     <>
       <DismissButton entry={entry} />
       {isEditableSend && <RestoreDraftButton entry={entry} />}
-      <Button label={t("actions.retry")} onPress={() => client.retryEntry(entry).catch(showErrorToast)} />
+      <Button label={t("actions.retry")} onPress={retryEntry} />
     </>
   );
 }

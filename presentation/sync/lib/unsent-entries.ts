@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
-import type { OutboxEntry } from "@/core/sync/outbox";
+import { isUnanswered, type OutboxEntry } from "@/core/sync/outbox";
 
 const tabPayloadSchema = z.object({ tabId: z.string() });
 
@@ -24,5 +24,5 @@ export function listUnsentEntries(entries: readonly OutboxEntry[]): OutboxEntry[
 }
 
 export function countQueuedEntries(entries: readonly OutboxEntry[]): number {
-  return listUnsentEntries(entries).filter(({ outcome }) => outcome === null).length;
+  return listUnsentEntries(entries).filter(isUnanswered).length;
 }

@@ -15,7 +15,7 @@ import { Screen } from "@/presentation/shared/components/screen";
 import { useBusinessDate, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatClockTime, formatDateTime } from "@/presentation/shared/lib/format-time";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
-import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
+import { DefersLiveUpdatesContext } from "@/presentation/sync/context/defers-live-updates-context";
 import { useLiveDocument } from "@/presentation/sync/hooks/use-live-query";
 import { blockRepeatedTap } from "@/presentation/theme/components/tap-shield";
 import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";

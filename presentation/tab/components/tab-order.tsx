@@ -5,7 +5,7 @@ import type { Tab } from "@/core/orders/models/tab.model";
 import { TabLines } from "@/presentation/orders/components/tab-lines";
 import { ReturnedLineNotices } from "@/presentation/pos/components/returned-line-notices";
 import { getTabTarget, usePosStore } from "@/presentation/pos/store/pos.store";
-import { DefersLiveUpdatesContext } from "@/presentation/sync/context/update-priority-context";
+import { DefersLiveUpdatesContext } from "@/presentation/sync/context/defers-live-updates-context";
 import { Chip } from "@/presentation/theme/components/chip";
 import { Section } from "@/presentation/theme/components/section";
 import { useCanEditTab } from "../hooks/use-can-edit-tab";

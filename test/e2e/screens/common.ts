@@ -28,9 +28,14 @@ export async function openFromHub(page: Page, title: string) {
   await getButton(page, new RegExp(`^${title} `)).click();
 }
 
-export async function expectNoAccessibilityViolations(page: Page) {
+async function listAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
     .analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 300)}`)).toEqual([]);
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 300)}`);
+}
+
+/** It polls, because a toast that fades during a scan has too little contrast at that instant. */
+export async function expectNoAccessibilityViolations(page: Page) {
+  await expect.poll(() => listAccessibilityViolations(page), { timeout: 60_000 }).toEqual([]);
 }

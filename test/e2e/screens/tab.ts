@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import jsQR from "jsqr";
 import { PNG } from "pngjs";
+import { waitUntil } from "../../support/wait-until";
 import { filterActive, getButton, getSheet } from "./common";
 import { getTable } from "./floor";
 
@@ -56,14 +57,15 @@ export async function openPaymentSheet(page: Page, method: "Card" | "UPI") {
   await getSheetOption(page, method).click();
 }
 
-/** Decodes the UPI link from a screenshot, as a guest's camera would see it. */
-export async function scanUpiQr(page: Page) {
-  const { data, width, height } = PNG.sync.read(
-    await page.getByRole("img", { name: "UPI QR code" }).screenshot(),
-  );
-  const code = jsQR(new Uint8ClampedArray(data), width, height);
-  if (!code) throw new Error("The screenshot of the UPI QR code could not be decoded");
-  return code.data;
+/** Decodes the UPI link from screenshots, as a guest's camera would see it. */
+export function scanUpiQr(page: Page) {
+  const decodeScreenshot = async () => {
+    const { data, width, height } = PNG.sync.read(
+      await page.getByRole("img", { name: "UPI QR code" }).screenshot(),
+    );
+    return jsQR(new Uint8ClampedArray(data), width, height)?.data;
+  };
+  return waitUntil("the UPI QR code is decoded", decodeScreenshot, 20_000);
 }
 
 /** Prints the open bill or credit note, and returns the body of the printed page. */

@@ -201,6 +201,27 @@ describe("when the second of three queued sends is rejected", () => {
     expect(listStoredDishes()).toEqual(["naan", "cola", "dal"]);
     expect(device.readQuery(openTabsQuery).documents).toMatchObject([{ subtotal: 36_000 }]);
   });
+
+  test("a retry goes to the entry's restaurant when another is current", async () => {
+    device.setConnected(false);
+    const [entry] = listRejectedEntries();
+    await device.client.retryEntry({ ...entry!, restaurantId: "previous-restaurant" });
+    expect(device.session.outbox.getEntries().at(-1)).toMatchObject({
+      restaurantId: "previous-restaurant",
+      optimisticWrites: [],
+    });
+  });
+});
+
+test("after a reconnection, listeners restart once the queued commands are applied", async () => {
+  device.setConnected(false);
+  await sendDish("naan");
+  const statusesAtRestart: unknown[] = [];
+  vi.spyOn(device.backend, "restartListeners").mockImplementation(async () => {
+    statusesAtRestart.push(device.session.outbox.getEntries().map(({ outcome }) => outcome?.status));
+  });
+  await reconnectDevice();
+  expect(statusesAtRestart).toEqual([["applied"]]);
 });
 
 test("a command that storage cannot save is reported and not shown", async () => {

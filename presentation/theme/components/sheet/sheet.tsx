@@ -7,7 +7,7 @@ import { tw } from "../../lib/tw";
 import { AppText } from "../app-text";
 import { IconButton } from "../button";
 import { Portal } from "../portal";
-import { blockRepeatedTap } from "../tap-shield";
+import { blockRepeatedTap, recordTap } from "../tap-shield";
 import { BottomFrame } from "./bottom-frame";
 import { PanelFrame } from "./panel-frame";
 
@@ -59,7 +59,13 @@ export function Sheet({
         onAccessibilityEscape={onClose}
         style={tw`absolute inset-0 overflow-hidden`}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={tw`absolute inset-0 bg-black/40`} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPressIn={recordTap}
+          onPress={onClose}
+          style={tw`absolute inset-0 bg-black/40`}
+        />
         <Frame header={header} footer={footer} onSwipeClose={canSwipeToClose ? onClose : null}>
           {children}
         </Frame>
