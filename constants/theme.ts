@@ -7,6 +7,8 @@ export const COLORS = {
   subtle: "#94A3B8",
   surface: "#F4F6F8",
   outline: "#E2E8F0",
+  scrim: "#000000",
+  caution: "#FBBF24",
 } as const;
 
 /** Every pair has a contrast ratio of at least 4.5. */

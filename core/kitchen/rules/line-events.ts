@@ -15,6 +15,7 @@ function findSourceLine(lines: readonly OrderLine[], portion: OrderLine): OrderL
 }
 
 export function diffLines(previousLines: readonly OrderLine[], lines: readonly OrderLine[]): LineChange[] {
+  if (lines === previousLines) return [];
   const previousById = new Map(previousLines.map((line) => [line.id, line]));
   return lines
     .filter((line) => line !== previousById.get(line.id))

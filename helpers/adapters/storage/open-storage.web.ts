@@ -27,7 +27,11 @@ export async function openDeviceStorage(): Promise<DeviceStorage> {
     },
     deleteItems: (table, keyPrefix) => database.delete(table, getPrefixRange(keyPrefix)),
     appendOutboxRecord: async (userId, value) => {
-      const sequence = await database.add(OUTBOX_STORE, { userId, value });
+      const transaction = database.transaction(OUTBOX_STORE, "readwrite");
+      const addition = transaction.store.add({ userId, value });
+      // An implicit commit would wait for this thread, which is busy with the tap's frame.
+      transaction.commit();
+      const [sequence] = await Promise.all([addition, transaction.done]);
       outboxChannel.postMessage(null);
       return Number(sequence);
     },

@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View, type GestureResponderEvent } from "react-native";
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
 import { isTicketCooking } from "@/core/kitchen/rules/display-tickets";
-import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { playHaptic } from "@/helpers/adapters/haptics";
 import { usePrintState } from "@/presentation/printing/hooks/use-print-state";
+import { useStableCallback } from "@/presentation/shared/hooks/use-stable-callback";
 import { Button, IconButton } from "@/presentation/theme/components/button";
 import { tw } from "@/presentation/theme/lib/tw";
 import { useTapGuard } from "../hooks/use-tap-guard";
 import type { TicketActions } from "../hooks/use-ticket-actions";
 import { isRepeatedTap } from "../lib/repeated-tap";
 import { TicketHeader } from "./ticket-header";
-import { TicketLine } from "./ticket-line";
+import { getTicketLineFields, TicketLine } from "./ticket-line";
+import { TicketPrintButton } from "./ticket-print-button";
 
 /** The main button for each state of a card. Its label is `kitchen:ticket.actions.<state>`. */
 const MAIN_BUTTONS = {
@@ -47,12 +48,13 @@ export const TicketCard = memo(function TicketCard({ ticket, actions }: TicketCa
     action(ticket);
     playHaptic();
   };
-  const toggleLine = (line: OrderLine, event: GestureResponderEvent): void => {
-    if (!isRepeatedTap(event)) actions.toggleLine(ticket, line);
-  };
-  const printTicket = (event: GestureResponderEvent): void => {
+  const toggleLine = useStableCallback((lineId: string, event: GestureResponderEvent): void => {
+    const line = ticket.lines.find(({ id }) => id === lineId);
+    if (line && !isRepeatedTap(event)) actions.toggleLine(ticket, line);
+  });
+  const printTicket = useStableCallback((event: GestureResponderEvent): void => {
     if (!isRepeatedTap(event)) actions.printTicket(ticket);
-  };
+  });
 
   return (
     <View
@@ -72,28 +74,11 @@ export const TicketCard = memo(function TicketCard({ ticket, actions }: TicketCa
       >
         <TicketHeader ticket={ticket} />
         {ticket.lines.map((line) => (
-          <TicketLine key={line.id} line={line} onToggle={(event) => toggleLine(line, event)} />
+          <TicketLine key={line.id} {...getTicketLineFields(line)} onToggle={toggleLine} />
         ))}
       </Pressable>
       <View style={tw`flex-row flex-wrap gap-2 p-3`}>
-        {printState === "failed" ? (
-          <Button
-            variant="destructive"
-            icon="print-outline"
-            label={t("print.actions.failed")}
-            onPress={printTicket}
-            style={tw`w-full`}
-          />
-        ) : (
-          <IconButton
-            variant="outline"
-            icon={printState === "printed" ? "print" : "print-outline"}
-            label={t(`print.actions.${printState}`)}
-            disabled={printState === "printing"}
-            onPress={printTicket}
-            style={tw`h-14 w-14`}
-          />
-        )}
+        <TicketPrintButton printState={printState} onPress={printTicket} />
         {cardState === "preparing" && (
           <IconButton
             variant="outline"

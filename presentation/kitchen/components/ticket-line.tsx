@@ -10,29 +10,33 @@ import { Touchable } from "@/presentation/theme/components/touchable";
 import type { ContentColor } from "@/presentation/theme/lib/content-color";
 import { tw } from "@/presentation/theme/lib/tw";
 
-interface TicketLineProps {
-  line: OrderLine;
-  onToggle: (event: GestureResponderEvent) => void;
+const SHOWN_FIELDS = ["id", "qty", "nameSnapshot", "modifiers", "note", "held", "voided", "reason"] as const;
+
+interface TicketLineFields extends Pick<OrderLine, (typeof SHOWN_FIELDS)[number]> {
+  isReady: boolean;
+}
+
+interface TicketLineProps extends TicketLineFields {
+  onToggle: (lineId: string, event: GestureResponderEvent) => void;
+}
+
+/** A line takes only the fields that it shows, so starting its ticket does not render it. */
+export function getTicketLineFields(line: OrderLine): TicketLineFields {
+  return { ...pick(line, SHOWN_FIELDS), isReady: line.status === "ready" };
 }
 
 /** A line that must not be cooked now has one colour throughout. */
-function getInactiveColor({ voided, held, status }: OrderLine): ContentColor | null {
+function getInactiveColor({ voided, held, isReady }: TicketLineFields): ContentColor | null {
   if (voided) return "danger";
-  return held || status === "ready" ? "muted" : null;
+  return held || isReady ? "muted" : null;
 }
 
-const LINE_TEXT_FIELDS = ["qty", "nameSnapshot", "modifiers", "note", "voided", "reason"] as const;
-
-interface LineTextProps extends Pick<OrderLine, (typeof LINE_TEXT_FIELDS)[number]> {
-  inactiveColor: ContentColor | null;
-}
-
-/** It takes only the fields that it shows, so starting a ticket does not render it. */
-const LineText = memo(function LineText({ inactiveColor, ...line }: LineTextProps): ReactElement {
+export const TicketLine = memo(function TicketLine({ onToggle, ...line }: TicketLineProps): ReactElement {
   const { t } = useTranslation("kitchen");
+  const inactiveColor = getInactiveColor(line);
   const strikeStyle = line.voided && tw`line-through`;
   return (
-    <>
+    <View testID="ticket-line" style={[tw`flex-row gap-2 pl-4 pr-2`, line.voided && tw`bg-danger-fill`]}>
       <AppText
         variant="display"
         weight="bold"
@@ -73,31 +77,21 @@ const LineText = memo(function LineText({ inactiveColor, ...line }: LineTextProp
           </AppText>
         )}
       </View>
-    </>
-  );
-});
-
-export function TicketLine({ line, onToggle }: TicketLineProps): ReactElement {
-  const { t } = useTranslation("kitchen");
-  const isReady = line.status === "ready";
-  return (
-    <View testID="ticket-line" style={[tw`flex-row gap-2 pl-4 pr-2`, line.voided && tw`bg-danger-fill`]}>
-      <LineText {...pick(line, LINE_TEXT_FIELDS)} inactiveColor={getInactiveColor(line)} />
       {!line.voided && !line.held && (
         <Touchable
           role="checkbox"
-          aria-checked={isReady}
+          aria-checked={line.isReady}
           aria-label={t("ticket.lineReady", { name: line.nameSnapshot })}
-          onPress={onToggle}
+          onPress={(event) => onToggle(line.id, event)}
           style={tw`min-h-12 w-12 items-center pt-2`}
         >
           <Icon
-            name={isReady ? "checkmark-circle" : "ellipse-outline"}
+            name={line.isReady ? "checkmark-circle" : "ellipse-outline"}
             size={32}
-            color={isReady ? "success" : "muted"}
+            color={line.isReady ? "success" : "muted"}
           />
         </Touchable>
       )}
     </View>
   );
-}
+});

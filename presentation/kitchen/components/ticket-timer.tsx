@@ -12,7 +12,7 @@ import { tw } from "@/presentation/theme/lib/tw";
 /** Solid fills, because the pale status tones cannot be told apart from two metres. */
 const URGENCY_APPEARANCE: Record<TicketUrgency, { classes: string; color: ContentColor }> = {
   onTime: { classes: "bg-canvas", color: "default" },
-  slow: { classes: "bg-amber-400", color: "default" },
+  slow: { classes: "bg-caution", color: "default" },
   late: { classes: "bg-danger", color: "inverse" },
 };
 

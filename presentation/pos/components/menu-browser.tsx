@@ -34,6 +34,13 @@ function EmptyMenu(): ReactElement {
   );
 }
 
+function NoMatches(): ReactElement {
+  const { t } = useTranslation("pos");
+  return (
+    <EmptyState icon="search-outline" title={t("menu.noMatchTitle")} message={t("menu.noMatchMessage")} />
+  );
+}
+
 /** True while a query that orders or prices the cards is on its way. A card must not move under a finger. */
 function useIsMenuDetailLoading(): boolean {
   const isLoading = ({ status }: LiveResult): boolean => status === "loading";
@@ -51,7 +58,6 @@ export const MenuBrowser = memo(function MenuBrowser({
 }: {
   reservedWidth: number;
 }): ReactElement {
-  const { t } = useTranslation("pos");
   const { documents: items, status } = useLiveQuery(menuItemsQuery);
   const categories = useDocuments(categoriesQuery);
   const isDetailLoading = useIsMenuDetailLoading();
@@ -97,13 +103,7 @@ export const MenuBrowser = memo(function MenuBrowser({
         items={visibleItems}
         filterKey={filter.categoryId ?? filter.searchText}
         reservedWidth={reservedWidth}
-        emptyState={
-          <EmptyState
-            icon="search-outline"
-            title={t("menu.noMatchTitle")}
-            message={t("menu.noMatchMessage")}
-          />
-        }
+        emptyState={<NoMatches />}
       />
     </>
   );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { LIMITS } from "@/core/common/limits";
 import { tw } from "../lib/tw";
 import { IconButton } from "./button";
+import { DeferredMount } from "./deferred-mount";
 import { Icon } from "./icon";
 import { BaseInput } from "./text-field";
 
@@ -14,8 +15,20 @@ interface SearchFieldProps {
   onChange: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="close-circle"
+      variant="text"
+      label={t("actions.clear")}
+      onPress={onPress}
+      style={tw`absolute right-1`}
+    />
+  );
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   return (
     <View style={tw`justify-center`}>
       <BaseInput
@@ -33,13 +46,9 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         <Icon name="search-outline" color="muted" />
       </View>
       {value !== "" && (
-        <IconButton
-          icon="close-circle"
-          variant="text"
-          label={t("actions.clear")}
-          onPress={() => onChange("")}
-          style={tw`absolute right-1`}
-        />
+        <DeferredMount>
+          <ClearButton onPress={() => onChange("")} />
+        </DeferredMount>
       )}
     </View>
   );

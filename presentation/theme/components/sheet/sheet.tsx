@@ -64,7 +64,7 @@ export function Sheet({
           tabIndex={-1}
           onPressIn={recordTap}
           onPress={onClose}
-          style={tw`absolute inset-0 bg-black/40`}
+          style={tw`absolute inset-0 bg-scrim/40`}
         />
         <Frame header={header} footer={footer} onSwipeClose={canSwipeToClose ? onClose : null}>
           {children}
