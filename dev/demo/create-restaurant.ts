@@ -21,7 +21,7 @@ export function createRestaurantWithStaff(
     timezone: "Asia/Kolkata",
     createdAt: Date.now(),
   };
-  const owners = { ownerId: userIds.owner, ownerIds: [userIds.owner] };
+  const owners = { creatorId: userIds.owner, ownerId: userIds.owner, ownerIds: [userIds.owner] };
   transaction.create(
     restaurantCollection,
     restaurantCollection.schema.parse({ ...defaults, ...owners, ...fields }),

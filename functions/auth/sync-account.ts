@@ -5,7 +5,7 @@ import {
   type Account,
   type Membership,
 } from "@/core/auth/models/account.model";
-import { entitlementCollection, type PaidPlan } from "@/core/auth/models/entitlement.model";
+import { entitlementCollection, type Entitlement } from "@/core/auth/models/entitlement.model";
 import { RejectionError } from "@/core/common/rejection";
 import { filterChanges } from "@/core/common/transaction";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
@@ -40,9 +40,9 @@ async function loadMembership(
   }));
 }
 
-async function loadPaidPlan(services: FunctionServices, userId: string): Promise<PaidPlan | null> {
+async function loadEntitlement(services: FunctionServices, userId: string): Promise<Entitlement> {
   const snapshot = await getEntitlementReference(services, userId).get();
-  return snapshot.exists ? entitlementCollection.schema.parse(snapshot.data()).paidPlan : null;
+  return entitlementCollection.schema.parse(snapshot.data() ?? { id: userId });
 }
 
 /** With several memberships and no valid choice, it returns `null` and the user picks. */
@@ -65,9 +65,9 @@ export function syncAccount(
     const snapshot = await getAccountReference(services, userId).get();
     if (!snapshot.exists) throw new RejectionError("common.signedOut");
     const storedAccount = accountSchema.parse(snapshot.data());
-    const [staffRecords, paidPlan] = await Promise.all([
+    const [staffRecords, { paidPlan, receivedRestaurantIds }] = await Promise.all([
       listStaffRecords(services, userId),
-      loadPaidPlan(services, userId),
+      loadEntitlement(services, userId),
     ]);
     const activeRecords = staffRecords.filter(({ active }) => active);
     const memberships = (
@@ -82,6 +82,7 @@ export function syncAccount(
       ]),
       hasInactiveMembership: activeRecords.length < staffRecords.length,
       paidPlan,
+      receivedRestaurantIds,
     };
     const current = getCurrentMembership(account);
     await services.auth.setCustomUserClaims(

@@ -1,4 +1,4 @@
-import { canOwnAnotherRestaurant, getEntitlement } from "@/core/auth/rules/plan";
+import { canCreateRestaurant, getEntitlement } from "@/core/auth/rules/plan";
 import { RejectionError } from "@/core/common/rejection";
 import { restaurantDeletionCollection } from "@/core/restaurant/models/restaurant-deletion.model";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
@@ -31,8 +31,9 @@ const createRestaurantHandler = defineHandler(
       const entitlement = getEntitlement(transaction, userId);
       // A concurrent copy of this request can commit between the two reads.
       if (entitlement.ownedRestaurantIds.includes(restaurantId)) return;
-      if (!canOwnAnotherRestaurant(entitlement, createdAt)) throw new RejectionError("restaurant.planLimit");
-      const fields = { ...details, id: restaurantId, ownerId: userId, ownerIds: [userId], createdAt };
+      if (!canCreateRestaurant(entitlement, createdAt)) throw new RejectionError("restaurant.planLimit");
+      const owners = { creatorId: userId, ownerId: userId, ownerIds: [userId] };
+      const fields = { ...details, ...owners, id: restaurantId, createdAt };
       transaction.create(restaurantCollection, restaurantCollection.schema.parse(fields));
       createStaff(transaction, { id: userId, restaurantId, name: ownerName, role: "owner", email });
     });

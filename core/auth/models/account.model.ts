@@ -20,6 +20,7 @@ export const accountSchema = z.object({
   memberships: z.array(membershipSchema).default([]),
   hasInactiveMembership: z.boolean().default(false),
   paidPlan: paidPlanSchema.nullable().default(null),
+  receivedRestaurantIds: z.array(z.string()).default([]),
 });
 export type Account = z.infer<typeof accountSchema>;
 

@@ -17,6 +17,8 @@ const entitlementSchema = z.object({
   paidPlan: paidPlanSchema.nullable().default(null),
   /** Stored here so that one precondition guards the plan's limit across restaurants. */
   ownedRestaurantIds: z.array(z.string()).default([]),
+  /** The subset of `ownedRestaurantIds` that another user created. */
+  receivedRestaurantIds: z.array(z.string()).default([]),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

@@ -1,3 +1,4 @@
+import { difference } from "es-toolkit";
 import type { Transaction } from "@/core/common/transaction";
 import {
   entitlementCollection,
@@ -6,7 +7,7 @@ import {
   type PaidPlan,
 } from "../models/entitlement.model";
 
-/** How many restaurants one user may own. */
+/** The limit of `canCreateRestaurant` and of `canReceiveRestaurant`. */
 export const RESTAURANT_LIMITS = { free: 1, [PRO_PLAN_ID]: 50 } as const;
 export type PlanId = keyof typeof RESTAURANT_LIMITS;
 
@@ -19,9 +20,19 @@ export function getEntitlement(transaction: Transaction, userId: string): Entitl
   return transaction.get(entitlementCollection, userId) ?? entitlementCollection.schema.parse({ id: userId });
 }
 
-export function canOwnAnotherRestaurant(
-  { paidPlan, ownedRestaurantIds }: Omit<Entitlement, "id">,
+function isBelowLimit(restaurantIds: string[], paidPlan: PaidPlan | null, now: number): boolean {
+  return restaurantIds.length < RESTAURANT_LIMITS[getActivePlanId(paidPlan, now)];
+}
+
+/** Received restaurants do not count, because another user can add one without this user's consent. */
+export function canCreateRestaurant(
+  { paidPlan, ownedRestaurantIds, receivedRestaurantIds }: Omit<Entitlement, "id">,
   now: number,
 ): boolean {
-  return ownedRestaurantIds.length < RESTAURANT_LIMITS[getActivePlanId(paidPlan, now)];
+  return isBelowLimit(difference(ownedRestaurantIds, receivedRestaurantIds), paidPlan, now);
+}
+
+/** Every owned restaurant counts, so that other accounts cannot supply an unbounded number. */
+export function canReceiveRestaurant({ paidPlan, ownedRestaurantIds }: Entitlement, now: number): boolean {
+  return isBelowLimit(ownedRestaurantIds, paidPlan, now);
 }

@@ -23,6 +23,8 @@ const restaurantSchema = z.object({
   ownerId: z.string(),
   /** Every active owner. Stored here so that one precondition guards the last-owner invariant. */
   ownerIds: z.array(z.string()),
+  /** It does not change when the ownership does. `null` if it was not recorded. */
+  creatorId: z.string().nullable().default(null),
   createdAt: timestampSchema,
   dayEndHour: z.int().default(4),
   stations: z.array(z.string()).default(["Kitchen", "Grill", "Bar"]),

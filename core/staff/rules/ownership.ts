@@ -1,6 +1,6 @@
 import { union, without } from "es-toolkit";
 import { entitlementCollection } from "@/core/auth/models/entitlement.model";
-import { canOwnAnotherRestaurant, getEntitlement } from "@/core/auth/rules/plan";
+import { canReceiveRestaurant, getEntitlement } from "@/core/auth/rules/plan";
 import { RejectionError } from "@/core/common/rejection";
 import type { Transaction } from "@/core/common/transaction";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
@@ -15,25 +15,31 @@ export function assertCanBecomeOwner(
   { id, name }: Pick<Staff, "id" | "name">,
   now: number,
 ): void {
-  if (!canOwnAnotherRestaurant(getEntitlement(transaction, id), now)) {
+  if (!canReceiveRestaurant(getEntitlement(transaction, id), now)) {
     throw new RejectionError("team.ownerPlanLimit", { name });
   }
 }
 
 /** Records the ownership on the restaurant and on the owner's entitlement. */
 export function addOwner(transaction: Transaction, { id, restaurantId }: Staff): void {
-  const { ownerIds } = transaction.getOrReject(restaurantCollection, restaurantId);
+  const { ownerIds, creatorId } = transaction.getOrReject(restaurantCollection, restaurantId);
   transaction.update(restaurantCollection, restaurantId, { ownerIds: union(ownerIds, [id]) });
   const entitlement = getEntitlement(transaction, id);
-  const ownedRestaurantIds = union(entitlement.ownedRestaurantIds, [restaurantId]);
-  transaction.set(entitlementCollection, { ...entitlement, ownedRestaurantIds });
+  transaction.set(entitlementCollection, {
+    ...entitlement,
+    ownedRestaurantIds: union(entitlement.ownedRestaurantIds, [restaurantId]),
+    receivedRestaurantIds: union(entitlement.receivedRestaurantIds, id === creatorId ? [] : [restaurantId]),
+  });
 }
 
 /** Stops the restaurant from counting against the owner's plan. */
 export function releaseOwnedRestaurant(transaction: Transaction, { id, restaurantId }: Staff): void {
   const entitlement = getEntitlement(transaction, id);
-  const ownedRestaurantIds = without(entitlement.ownedRestaurantIds, restaurantId);
-  transaction.set(entitlementCollection, { ...entitlement, ownedRestaurantIds });
+  transaction.set(entitlementCollection, {
+    ...entitlement,
+    ownedRestaurantIds: without(entitlement.ownedRestaurantIds, restaurantId),
+    receivedRestaurantIds: without(entitlement.receivedRestaurantIds, restaurantId),
+  });
 }
 
 /** Rejects if `owner` is the last one. `ownerId` passes to the longest-standing remaining owner. */

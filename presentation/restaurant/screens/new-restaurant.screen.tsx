@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getCurrentMembership } from "@/core/auth/models/account.model";
 import { PRO_PLAN_ID } from "@/core/auth/models/entitlement.model";
-import { canOwnAnotherRestaurant } from "@/core/auth/rules/plan";
+import { canCreateRestaurant } from "@/core/auth/rules/plan";
 import { createId } from "@/helpers/adapters/create-id";
 import { LoadingScreen } from "@/presentation/auth/screens/loading.screen";
 import { PlanActions } from "@/presentation/plan/components/plan-actions";
@@ -26,7 +26,7 @@ export function NewRestaurantScreen(): ReactElement {
   const ownedRestaurantIds = account.memberships
     .filter((membership) => membership.role === "owner" && membership.restaurantId !== restaurantId)
     .map((membership) => membership.restaurantId);
-  if (!canOwnAnotherRestaurant({ paidPlan: account.paidPlan, ownedRestaurantIds }, now)) {
+  if (!canCreateRestaurant({ ...account, ownedRestaurantIds }, now)) {
     return (
       <Screen title={t("switcher.add")} footer={<PlanActions />}>
         <Notice tone="info" message={t("rejections.planLimit")} />

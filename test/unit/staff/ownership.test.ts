@@ -42,7 +42,7 @@ describe("a transfer", () => {
 
     expect(restaurant.listDocuments(entitlementCollection)).toMatchObject([
       { id: "owner", ownedRestaurantIds: [] },
-      { id: "captain", ownedRestaurantIds: [restaurant.id] },
+      { id: "captain", ownedRestaurantIds: [restaurant.id], receivedRestaurantIds: [restaurant.id] },
     ]);
   });
 
@@ -70,7 +70,12 @@ describe("a manager who owns another restaurant", () => {
     restaurant.runCommand("owner", changeRoleCommand, { staffId: "manager", role: "owner" });
   const setEntitlement = (paidPlan: PaidPlan | null, ownedRestaurantIds = ["other"]) =>
     restaurant.writeDocuments((transaction) =>
-      transaction.set(entitlementCollection, { id: "manager", paidPlan, ownedRestaurantIds }),
+      transaction.set(entitlementCollection, {
+        id: "manager",
+        paidPlan,
+        ownedRestaurantIds,
+        receivedRestaurantIds: [],
+      }),
     );
 
   test("cannot be promoted to owner on the free plan", () => {
