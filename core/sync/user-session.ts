@@ -15,6 +15,7 @@ import { Outbox } from "./outbox";
 import { OutboxSender } from "./outbox-sender";
 import { restartListenersOnReconnect } from "./restart-on-reconnect";
 import { RestaurantClient } from "./restaurant-client";
+import { deleteSavedDrafts } from "./saved-drafts";
 import { deleteSavedQueries } from "./saved-queries";
 import type { ServerClock } from "./server-clock";
 import { logBackgroundError, type SyncEnvironment } from "./sync-environment";
@@ -106,20 +107,26 @@ export class UserSession {
     await this.environment.storage.deleteItems("AppState", this.accountStorageKey);
   }
 
+  /** The user cannot sign in again, so their drafts are deleted too. */
+  async signOutDeletedAccount(): Promise<void> {
+    await this.environment.backend.signOut();
+    await deleteSavedDrafts(this.environment.storage, this.userId);
+  }
+
   private async handleAccountSnapshot(account: Account | null): Promise<void> {
-    const { backend, storage } = this.environment;
-    if (!account) return backend.signOut();
+    const { storage } = this.environment;
+    if (!account) return this.signOutDeletedAccount();
     await this.refreshStaleClaims(account).catch(logBackgroundError);
     if (this.isStopped) return;
 
     const previousMemberships = this.store.getState().account?.memberships ?? [];
     await this.applyAccount(account);
+    const restaurantIds = account.memberships.map(({ restaurantId }) => restaurantId);
     for (const { restaurantId } of previousMemberships) {
-      const isStillMember = account.memberships.some(
-        (membership) => membership.restaurantId === restaurantId,
-      );
-      if (!isStillMember) await deleteSavedQueries(storage, this.userId, restaurantId);
+      if (!restaurantIds.includes(restaurantId)) await deleteSavedQueries(storage, this.userId, restaurantId);
     }
+    // Drafts survive a sign-out, so they can belong to a restaurant that `previousMemberships` does not list.
+    await deleteSavedDrafts(storage, this.userId, restaurantIds);
     await writeStoredValue(storage, "AppState", this.accountStorageKey, account);
   }
 

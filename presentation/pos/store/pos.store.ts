@@ -6,6 +6,7 @@ import type { Tab } from "@/core/orders/models/tab.model";
 import { liveLinesQuery } from "@/core/orders/queries/order.queries";
 import type { DeviceStorage } from "@/core/sync/device-storage";
 import type { RestaurantClient } from "@/core/sync/restaurant-client";
+import { getDraftsStorageKey } from "@/core/sync/saved-drafts";
 import { createPersistOptions } from "@/presentation/shared/lib/persist-options";
 import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { useRestaurantClient } from "@/presentation/sync/context/restaurant-context";
@@ -72,7 +73,10 @@ function createPosStore(client: RestaurantClient, storage: DeviceStorage): PosSt
       drafts: mapValues(state.drafts, (lines) => lines.filter(({ id }) => !sentIds.has(id))),
     };
   };
-  const options = createPersistOptions<PosState>(storage, `${client.actor.id}/${client.restaurantId}/pos`);
+  const options = createPersistOptions<PosState>(
+    storage,
+    getDraftsStorageKey(client.actor.id, client.restaurantId),
+  );
   return createStore<PosState>()(persist(() => INITIAL_STATE, { ...options, merge: dropSentLines }));
 }
 

@@ -4,23 +4,21 @@ import { deleteAccountProcedure } from "@/core/auth/procedures/auth.procedures";
 import { RejectionError } from "@/core/common/rejection";
 import { isUnanswered } from "@/core/sync/outbox";
 import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
-import { useServices } from "@/presentation/sync/context/app-context";
 import { useSession } from "@/presentation/sync/context/session-context";
 import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
 import { Button } from "@/presentation/theme/components/button";
 
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation("restaurant");
-  const { backend } = useServices();
-  const { outbox } = useSession();
+  const session = useSession();
   const callDeleteAccount = useProcedure(deleteAccountProcedure);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const deleteAccount = async (): Promise<void> => {
     // Nobody could send these commands after the deletion.
-    if (outbox.getEntries().some(isUnanswered)) throw new RejectionError("restaurant.unsentChanges");
+    if (session.outbox.getEntries().some(isUnanswered)) throw new RejectionError("restaurant.unsentChanges");
     await callDeleteAccount({});
-    await backend.signOut();
+    await session.signOutDeletedAccount();
   };
   return (
     <>
