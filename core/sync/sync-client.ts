@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Unsubscribe } from "./backend";
 import { readStoredValue, writeStoredValue } from "./device-storage";
+import { PushRegistrations } from "./push-registrations";
 import { ServerClock } from "./server-clock";
 import { logBackgroundError, type SyncEnvironment } from "./sync-environment";
 import { TaskQueue } from "./task-queue";
@@ -17,6 +18,7 @@ export interface SyncClientState {
 /** The root of the sync layer. It keeps one `UserSession` for whoever is signed in. */
 export class SyncClient {
   readonly store: StoreApi<SyncClientState> = createStore<SyncClientState>(() => ({ session: null }));
+  readonly pushRegistrations: PushRegistrations;
   private readonly userChanges = new TaskQueue();
   private unsubscribeFromUser: Unsubscribe | undefined;
 
@@ -24,7 +26,9 @@ export class SyncClient {
     readonly environment: SyncEnvironment,
     readonly clock: ServerClock,
     readonly deviceId: string,
-  ) {}
+  ) {
+    this.pushRegistrations = new PushRegistrations(environment, clock, deviceId);
+  }
 
   /** Restores the last session from storage. Firebase Auth confirms it later, since it waits for the network. */
   static async startClient(environment: SyncEnvironment): Promise<SyncClient> {
@@ -39,7 +43,8 @@ export class SyncClient {
     if (!savedDeviceId) await writeStoredValue(storage, "AppState", DEVICE_ID_KEY, deviceId);
 
     const client = new SyncClient(environment, clock, deviceId);
-    await client.switchUser(savedUserId);
+    if (savedUserId) await client.switchUser(savedUserId);
+    else client.pushRegistrations.startWatching(null);
     const firstAuthState = new Promise<void>((resolve) => {
       client.unsubscribeFromUser = backend.subscribeToUserId((userId) => {
         client.userChanges
@@ -55,7 +60,10 @@ export class SyncClient {
 
   stopClient(): Promise<void> {
     this.unsubscribeFromUser?.();
-    return this.userChanges.runTask(async () => this.store.getState().session?.stopSync());
+    return this.userChanges.runTask(async () => {
+      this.pushRegistrations.stopWatching();
+      this.store.getState().session?.stopSync();
+    });
   }
 
   private async switchUser(userId: string | null): Promise<void> {
@@ -65,6 +73,7 @@ export class SyncClient {
 
     const session = userId ? new UserSession(this.environment, this.clock, this.deviceId, userId) : null;
     await session?.startSync();
+    this.pushRegistrations.startWatching(session);
     this.store.setState({ session });
     writeStoredValue(this.environment.storage, "AppState", USER_ID_KEY, userId).catch(logBackgroundError);
     await previousSession?.deleteSavedReads();

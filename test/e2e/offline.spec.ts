@@ -1,3 +1,4 @@
+import { deviceCollection } from "@/core/kitchen/models/device.model";
 import { setAvailabilityCommand } from "@/core/menu/commands/set-availability.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { paymentCollection } from "@/core/payments/models/payment.model";
@@ -127,4 +128,19 @@ test("signing out warns of queued work", async ({ restaurant, openDevice }) => {
   await getButton(waiter, "Settings").click();
   await getButton(waiter, "Sign out").click();
   await expect(getSheet(waiter)).toContainText("1 change has not been saved");
+});
+
+test("an offline sign-out clears the push token on reconnecting", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  const listDevices = () => restaurant.listDocuments(deviceCollection);
+  await expect.poll(listDevices).toMatchObject([{ pushToken: expect.stringMatching(/^local-/) }]);
+  await getButton(waiter, "Settings").click();
+  await waiter.context().setOffline(true);
+  await getButton(waiter, "Sign out").click();
+  await getButton(getSheet(waiter), "Sign out").click();
+  await expect(waiter).toHaveURL(/sign-in/);
+
+  await waiter.context().setOffline(false);
+
+  await expect.poll(listDevices, { timeout: 45_000 }).toMatchObject([{ pushToken: "" }]);
 });

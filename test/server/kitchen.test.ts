@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test, vi } from "vitest";
+import { revokePushTokenProcedure } from "@/core/auth/procedures/auth.procedures";
 import { getCollectionPath } from "@/core/common/collection";
 import type { Role } from "@/core/common/permissions";
 import { getSenderId } from "@/core/common/sender";
@@ -8,7 +9,7 @@ import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { executeDeviceCommand } from "@/functions/commands/execute-device-commands";
 import type { PushSender } from "@/functions/push/push-sender";
-import { EmulatorRestaurant } from "../support/emulator-restaurant";
+import { EmulatorRestaurant, runProcedure } from "../support/emulator-restaurant";
 import { buildLine, buildTableOrder } from "../support/sample-data";
 
 const ORDER = buildTableOrder("tab", [buildLine("naan", { id: "line", qty: 2 })]);
@@ -89,6 +90,24 @@ describe("push alerts", () => {
     await sendOrder();
 
     expect(sendMessages.mock.lastCall?.[0]).toMatchObject([{ pushToken: "cook-token" }]);
+  });
+
+  test.each([
+    ["with the device's token stops its alerts", "cook-token", 10, 0],
+    ["with another token changes nothing", "other-token", 10, 1],
+    ["that is older than the registration changes nothing", "cook-token", 9, 1],
+  ])("a signed-out revocation %s", async (_name, pushToken, requestedAt, expectedCallCount) => {
+    await registerDevice("kitchen", "cook-token", 10);
+    const registration = {
+      restaurantId: restaurant.id,
+      userId: restaurant.userIds.kitchen,
+      deviceId: "device",
+    };
+
+    await runProcedure(undefined, revokePushTokenProcedure, { ...registration, pushToken, requestedAt });
+    await sendOrder();
+
+    expect(sendMessages).toHaveBeenCalledTimes(expectedCallCount);
   });
 
   test.each([

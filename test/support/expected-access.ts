@@ -162,6 +162,7 @@ export const EXPECTED_COMMAND_ROLES: Record<string, Role[]> = {
 export const EXPECTED_PROCEDURE_ACCESS: Record<string, Role[] | "anyone" | "anySignedInUser"> = {
   "auth.requestCode": "anyone",
   "auth.verifyCode": "anyone",
+  "auth.revokePushToken": "anyone",
   "auth.deleteAccount": "anySignedInUser",
   "auth.syncAccount": "anySignedInUser",
   "billing.verifyPurchase": "anySignedInUser",

@@ -4,11 +4,10 @@ import { logBackgroundError } from "@/core/sync/sync-environment";
 import { useDeviceSettings } from "@/presentation/settings/store/device-settings.store";
 import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
-import { saveRegistration } from "../lib/device-registration";
 
 /** Writes this device's sound to `pushService` and to the server's registration. It retries on reconnect. */
 export function useDeviceRegistration(pushService: PushService): void {
-  const syncClient = useSyncClient();
+  const { pushRegistrations } = useSyncClient();
   const isOnline = useIsOnline();
   const sound = useDeviceSettings((settings) => settings.sound);
 
@@ -17,7 +16,7 @@ export function useDeviceRegistration(pushService: PushService): void {
     if (!isOnline) return;
     pushService
       .registerDevice()
-      .then((pushToken) => saveRegistration(syncClient, { pushToken, sound }))
+      .then((pushToken) => pushRegistrations.saveRegistration({ pushToken, sound }))
       .catch(logBackgroundError);
-  }, [isOnline, pushService, sound, syncClient]);
+  }, [isOnline, pushRegistrations, pushService, sound]);
 }

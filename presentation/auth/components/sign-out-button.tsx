@@ -1,23 +1,17 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { clearRegistration } from "@/presentation/alerts/lib/device-registration";
 import { ConfirmSheet } from "@/presentation/shared/components/confirm-sheet";
-import { useServices, useSyncClient } from "@/presentation/sync/context/app-context";
+import { useServices } from "@/presentation/sync/context/app-context";
 import { useSession } from "@/presentation/sync/context/session-context";
 import { listUnsentEntries } from "@/presentation/sync/lib/unsent-entries";
 import { Button } from "@/presentation/theme/components/button";
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation("auth");
-  const { backend, createPushService } = useServices();
-  const syncClient = useSyncClient();
+  const { backend } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const unsentCount = useStore(useSession().outbox.store, ({ entries }) => listUnsentEntries(entries).length);
-  const signOut = async (): Promise<void> => {
-    if (createPushService) await clearRegistration(syncClient);
-    await backend.signOut();
-  };
   return (
     <>
       <Button
@@ -32,7 +26,7 @@ export function SignOutButton(): ReactElement {
           message={unsentCount > 0 ? t("signOut.unsent", { count: unsentCount }) : t("signOut.message")}
           confirmLabel={t("signOut.action")}
           isDestructive={unsentCount > 0}
-          onConfirm={signOut}
+          onConfirm={() => backend.signOut()}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -3,13 +3,11 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { nameSchema } from "@/core/common/fields";
 import { createRestaurantProcedure } from "@/core/restaurant/procedures/restaurant.procedures";
-import { clearRegistrationForSwitch } from "@/presentation/alerts/lib/device-registration";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";
 import { DiscardGuard } from "@/presentation/shared/forms/discard-guard";
 import { FormField, FormTextField } from "@/presentation/shared/forms/form-field";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { useAsyncAction } from "@/presentation/shared/hooks/use-async-action";
-import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
 import { Button } from "@/presentation/theme/components/button";
 import { SelectField } from "@/presentation/theme/components/select-field";
@@ -31,7 +29,6 @@ export function CreateRestaurantForm({
 }: CreateRestaurantFormProps): ReactElement {
   const { t } = useTranslation("restaurant");
   const [timezoneOptions] = useState(getTimezoneOptions);
-  const syncClient = useSyncClient();
   const createRestaurant = useProcedure(createRestaurantProcedure);
   const form = useZodForm(formSchema, {
     name: "",
@@ -42,9 +39,7 @@ export function CreateRestaurantForm({
   });
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const { runAction, isPending, error } = useAsyncAction(() =>
-    form.handleSubmit((values) =>
-      clearRegistrationForSwitch(syncClient, () => createRestaurant({ ...values, restaurantId })),
-    )(),
+    form.handleSubmit((values) => createRestaurant({ ...values, restaurantId }))(),
   );
   return (
     <>

@@ -5,10 +5,8 @@ import { ActivityIndicator, View } from "react-native";
 import { COLORS } from "@/constants/theme";
 import type { Account } from "@/core/auth/models/account.model";
 import { syncAccountProcedure } from "@/core/auth/procedures/auth.procedures";
-import { clearRegistrationForSwitch } from "@/presentation/alerts/lib/device-registration";
 import { ErrorNotice } from "@/presentation/shared/components/error-notice";
 import { useAsyncAction } from "@/presentation/shared/hooks/use-async-action";
-import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { useProcedure } from "@/presentation/sync/hooks/use-procedure";
 import { ProfileCard } from "@/presentation/team/components/profile-card";
 import { StatusPill } from "@/presentation/theme/components/status-pill";
@@ -16,12 +14,11 @@ import { tw } from "@/presentation/theme/lib/tw";
 
 export function RestaurantPicker({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation(["restaurant", "team", "common"]);
-  const syncClient = useSyncClient();
   const callSyncAccount = useProcedure(syncAccountProcedure);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { runAction: selectRestaurant, error } = useAsyncAction((restaurantId: string) => {
     setSelectedId(restaurantId);
-    return clearRegistrationForSwitch(syncClient, () => callSyncAccount({ restaurantId }));
+    return callSyncAccount({ restaurantId });
   });
   return (
     <View style={tw`gap-2`}>
