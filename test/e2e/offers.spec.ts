@@ -15,7 +15,7 @@ import {
 } from "./screens/common";
 import { seatTable } from "./screens/floor";
 import { fillSheet, selectRadio, submitSheet } from "./screens/forms";
-import { addDish, getDishCard, orderForTable } from "./screens/pos";
+import { addDish, getDishCard, getDraftTotal, orderForTable } from "./screens/pos";
 import { openTableTab } from "./screens/tab";
 
 test("acceptance 3: a ₹200 dish added at 18:00 under a 20% happy hour reads ₹160", async ({
@@ -62,6 +62,18 @@ test("POS on a device in another timezone starts and ends an offer at the restau
 
   clock.setTime(parseMumbaiTime("2027-01-08T19:00"));
   await expect(prices).toHaveText(["₹200.00"]);
+});
+
+test("a draft line names the offer that lowers its price", async ({ restaurant, openDevice }) => {
+  restaurant.services.clock.setTime(parseMumbaiTime("2027-01-08T18:00"));
+  await restaurant.runCommand("manager", savePriceRuleCommand, HAPPY_HOUR_RULE);
+  const page = await openDevice(restaurant.getEmail("waiter"));
+  await seatTable(page, "1");
+  await addDish(page, "Paneer Tikka");
+
+  await getDraftTotal(page).click();
+
+  await expect(page.getByTestId("draft-line")).toContainText(/₹160\.00.*Happy hour/);
 });
 
 test("between lunch and dinner hours, a waiter cannot send and a manager's override is logged", async ({

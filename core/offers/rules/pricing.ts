@@ -1,5 +1,5 @@
 import type { Dayjs } from "dayjs";
-import { sumBy } from "es-toolkit";
+import { minBy, sumBy } from "es-toolkit";
 import { calculatePercentage } from "@/core/common/money";
 import { getLocalTime } from "@/core/common/time";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
@@ -35,12 +35,16 @@ export function calculateRulePrice(
   return kind === "fixed" ? value : calculatePercentage(item.basePrice, 100 - value);
 }
 
-/** The lowest price among the active rules that target `item`. A fixed price may exceed the base price. */
+/** The rule with the lowest price among the active rules that target `item`. */
+export function findAppliedRule(item: MenuItem, activeRules: readonly PriceRule[]): PriceRule | undefined {
+  const targetingRules = activeRules.filter(({ targetIds }) => isItemTargeted(item, targetIds));
+  return minBy(targetingRules, (rule) => calculateRulePrice(item, rule));
+}
+
+/** A fixed price may exceed the base price. */
 export function getEffectivePrice(item: MenuItem, activeRules: readonly PriceRule[]): number {
-  const rulePrices = activeRules
-    .filter(({ targetIds }) => isItemTargeted(item, targetIds))
-    .map((rule) => calculateRulePrice(item, rule));
-  return rulePrices.length > 0 ? Math.min(...rulePrices) : item.basePrice;
+  const rule = findAppliedRule(item, activeRules);
+  return rule ? calculateRulePrice(item, rule) : item.basePrice;
 }
 
 export function calculateUnitPrice(

@@ -6,7 +6,12 @@ import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import { resolveModifiers } from "@/core/menu/rules/modifiers";
 import { getItemPricedAt } from "@/core/menu/rules/price-history";
 import type { PriceRule } from "@/core/offers/models/price-rule.model";
-import { calculateUnitPrice, getRulesInForceAt } from "@/core/offers/rules/pricing";
+import {
+  calculateRulePrice,
+  calculateUnitPrice,
+  findAppliedRule,
+  getRulesInForceAt,
+} from "@/core/offers/rules/pricing";
 import type { LineRequest } from "../models/line-request.model";
 
 export const DRAFT_PRICE_TTL_MINUTES = 30;
@@ -26,16 +31,36 @@ export function refreshDraftLine(line: LineRequest, now: number): LineRequest {
   return isDraftPriceExpired(line, now) ? { ...line, addedAt: now } : line;
 }
 
-/** Returns 0 for a dish that has been deleted from the menu. */
-export function getDraftUnitPrice(
-  line: Pick<LineRequest, "itemId" | "selections" | "addedAt">,
+type PricingFields = Pick<LineRequest, "itemId" | "selections" | "addedAt">;
+
+/** The dish and the rules as they were at `line.addedAt`, or `null` for a deleted dish. */
+function getPriceInputs(
+  line: PricingFields,
   { itemsById, rules, timezone }: DraftPricing,
-): number {
+): { item: MenuItem; activeRules: PriceRule[] } | null {
   const currentItem = itemsById.get(line.itemId);
-  if (!currentItem) return 0;
-  const item = getItemPricedAt(currentItem, line.addedAt, line.selections);
-  const activeRules = getRulesInForceAt(rules, line.addedAt, timezone);
+  if (!currentItem) return null;
+  return {
+    item: getItemPricedAt(currentItem, line.addedAt, line.selections),
+    activeRules: getRulesInForceAt(rules, line.addedAt, timezone),
+  };
+}
+
+/** Returns 0 for a dish that has been deleted from the menu. */
+export function getDraftUnitPrice(line: PricingFields, pricing: DraftPricing): number {
+  const inputs = getPriceInputs(line, pricing);
+  if (!inputs) return 0;
+  const { item, activeRules } = inputs;
   return calculateUnitPrice(item, resolveModifiers(item, line.selections), activeRules);
+}
+
+/** The name of the rule that lowers the price of `line`, or `null` if none does. */
+export function findDraftOfferName(line: PricingFields, pricing: DraftPricing): string | null {
+  const inputs = getPriceInputs(line, pricing);
+  if (!inputs) return null;
+  const { item, activeRules } = inputs;
+  const rule = findAppliedRule(item, activeRules);
+  return rule && calculateRulePrice(item, rule) < item.basePrice ? rule.name : null;
 }
 
 /** Adds `line` to an identical line at the same price, or appends it. */

@@ -5,6 +5,7 @@ import { LIMITS } from "@/core/common/limits";
 import type { LineRequest } from "@/core/orders/models/line-request.model";
 import {
   DRAFT_PRICE_TTL_MINUTES,
+  findDraftOfferName,
   getDraftUnitPrice,
   isDraftPriceExpired,
   replaceDraftLine,
@@ -39,6 +40,8 @@ function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPric
   const [isEditing, setIsEditing] = useState(false);
   const item = pricing.itemsById.get(line.itemId);
   const portionLimit = usePortionLimit(item, line.id, pricing.itemsById);
+  const lineToSend = getLineToSend(line, now, isOpenAt);
+  const offerName = findDraftOfferName(lineToSend, pricing);
   const details = [
     ...line.selections.map(({ optionName }) => optionName),
     line.course > 1 && t("common:course", { course: line.course }),
@@ -63,8 +66,9 @@ function DraftLineRow({ line, pricing }: { line: LineRequest; pricing: DraftPric
           </AppText>
         )}
         <AppText variant="secondary" weight="bold">
-          {formatMoney(line.qty * getDraftUnitPrice(getLineToSend(line, now, isOpenAt), pricing))}
+          {formatMoney(line.qty * getDraftUnitPrice(lineToSend, pricing))}
         </AppText>
+        {offerName !== null && <StatusPill tone="success" icon="pricetag-outline" label={offerName} />}
         {!item?.available && <StatusPill tone="danger" icon="ban-outline" label={t("dish.soldOut")} />}
         {item?.available && <StockLimitPill qty={line.qty} portionLimit={portionLimit} />}
         {isDraftPriceExpired(line, now) && (

@@ -4,6 +4,7 @@ import { menuItemCollection } from "@/core/menu/models/menu-item.model";
 import { priceRuleCollection } from "@/core/offers/models/price-rule.model";
 import {
   addDraftLine,
+  findDraftOfferName,
   getDraftUnitPrice,
   refreshDraftLine,
   replaceDraftLine,
@@ -82,4 +83,20 @@ test("units added to a line after its offer ends cost the full price", () => {
 
 test("quantity 0 removes the line", () => {
   expect(changeQuantity(0, HAPPY_HOUR_END)).toEqual([]);
+});
+
+test("a line names the offer with the lowest price", () => {
+  const rules = [happyHour, { ...happyHour, id: "half", name: "Half price", value: 50 }].map((rule) =>
+    priceRuleCollection.schema.parse(rule),
+  );
+  expect(findDraftOfferName(discountedLine, { ...pricing, rules })).toBe("Half price");
+});
+
+test("a line added after an offer ends names no offer", () => {
+  expect(findDraftOfferName(buildLine("tikka", { addedAt: HAPPY_HOUR_END }), pricing)).toBeNull();
+});
+
+test("a rule that raises the price is not named as an offer", () => {
+  const rules = [priceRuleCollection.schema.parse({ ...happyHour, kind: "fixed", value: 25_000 })];
+  expect(findDraftOfferName(discountedLine, { ...pricing, rules })).toBeNull();
 });
