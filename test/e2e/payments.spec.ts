@@ -169,3 +169,12 @@ test("a tab with nothing ordered can be closed", async ({ restaurant }) => {
   await getButton(page, "Done").click();
   await expect(getTable(page, "2")).toContainText("Free");
 });
+
+test("the change stays beside the cash button when the sheet overflows", async () => {
+  await page.setViewportSize({ width: 360, height: 420 });
+  await openTableTab(page, "1");
+  await getButton(page, "Pay").click();
+
+  await expect(getButton(page, "Take ₹1,000.00 cash")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("cash-change")).toBeInViewport({ ratio: 1 });
+});

@@ -1,15 +1,13 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDecimalAmount } from "@/core/common/money";
-import { parseMoney } from "@/core/common/parse-number";
 import { listQuickAmounts } from "@/core/payments/rules/quick-amounts";
 import { FormTextField } from "@/presentation/shared/forms/form-field";
 import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { Chip } from "@/presentation/theme/components/chip";
-import { ValueRow } from "@/presentation/theme/components/value-row";
 import { tw } from "@/presentation/theme/lib/tw";
+import { useTypedAmount } from "../hooks/use-typed-amount";
 import type { PaymentForm } from "../lib/payment-form";
 
 const ZERO_DECIMALS_PATTERN = /\.0+$/;
@@ -18,8 +16,7 @@ export function CashFields({ form, amountDue }: { form: PaymentForm; amountDue: 
   const { t } = useTranslation("payments");
   const { currency } = useRestaurant();
   const formatMoney = useFormatMoney();
-  const tendered = parseMoney(useWatch({ control: form.control, name: "amount" }), currency) ?? 0;
-  const isShort = tendered < amountDue;
+  const tendered = useTypedAmount(form);
   return (
     <>
       <FormTextField
@@ -43,15 +40,6 @@ export function CashFields({ form, amountDue }: { form: PaymentForm; amountDue: 
             style={tw`grow px-2`}
           />
         ))}
-      </View>
-      <View aria-live="polite" style={tw`px-1`}>
-        <ValueRow
-          isEmphasized
-          testID="cash-change"
-          label={t(isShort ? "cash.stillDue" : "cash.change")}
-          value={formatMoney(Math.abs(tendered - amountDue))}
-          valueColor={isShort ? "warning" : "success"}
-        />
       </View>
     </>
   );

@@ -19,6 +19,7 @@ import { createPaymentFormSchema } from "../lib/payment-form";
 import { formatPartName } from "../lib/payment-text";
 import { AmountChangedNotice } from "./amount-changed-notice";
 import { CardFields } from "./card-fields";
+import { CashChangeRow } from "./cash-change-row";
 import { CashFields } from "./cash-fields";
 import { GuardedSheet } from "@/presentation/shared/forms/guarded-sheet";
 import { ManualUpiFields } from "./manual-upi-fields";
@@ -75,12 +76,15 @@ export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetP
       onClose={onClose}
       footer={
         !usesProvider && (
-          <PaymentSubmitButton
-            form={form}
-            method={method}
-            amountDue={amountDue}
-            onPress={() => submitPayment()}
-          />
+          <>
+            {method === "cash" && <CashChangeRow form={form} amountDue={amountDue} />}
+            <PaymentSubmitButton
+              form={form}
+              method={method}
+              amountDue={amountDue}
+              onPress={() => submitPayment()}
+            />
+          </>
         )
       }
     >
