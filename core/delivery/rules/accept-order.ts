@@ -29,10 +29,14 @@ function appendOrderNote(lines: PricedLine[], orderNote: string): PricedLine[] {
   });
 }
 
+type BilledFee = PlatformOrder["fees"][number] & { isPassThrough: boolean };
+
 /** Includes the surcharge, so that the tab's balance equals `amountToCollect`. */
-function listBilledFees(details: PlatformOrder, platformName: string): PlatformOrder["fees"] {
+function listBilledFees(details: PlatformOrder, platformName: string): BilledFee[] {
+  const ownFees = details.fees.map((fee) => ({ ...fee, isPassThrough: false }));
   const amount = calculateSurcharge(details);
-  return amount > 0 ? [...details.fees, { name: `${platformName} fees and tips`, amount }] : details.fees;
+  const surcharge = { name: `${platformName} fees and tips`, amount, isPassThrough: true };
+  return amount > 0 ? [...ownFees, surcharge] : ownFees;
 }
 
 function addOrderLines(
@@ -61,12 +65,12 @@ function addOrderLines(
   for (const line of appendOrderNote(itemLines, details.note)) addLine(transaction, target, line, context);
 
   const feeFields = { itemId: null, modifiers: [], note: "", qty: 1, course: 1, reviewFlag: null };
-  listBilledFees(details, order.platformName).forEach(({ name, amount }, index) => {
+  listBilledFees(details, order.platformName).forEach(({ name, amount, isPassThrough }, index) => {
     const id = `${getFeeLineIdPrefix(order.id)}${index}`;
     const line = { ...feeFields, id, nameSnapshot: name, unitPrice: amount, station: defaultStation };
     addLine(transaction, target, line, context);
     // A served line is billed but is not shown to the kitchen.
-    updateLine(transaction, id, { status: "served" });
+    updateLine(transaction, id, { status: "served", isPassThrough });
   });
 }
 

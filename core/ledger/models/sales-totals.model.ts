@@ -10,7 +10,7 @@ function createBreakdownSchema<Row>(
 }
 
 export const salesTotalsSchema = z.object({
-  /** Closed tabs including tax, less refunds and write-offs. */
+  /** Closed tabs including tax, less refunds, write-offs and pass-through lines. */
   revenue: counterSchema,
   orders: counterSchema,
   covers: counterSchema,

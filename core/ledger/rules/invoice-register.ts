@@ -7,6 +7,7 @@ import type { Refund } from "@/core/payments/models/refund.model";
 import { splitGst } from "@/core/payments/rules/build-bill";
 import { getRangeRefundsQuery, getRangeTabsQuery } from "../queries/report.queries";
 import { splitRange, type DateRange } from "@/core/common/date-range";
+import { getCollectedPassThrough } from "./pass-through";
 import { getWriteOff } from "./write-off";
 
 const DAYS_PER_PAGE = 7;
@@ -37,6 +38,7 @@ export interface RegisterEntry {
 type ReadQuery = <T extends Entity>(query: Query<T>) => Promise<T[]>;
 
 function createSaleEntry(tab: Tab): RegisterEntry {
+  const passThroughAmount = getCollectedPassThrough(tab);
   return {
     kind: tab.invoiceNumber ? "invoice" : "platformOrder",
     number: tab.invoiceNumber ?? tab.externalId ?? "",
@@ -45,13 +47,13 @@ function createSaleEntry(tab: Tab): RegisterEntry {
     channel: getOrderChannel(tab),
     label: tab.label,
     staffName: tab.waiterName,
-    subtotal: tab.subtotal,
+    subtotal: tab.subtotal - passThroughAmount,
     discount: tab.discount,
     taxPct: tab.taxPct,
     ...splitGst(tab.tax),
     tax: tab.tax,
     rounding: tab.rounding,
-    total: tab.total,
+    total: tab.total - passThroughAmount,
     writeOff: getWriteOff(tab),
     originalNumber: "",
     reason: tab.discountRule?.reason ?? "",

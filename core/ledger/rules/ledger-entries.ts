@@ -7,6 +7,7 @@ import { getOrderChannel } from "@/core/orders/rules/order-channel";
 import { getLineAmount, isLineBillable } from "@/core/orders/rules/tab-totals";
 import { paymentCollection, type Payment } from "@/core/payments/models/payment.model";
 import { refundCollection } from "@/core/payments/models/refund.model";
+import { getCollectedPassThrough } from "./pass-through";
 import type { TotalsDelta } from "./sum-totals";
 import { getWriteOff } from "./write-off";
 
@@ -22,7 +23,7 @@ export interface LedgerEntry {
 function getSaleDeltas(tab: Tab, lines: OrderLine[], sign: 1 | -1): TotalsDelta[] {
   const writeOff = getWriteOff(tab);
   const collected = tab.total - writeOff;
-  const revenue = sign * collected;
+  const revenue = sign * (collected - getCollectedPassThrough(tab));
   const tabDelta: TotalsDelta = {
     revenue,
     orders: sign,
@@ -33,7 +34,8 @@ function getSaleDeltas(tab: Tab, lines: OrderLine[], sign: 1 | -1): TotalsDelta[
     byChannel: { [getOrderChannel(tab)]: { orders: sign, revenue } },
     byStaff: { [tab.waiterId]: { name: tab.waiterName, orders: sign, sales: revenue } },
   };
-  const itemDeltas = lines.filter(isLineBillable).map((line): TotalsDelta => {
+  const soldLines = lines.filter((line) => isLineBillable(line) && !line.isPassThrough);
+  const itemDeltas = soldLines.map((line): TotalsDelta => {
     const row = { name: line.nameSnapshot, qty: sign * line.qty, amount: sign * getLineAmount(line) };
     return { byItem: { [line.itemId ?? `text:${line.nameSnapshot}`]: row } };
   });

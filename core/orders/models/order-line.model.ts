@@ -25,6 +25,8 @@ const orderLineSchema = z.object({
   held: z.boolean(),
   voided: z.boolean().default(false),
   comped: z.boolean().default(false),
+  /** True for money that staff collect for a delivery platform. It is billed, but is not revenue. */
+  isPassThrough: z.boolean().default(false),
   /** Why and by whom the line was voided or comped. */
   reason: z.string().nullable().default(null),
   actorId: z.string().nullable().default(null),

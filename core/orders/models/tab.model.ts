@@ -54,6 +54,9 @@ const tabSchema = z.object({
   total: z.int().default(0),
   balance: z.int().default(0),
 
+  /** The part of `subtotal` that is on pass-through lines. `closeTab` sets it. */
+  passThroughAmount: z.int().default(0),
+
   // Assigned by the ledger when the tab ends.
   invoiceNumber: z.string().nullable().default(null),
   businessDate: z.string().nullable().default(null),

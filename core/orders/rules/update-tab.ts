@@ -1,11 +1,11 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, sumBy } from "es-toolkit";
 import { LIMITS } from "@/core/common/limits";
 import { RejectionError } from "@/core/common/rejection";
 import type { Transaction } from "@/core/common/transaction";
 import { tableCollection } from "@/core/tables/models/table.model";
 import { tabCollection, type Tab } from "../models/tab.model";
 import { getTabLinesQuery } from "../queries/order.queries";
-import { calculateTabTotals } from "./tab-totals";
+import { calculateTabTotals, getBilledAmount } from "./tab-totals";
 import { getLineTabFields, updateLine } from "./update-line";
 
 /** Follows merge pointers to the surviving tab. Returns `null` if `tabId` does not exist. */
@@ -60,8 +60,14 @@ export function releaseTable(transaction: Transaction, tab: Tab): void {
 
 /** Ends an open tab and frees its table. A tab that is empty or wholly voided ends as `voided`. */
 export function closeTab(transaction: Transaction, tabId: string, closedAt: number): Tab {
-  const hasOrder = transaction.query(getTabLinesQuery(tabId)).some((line) => !line.voided);
-  const tab = updateTab(transaction, tabId, { state: hasOrder ? "closed" : "voided", closedAt });
+  const lines = transaction.query(getTabLinesQuery(tabId));
+  const hasOrder = lines.some((line) => !line.voided);
+  const passThroughAmount = sumBy(lines, (line) => (line.isPassThrough ? getBilledAmount(line) : 0));
+  const tab = updateTab(transaction, tabId, {
+    state: hasOrder ? "closed" : "voided",
+    closedAt,
+    passThroughAmount,
+  });
   releaseTable(transaction, tab);
   return tab;
 }
