@@ -1,3 +1,4 @@
+const path = require("node:path");
 const { cloneDeepWith } = require("es-toolkit");
 const { expo } = require("../app.json");
 
@@ -6,4 +7,9 @@ function rebaseAssetPath(value) {
   return typeof value === "string" && value.startsWith("./assets/") ? `.${value}` : undefined;
 }
 
-module.exports = { ...cloneDeepWith(expo, rebaseAssetPath), experiments: {} };
+module.exports = {
+  ...cloneDeepWith(expo, rebaseAssetPath),
+  // Expo resolves this one path against the working directory.
+  web: { ...expo.web, favicon: path.resolve(__dirname, "..", expo.web.favicon) },
+  experiments: {},
+};

@@ -107,3 +107,9 @@ test("a crashed screen offers a way back and keeps the draft", async ({ restaura
   await getButton(page, "Add dishes").click();
   await expect(getDraftTotal(page)).toContainText("₹250.00");
 });
+
+test("the web export has a favicon", async ({ request }) => {
+  const response = await request.get("/favicon.ico");
+
+  expect(response.headers()["content-type"]).toMatch(/^image\//);
+});
