@@ -27,7 +27,7 @@ export interface Suggestion {
 
 export interface MatchedLine extends SpokenLine, Suggestion {
   /** True when `phrase` is a part or a distant spelling of the name. Otherwise `alternatives` is empty. */
-  isDoubtful: boolean;
+  isLowConfidence: boolean;
 }
 
 export interface SpokenOrder {

@@ -12,11 +12,11 @@ import { tokenizeTranscript, type Token } from "./tokenize-transcript";
 
 interface Identification {
   dish: SpeakableDish | undefined;
-  isDoubtful: boolean;
+  isLowConfidence: boolean;
   otherDishes: SpeakableDish[];
 }
 
-const MIN_DOUBTFUL_COST = 0.8;
+const MIN_LOW_CONFIDENCE_COST = 0.8;
 
 const indexesByMenu = new WeakMap<readonly SpeakableDish[], NameIndex<SpeakableDish>>();
 
@@ -45,15 +45,15 @@ function identifyDish(
     span &&
     (span.entries.length > 1 || span.entries.some((dish) => asksForOtherSize(dish, clauseTokens)))
   ) {
-    return { dish: undefined, isDoubtful: true, otherDishes: span.entries.slice(0, MAX_SIMILAR_DISHES) };
+    return { dish: undefined, isLowConfidence: true, otherDishes: span.entries.slice(0, MAX_SIMILAR_DISHES) };
   }
-  if (span && span.cost < MIN_DOUBTFUL_COST) {
-    return { dish: span.entries[0], isDoubtful: false, otherDishes: [] };
+  if (span && span.cost < MIN_LOW_CONFIDENCE_COST) {
+    return { dish: span.entries[0], isLowConfidence: false, otherDishes: [] };
   }
   const similarDishes = findSimilarDishes(index, tokens.slice(start, end));
   const dish = span?.entries[0] ?? findImpliedDish(similarDishes, end - start);
   const otherDishes = similarDishes.map((similar) => similar.dish).filter((other) => other !== dish);
-  return { dish, isDoubtful: true, otherDishes };
+  return { dish, isLowConfidence: true, otherDishes };
 }
 
 /**
@@ -70,10 +70,10 @@ export function matchSpeech(transcript: string, dishes: readonly SpeakableDish[]
       .slice(clause.mention.start, clause.mention.end)
       .map(({ text }) => text)
       .join(" ");
-    const { dish, isDoubtful, otherDishes } = identifyDish(index, tokens, clause);
+    const { dish, isLowConfidence, otherDishes } = identifyDish(index, tokens, clause);
     const alternatives = otherDishes.map((other) => readLine(tokens, clause, other));
     if (dish) {
-      order.lines.push({ ...readLine(tokens, clause, dish), phrase, isDoubtful, alternatives });
+      order.lines.push({ ...readLine(tokens, clause, dish), phrase, isLowConfidence, alternatives });
     } else {
       order.unmatched.push(phrase);
       if (alternatives.length > 0) order.suggestions.push({ phrase, alternatives });

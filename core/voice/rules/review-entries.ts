@@ -51,7 +51,7 @@ export function createReviewEntries(
     ...lines.map((line) => ({
       phrase: line.phrase,
       line: createLine(line),
-      candidates: line.isDoubtful ? [line, ...line.alternatives].map(createLine) : [],
+      candidates: line.isLowConfidence ? [line, ...line.alternatives].map(createLine) : [],
     })),
   ].map((entry) => ({ ...entry, id: createId() }));
 }

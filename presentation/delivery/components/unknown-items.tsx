@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { normalizeName } from "@/core/common/text";
 import { linkItemCommand } from "@/core/delivery/commands/link-item.command";
 import { unknownLinesQuery } from "@/core/delivery/queries/delivery.queries";
+import { findSourcePlatform } from "@/core/delivery/rules/order-label";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { useMenu } from "@/presentation/menu/hooks/use-menu";
 import { StatusBadge } from "@/presentation/shared/components/status-badge";
@@ -16,12 +17,13 @@ import { OptionSheet } from "@/presentation/theme/components/option-sheet";
 import { Section } from "@/presentation/theme/components/section";
 import { tw } from "@/presentation/theme/lib/tw";
 
-function LinkItemSheet({ line, onClose }: { line: OrderLine; onClose: () => void }): ReactElement {
+function LinkItemSheet({ line, onClose }: { line: OrderLine; onClose: () => void }): ReactElement | null {
   const { t } = useTranslation("delivery");
   const { items, categories } = useMenu();
   const linkItem = useEnqueueCommand(linkItemCommand);
   const categoryNames = new Map(categories.map(({ id, name }) => [id, name]));
-  const platform = line.tabSource === "deliveryA" ? "A" : "B";
+  const platform = findSourcePlatform(line.tabSource);
+  if (!platform) return null;
   return (
     <OptionSheet
       title={t("items.chooseDish", { name: line.nameSnapshot })}

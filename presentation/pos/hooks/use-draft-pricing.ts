@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { getLocalTime } from "@/core/common/time";
 import { menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import type { PriceRule } from "@/core/offers/models/price-rule.model";
 import { hoursQuery, priceRulesQuery } from "@/core/offers/queries/offer.queries";
@@ -7,7 +6,7 @@ import { isOpenAt } from "@/core/offers/rules/opening-hours";
 import { getActiveRules } from "@/core/offers/rules/pricing";
 import type { DraftPricing } from "@/core/orders/rules/draft";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
-import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
+import { useGetLocalTime, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 
 export function useDraftPricing(): DraftPricing {
@@ -23,9 +22,9 @@ export function useDraftPricing(): DraftPricing {
 /** The result changes identity only when a rule is edited or its time window starts or ends. */
 export function useActiveRules(): PriceRule[] {
   const rules = useDocuments(priceRulesQuery);
-  const { timezone } = useRestaurant();
+  const getLocalTime = useGetLocalTime();
   const activeIds = useClockValue((now) =>
-    getActiveRules(rules, getLocalTime(now, timezone))
+    getActiveRules(rules, getLocalTime(now))
       .map(({ id }) => id)
       .join(" "),
   );
@@ -35,6 +34,6 @@ export function useActiveRules(): PriceRule[] {
 /** Returns a function that tells whether the restaurant is open at a timestamp. */
 export function useOpeningHours(): (timestamp: number) => boolean {
   const [hours = null] = useDocuments(hoursQuery);
-  const { timezone } = useRestaurant();
-  return (timestamp) => isOpenAt(hours, getLocalTime(timestamp, timezone));
+  const getLocalTime = useGetLocalTime();
+  return (timestamp) => isOpenAt(hours, getLocalTime(timestamp));
 }

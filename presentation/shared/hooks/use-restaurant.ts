@@ -1,8 +1,9 @@
+import type { Dayjs } from "dayjs";
 import { useCallback } from "react";
 import type { Actor } from "@/core/common/command";
 import { formatMoney } from "@/core/common/money";
 import { hasPermission, type Permission } from "@/core/common/permissions";
-import { getBusinessDate } from "@/core/common/time";
+import { getBusinessDate, getLocalTime } from "@/core/common/time";
 import { getImageUrl } from "@/core/images/rules/image-url";
 import type { Restaurant } from "@/core/restaurant/models/restaurant.model";
 import { useServices } from "@/presentation/sync/context/app-context";
@@ -26,6 +27,12 @@ export function usePermission(permission: Permission): boolean {
 export function useFormatMoney(): (amount: number) => string {
   const { currency } = useRestaurant();
   return useCallback((amount) => formatMoney(amount, currency), [currency]);
+}
+
+/** Returns a function that converts a timestamp to the restaurant's local time. */
+export function useGetLocalTime(): (timestamp: number) => Dayjs {
+  const { timezone } = useRestaurant();
+  return (timestamp) => getLocalTime(timestamp, timezone);
 }
 
 export function useBusinessDate(): string {

@@ -53,11 +53,11 @@ export function ReviewCard({ entry, itemsById, onChange, onRemove }: ReviewCardP
         />
       )}
       {line && options.length === 1 && (
-        <StatusPill tone="info" icon="help-circle-outline" label={t("review.doubtful", { phrase })} />
+        <StatusPill tone="info" icon="help-circle-outline" label={t("review.lowConfidence", { phrase })} />
       )}
       {options.some(({ value }) => value !== line?.itemId) && (
         <ChoiceField
-          label={line ? t("review.doubtful", { phrase }) : t("review.didYouMean")}
+          label={line ? t("review.lowConfidence", { phrase }) : t("review.didYouMean")}
           options={options}
           value={line?.itemId}
           onChange={chooseDish}

@@ -55,16 +55,15 @@ describe("notes", () => {
   });
 });
 
-describe("doubt", () => {
+describe("low confidence", () => {
   it("returns the words that match nothing", () => {
     expect(matchSpeech("two sushi rolls and a coke please", dishes).unmatched).toEqual(["sushi rolls"]);
   });
 
-  it("marks a shortened name as doubtful", () => {
-    expect(matchSpeech("chai and a masala chai", dishes).lines.map(({ isDoubtful }) => isDoubtful)).toEqual([
-      true,
-      false,
-    ]);
+  it("marks a shortened name as low-confidence", () => {
+    expect(
+      matchSpeech("chai and a masala chai", dishes).lines.map(({ isLowConfidence }) => isLowConfidence),
+    ).toEqual([true, false]);
   });
 
   it("suggests every dish that an ambiguous phrase may mean, with the spoken count", () => {
