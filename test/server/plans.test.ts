@@ -49,7 +49,7 @@ async function inviteUser(restaurant: EmulatorRestaurant, role: Role) {
   await runProcedure(
     restaurant.userIds.owner,
     inviteStaffProcedure,
-    { email, name: "Asha", role },
+    { email, name: "Asha", role, invitationId: createTestId() },
     restaurant.id,
   );
 }

@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatMinuteOfDay, getLocalTime } from "@/core/common/time";
+import { formatMinuteOfDay } from "@/core/common/time";
 import type { SalesTotals } from "@/core/ledger/models/sales-totals.model";
 import { getLastWeekTotalsQuery } from "@/core/ledger/queries/report.queries";
 import { calculatePercentChange, sumRevenueThroughHour } from "@/core/ledger/rules/report-figures";
 import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
-import { useFormatMoney, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
+import { useFormatMoney, useGetLocalTime, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatLocalDate } from "@/presentation/shared/lib/format-time";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
@@ -31,9 +31,10 @@ function TrendPill({ percentChange, weekday }: { percentChange: number; weekday:
 /** Compares `revenue` with the same weekday last week, up to the end of the current hour, if that day had service. */
 function LastWeekComparison({ today, revenue }: { today: string; revenue: number }): ReactElement | null {
   const { t } = useTranslation("home");
-  const { timezone, dayEndHour } = useRestaurant();
+  const { dayEndHour } = useRestaurant();
+  const getLocalTime = useGetLocalTime();
   const formatMoney = useFormatMoney();
-  const hour = useClockValue((now) => getLocalTime(now, timezone).hour());
+  const hour = useClockValue((now) => getLocalTime(now).hour());
   const totals = useDocuments(getLastWeekTotalsQuery(today))[0]?.totals;
   if (!totals) return null;
 
