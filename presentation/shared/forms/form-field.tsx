@@ -36,12 +36,9 @@ export function FormTextField<Input extends FieldValues, Output>({
   ...props
 }: FormTextFieldProps<Input, Output>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
+  // With `ref`, a failed submit focuses the first invalid field, which scrolls its error into view.
+  const { ref, value, onChange } = field;
   return (
-    <TextField
-      value={field.value}
-      error={fieldState.error?.message}
-      onChangeText={field.onChange}
-      {...props}
-    />
+    <TextField ref={ref} value={value} error={fieldState.error?.message} onChangeText={onChange} {...props} />
   );
 }

@@ -8,8 +8,12 @@ import { SheetTextInput } from "./sheet/sheet-text-input";
 
 const INPUT_TEXT_STYLE = { fontFamily: FONTS.regular, fontSize: 16, color: COLORS.foreground };
 
+interface BaseInputProps extends TextInputProps {
+  ref?: (input: Pick<TextInput, "focus"> | null | undefined) => void;
+}
+
 /** A styled input with no visible label. Pass `aria-label`. */
-export function BaseInput({ style, onFocus, onBlur, ...props }: TextInputProps): ReactElement {
+export function BaseInput({ style, onFocus, onBlur, ...props }: BaseInputProps): ReactElement {
   const Input = use(IsInBottomSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -29,7 +33,7 @@ export function BaseInput({ style, onFocus, onBlur, ...props }: TextInputProps):
   );
 }
 
-export type TextFieldProps = FieldProps & TextInputProps;
+export type TextFieldProps = FieldProps & BaseInputProps;
 
 export const TextField = memo(function TextField({
   label,
