@@ -84,6 +84,7 @@ test("a waiter accepts one sold-out order and declines another", async ({ restau
   const declinedId = await store.placeOrder({ displayId: "1002" });
   await store.runPoll();
   await expect(getDeliveryRequests(page, "too little left: Paneer Tikka")).toHaveCount(2);
+  await expect(getText(page, "No active orders")).toHaveCount(0);
   await expectNoAccessibilityViolations(page);
 
   await getButton(getDeliveryRequests(page, "#1001"), "Accept").click();

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { waitingDeliveryOrdersQuery } from "@/core/delivery/queries/delivery.queries";
 import { LINE_STATUSES } from "@/core/orders/models/order-line.model";
 import { liveLinesQuery, openTabsQuery, recentlyEndedTabsQuery } from "@/core/orders/queries/order.queries";
 import {
@@ -13,10 +14,11 @@ import {
 } from "@/core/orders/rules/inbox";
 import { DeliveryRequests } from "@/presentation/delivery/components/delivery-requests";
 import { GuestRequests } from "@/presentation/guests/components/guest-requests";
+import { useGuestRequests } from "@/presentation/guests/hooks/use-guest-requests";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { STATUS_APPEARANCE } from "@/presentation/shared/components/status-badge";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
-import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
+import { useDocuments, useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { Button } from "@/presentation/theme/components/button";
 import { CardList } from "@/presentation/theme/components/card-list";
 import { Chip, ChipBar } from "@/presentation/theme/components/chip";
@@ -62,6 +64,19 @@ function FilterChips({
   );
 }
 
+/** Renders nothing beneath an order that waits for an answer, which it would contradict. */
+function NoOrdersState(): ReactElement | null {
+  const { t } = useTranslation("orders");
+  const deliveryOrders = useDocuments(waitingDeliveryOrdersQuery);
+  const { tableOrders } = useGuestRequests();
+  if (deliveryOrders.length > 0 || tableOrders.length > 0) return null;
+  return (
+    <EmptyState icon="receipt-outline" title={t("inbox.emptyTitle")} message={t("inbox.emptyMessage")}>
+      <Button icon="add" label={t("inbox.takeOrder")} onPress={() => router.navigate("/pos")} />
+    </EmptyState>
+  );
+}
+
 export function ActiveOrders({ filter, onFilterChange }: ActiveOrdersProps): ReactElement {
   const { t } = useTranslation("orders");
   const openTabs = useLiveQuery(openTabsQuery);
@@ -80,9 +95,7 @@ export function ActiveOrders({ filter, onFilterChange }: ActiveOrdersProps): Rea
     order.lines.some(({ id }) => lines.pendingIds.has(id));
   const emptyState =
     orders.length === 0 ? (
-      <EmptyState icon="receipt-outline" title={t("inbox.emptyTitle")} message={t("inbox.emptyMessage")}>
-        <Button icon="add" label={t("inbox.takeOrder")} onPress={() => router.navigate("/pos")} />
-      </EmptyState>
+      <NoOrdersState />
     ) : (
       <EmptyState icon="search-outline" title={t("inbox.noMatchTitle")} message={t("inbox.noMatchMessage")}>
         <Button

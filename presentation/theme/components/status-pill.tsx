@@ -14,7 +14,7 @@ export interface StatusPillProps {
 export function StatusPill({ label, icon, tone }: StatusPillProps): ReactElement {
   return (
     <View style={tw`max-w-full flex-row`}>
-      <View style={tw`shrink flex-row items-center gap-1 rounded-full bg-${tone}-fill px-2.5 py-1`}>
+      <View style={tw`shrink flex-row items-center gap-1 rounded-2xl bg-${tone}-fill px-2.5 py-1`}>
         <Icon name={icon} size={14} color={tone} />
         <AppText variant="small" weight="medium" color={tone} style={tw`shrink`}>
           {label}
