@@ -36,7 +36,7 @@ export function FormTextField<Input extends FieldValues, Output>({
   ...props
 }: FormTextFieldProps<Input, Output>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
-  // With `ref`, a failed submit focuses the first invalid field, which scrolls its error into view.
+  // With `ref`, a failed submit focuses the first invalid field, which may be out of view.
   const { ref, value, onChange } = field;
   return (
     <TextField ref={ref} value={value} error={fieldState.error?.message} onChangeText={onChange} {...props} />
