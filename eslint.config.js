@@ -11,6 +11,9 @@ const BROWSER_GLOBALS = [
   "BroadcastChannel",
 ];
 
+const NON_TEXT_PARENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!="AppText"])';
+const STRING_CHILD = ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])';
+
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", ".cache/", "tmp/", "expo-env.d.ts"] },
   expoConfig,
@@ -38,5 +41,18 @@ module.exports = defineConfig([
     files: ["**/*.{ts,tsx}"],
     ignores: ["test/**", "**/*.web.{ts,tsx}"],
     rules: { "no-restricted-globals": ["error", ...BROWSER_GLOBALS] },
+  },
+  {
+    files: ["{app,presentation}/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: `${NON_TEXT_PARENT} > ${STRING_CHILD}`,
+          message:
+            "A string must be inside AppText. A browser renders it anywhere, but React Native does not.",
+        },
+      ],
+    },
   },
 ]);
