@@ -43,6 +43,7 @@ interface LiveQueriesDependencies {
   outbox: Outbox;
   savedQueries: SavedQueries;
   restaurantId: string;
+  deviceId: string;
   senderId: string;
   onListenerError(): void;
 }
@@ -161,11 +162,15 @@ export class LiveQueries implements DocumentSource {
   }
 
   private getOverlaidEntries(): OutboxEntry[] {
-    const { outbox, restaurantId } = this.dependencies;
-    return outbox
+    return this.dependencies.outbox
       .getEntries()
-      .filter((entry) => entry.restaurantId === restaurantId && entry.sequence > this.confirmedSequence)
+      .filter((entry) => this.isTrackedByCursor(entry) && entry.sequence > this.confirmedSequence)
       .filter((entry) => entry.outcome?.status !== "rejected");
+  }
+
+  /** False for an entry of another restaurant, and for one that was restored from another device's backup. */
+  private isTrackedByCursor({ restaurantId, deviceId }: OutboxEntry): boolean {
+    return restaurantId === this.dependencies.restaurantId && deviceId === this.dependencies.deviceId;
   }
 
   private handleCacheEvent(event: QueryCacheNotifyEvent): void {
@@ -222,13 +227,13 @@ export class LiveQueries implements DocumentSource {
 
   /** Applied entries are deleted only after the save, so an offline restart still shows their writes. */
   private async saveResults(): Promise<void> {
-    const { outbox, restaurantId, savedQueries } = this.dependencies;
+    const { outbox, savedQueries } = this.dependencies;
     const savedSequence = this.confirmedSequence;
     await savedQueries.flushResults();
     await outbox.deleteEntries(
       (entry) =>
         entry.outcome?.status === "applied" &&
-        (entry.restaurantId !== restaurantId || entry.sequence <= savedSequence),
+        (!this.isTrackedByCursor(entry) || entry.sequence <= savedSequence),
     );
   }
 }

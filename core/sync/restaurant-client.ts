@@ -49,6 +49,7 @@ export class RestaurantClient {
       outbox,
       savedQueries: this.savedQueries,
       restaurantId: this.restaurantId,
+      deviceId,
       senderId: getSenderId(userId, deviceId),
       onListenerError,
     });

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Unsubscribe } from "./backend";
+import { loadDeviceId } from "./device-id";
 import { readStoredValue, writeStoredValue } from "./device-storage";
 import { PushRegistrations } from "./push-registrations";
 import { ServerClock } from "./server-clock";
@@ -7,7 +8,6 @@ import { logBackgroundError, type SyncEnvironment } from "./sync-environment";
 import { TaskQueue } from "./task-queue";
 import { UserSession } from "./user-session";
 
-const DEVICE_ID_KEY = "deviceId";
 const USER_ID_KEY = "signedInUserId";
 
 export interface SyncClientState {
@@ -34,13 +34,11 @@ export class SyncClient {
   static async startClient(environment: SyncEnvironment): Promise<SyncClient> {
     const { backend, storage } = environment;
     const clock = new ServerClock(environment);
-    const [savedDeviceId, savedUserId] = await Promise.all([
-      readStoredValue<string>(storage, "AppState", DEVICE_ID_KEY),
+    const [deviceId, savedUserId] = await Promise.all([
+      loadDeviceId(environment),
       readStoredValue<string>(storage, "AppState", USER_ID_KEY),
       clock.loadOffset(),
     ]);
-    const deviceId = savedDeviceId ?? environment.createId();
-    if (!savedDeviceId) await writeStoredValue(storage, "AppState", DEVICE_ID_KEY, deviceId);
 
     const client = new SyncClient(environment, clock, deviceId);
     if (savedUserId) await client.switchUser(savedUserId);

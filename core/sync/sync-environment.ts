@@ -8,6 +8,8 @@ export interface SyncEnvironment {
   storage: DeviceStorage;
   deviceClock: Clock;
   createId(): string;
+  /** An id that a backup does not carry to another device, or `null` if the platform gives none now. */
+  getHardwareId(): Promise<string | null>;
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 

@@ -13,6 +13,11 @@ jest.mock("expo-crypto", () => ({
   getRandomValues: jest.requireActual<typeof import("node:crypto")>("node:crypto").randomFillSync,
 }));
 
+jest.mock("expo-application", () => ({
+  getAndroidId: () => "android-id",
+  getIosIdForVendorAsync: async () => "vendor-id",
+}));
+
 jest.mock("expo-audio", () => ({}));
 
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));

@@ -51,6 +51,7 @@ export class EmulatorDevice {
       storage: await createSqliteStorage(openSqliteDatabase()),
       deviceClock: { getTime: () => Date.now() + clockErrorMs },
       createId: createTestId,
+      getHardwareId: async () => null,
       subscribeToNetwork: () => () => undefined,
     };
     await environment.backend.signIn(await getTestServices().auth.createCustomToken(userId));

@@ -10,6 +10,7 @@ import { systemClock } from "@/core/common/time";
 import { SyncClient } from "@/core/sync/sync-client";
 import { logBackgroundError } from "@/core/sync/sync-environment";
 import { createId } from "@/helpers/adapters/create-id";
+import { getHardwareId } from "@/helpers/adapters/hardware-id";
 import { subscribeToNetwork } from "@/helpers/adapters/network";
 import { openDeviceStorage } from "@/helpers/adapters/storage/open-storage";
 import { i18n } from "@/helpers/i18n";
@@ -33,7 +34,14 @@ async function startSyncClient({ backend }: AppServices): Promise<SyncClient> {
   const storage = await openDeviceStorage();
   // The client starts last, so that a failure leaves none running for Retry to duplicate.
   await loadDeviceSettings(storage);
-  return SyncClient.startClient({ backend, storage, deviceClock: systemClock, createId, subscribeToNetwork });
+  return SyncClient.startClient({
+    backend,
+    storage,
+    deviceClock: systemClock,
+    createId,
+    getHardwareId,
+    subscribeToNetwork,
+  });
 }
 
 async function initializeApp(

@@ -15,6 +15,7 @@ import { waitUntil } from "../../support/wait-until";
 export class MemoryDevice {
   syncClient!: SyncClient;
   clockErrorMs = 0;
+  hardwareId: string | null = "first-phone";
   private readonly networkListeners = new Set<(isConnected: boolean) => void>();
 
   private constructor(
@@ -63,6 +64,7 @@ export class MemoryDevice {
       storage: this.storage,
       deviceClock: { getTime: () => this.restaurant.now + this.clockErrorMs },
       createId: createTestId,
+      getHardwareId: async () => this.hardwareId,
       subscribeToNetwork: (listener) => {
         this.networkListeners.add(listener);
         return () => this.networkListeners.delete(listener);

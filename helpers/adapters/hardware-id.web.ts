@@ -1,0 +1,3 @@
+export async function getHardwareId(): Promise<string | null> {
+  return null;
+}
