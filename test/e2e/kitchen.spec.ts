@@ -262,7 +262,7 @@ test("with 200 tickets, neither a clock tick nor one card's move renders another
   const kitchen = await openDevice(restaurant.getEmail("kitchen"), { viewport: TABLET_VIEWPORT });
   const card = getTicketCard(kitchen, "Table 0");
   const timer = card.getByRole("timer");
-  await waitForSavedQueries(kitchen, ["menuItems"]);
+  await waitForSavedQueries(kitchen, ["liveLines", "staff"]);
   await expect(timer).not.toHaveText(await timer.innerText());
   const listRenderedTitles = await trackCardRenders(kitchen);
 
