@@ -6,7 +6,7 @@ import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { updateLine } from "@/core/orders/rules/update-line";
 import { staffCollection } from "@/core/staff/models/staff.model";
 import { TAP_GUARD_MS } from "@/presentation/kitchen/lib/repeated-tap";
-import { TABLET_VIEWPORT } from "../support/browser";
+import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "../support/browser";
 import { buildOrderLine } from "../support/order-lines";
 import { buildLine, buildTableOrder } from "../support/sample-data";
 import { installFakePrinter, recordSounds } from "./device-output";
@@ -274,4 +274,21 @@ test("with 200 tickets, neither a clock tick nor one card's move renders another
   await expect(card).not.toContainText("Sending");
   expect(await listRenderedTitles()).toEqual(["Table 0"]);
   expect(await getTicketCards(kitchen).count()).toBeLessThan(40);
+});
+
+test("a card shrinks to its content when the grid changes to one column", async ({
+  restaurant,
+  openDevice,
+}) => {
+  const longTicketLines = range(4).map((index) => buildLine("dal", { note: `Note ${index}` }));
+  await restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("cola")]));
+  await restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", longTicketLines));
+  const kitchen = await openDevice(restaurant.getEmail("kitchen"), { viewport: TABLET_VIEWPORT });
+  const getCardHeight = async (text: string) => (await getTicketCard(kitchen, text).boundingBox())?.height;
+  const rowHeight = (await getCardHeight("Dal Makhani"))!;
+  await expect.poll(() => getCardHeight("Cola")).toBe(rowHeight);
+
+  await kitchen.setViewportSize(PHONE_VIEWPORT);
+
+  await expect.poll(() => getCardHeight("Cola")).toBeLessThan(rowHeight);
 });

@@ -48,6 +48,8 @@ export function TicketGrid({ stations, emptyState }: TicketGridProps): ReactElem
   return (
     <>
       <FlashList
+        // FlashList keeps the heights of grid rows after a change to one column.
+        key={columnCount}
         data={ticketIds}
         renderItem={renderItem}
         keyExtractor={(ticketId) => ticketId}
