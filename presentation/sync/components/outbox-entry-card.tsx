@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Transaction } from "@/core/common/transaction";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import type { OutboxEntry } from "@/core/sync/outbox";
 import { RestoreDraftButton } from "@/presentation/pos/components/restore-draft-button";
@@ -73,7 +74,8 @@ function RejectionActions({ entry }: { entry: OutboxEntry }): ReactElement {
 export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { timezone } = useRestaurant();
   const formatMoney = useFormatMoney();
-  const { tabTitle, amount, details } = describeEntry(entry);
+  const { liveQueries } = useRestaurantClient();
+  const { tabTitle, amount, details } = describeEntry(entry, new Transaction(liveQueries));
   return (
     <Card testID="outbox-entry">
       <View style={tw`flex-row items-start gap-3`}>
