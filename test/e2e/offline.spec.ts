@@ -144,3 +144,14 @@ test("an offline sign-out clears the push token on reconnecting", async ({ resta
 
   await expect.poll(listDevices, { timeout: 45_000 }).toMatchObject([{ pushToken: "" }]);
 });
+
+test("the banner is not a button on the Queue screen", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await waiter.context().setOffline(true);
+
+  await getOfflineBanner(waiter, 0).click();
+
+  await expect(getText(waiter, "Nothing is waiting")).toBeVisible();
+  await expect(getText(waiter, "Offline – 0 queued")).toBeVisible();
+  await expect(getOfflineBanner(waiter, 0)).toHaveCount(0);
+});

@@ -1,6 +1,7 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import type { Tone } from "@/constants/theme";
 import { useClockValue } from "@/presentation/shared/hooks/use-now";
@@ -14,17 +15,29 @@ import { countQueuedEntries } from "../lib/unsent-entries";
 
 const DELAY_THRESHOLD_MS = 8000;
 
+const QUEUE_PATH = "/queue";
+
+/** Opens the Queue screen. On that screen it is not a button. */
 function BannerRow({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }): ReactElement {
-  return (
-    <Touchable
-      aria-live="polite"
-      onPress={() => router.navigate("/queue")}
-      style={tw`mx-4 mb-2 min-h-11 flex-row items-center gap-2 rounded-2xl bg-${tone}-fill px-4 py-2`}
-    >
+  const isQueueOpen = usePathname() === QUEUE_PATH;
+  const style = tw`mx-4 mb-2 min-h-11 flex-row items-center gap-2 rounded-2xl bg-${tone}-fill px-4 py-2`;
+  const content = (
+    <>
       <Icon name={icon} color={tone} />
       <AppText variant="secondary" weight="bold" color={tone} style={tw`flex-1`}>
         {label}
       </AppText>
+    </>
+  );
+  if (isQueueOpen)
+    return (
+      <View aria-live="polite" style={style}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable aria-live="polite" onPress={() => router.navigate(QUEUE_PATH)} style={style}>
+      {content}
       <Icon name="chevron-forward" size={16} color={tone} />
     </Touchable>
   );
