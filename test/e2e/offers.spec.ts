@@ -143,3 +143,15 @@ test("a manager adds two promo pictures and reorders them", async ({ restaurant,
   await expect(page.getByRole("img", { name: "Diwali thali" }).last()).toHaveJSProperty("naturalWidth", 64);
   await expectNoAccessibilityViolations(page);
 });
+
+test("an invalid picker has the border of an invalid text field", async ({ restaurant, openDevice }) => {
+  const page = await openDevice(restaurant.getEmail("manager"));
+  await openFromHub(page, "Offers & Hours");
+  await getButton(page, "Add offer").click();
+
+  await getButton(page, "Save").click();
+
+  const dangerColor = "rgb(185, 28, 28)";
+  await expect(page.getByLabel("Discount (%)")).toHaveCSS("border-color", dangerColor);
+  await expect(getButton(page, /^Applies to/)).toHaveCSS("border-color", dangerColor);
+});

@@ -171,3 +171,14 @@ test("the history finds an old order by its bill number, or by name after loadin
   await expect(getOrderCards(page)).toHaveText([/Guest 3.*000003/]);
   await expect(getButton(page, "Load older")).toHaveCount(0);
 });
+
+test("a void without a reason focuses the field", async ({ restaurant, openDevice }) => {
+  const page = await openDevice(restaurant.getEmail("manager"));
+  await openOrder(page, "Table 1");
+  await getTabLines(page, "Paneer Tikka").getByRole("button").first().click();
+  await getButton(getSheet(page), /^Void /).click();
+
+  await getButton(page, "Void 1 item").click();
+
+  await expect(getSheet(page).getByLabel("Reason")).toBeFocused();
+});

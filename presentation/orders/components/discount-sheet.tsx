@@ -56,9 +56,7 @@ export function DiscountSheet({ tab, onClose }: TabSheetProps): ReactElement {
         hint={t("discount.hint")}
         inputMode="decimal"
       />
-      <FormField form={form} name="reason">
-        {(binding) => <ReasonField {...binding} kind="discount" />}
-      </FormField>
+      <ReasonField form={form} name="reason" kind="discount" />
       <TotalPreview adjustedTab={{ ...tab, discountRule: previewRule }} />
       {tab.discountRule && (
         <Button variant="destructive" label={t("discount.remove")} onPress={removeDiscount} />

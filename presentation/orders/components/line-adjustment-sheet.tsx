@@ -46,9 +46,7 @@ export function LineAdjustmentSheet({ kind, onClose, ...documents }: LineAdjustm
           {(binding) => <StepperRow {...binding} label={t("adjustment.quantity")} min={1} max={line.qty} />}
         </FormField>
       )}
-      <FormField form={form} name="reason">
-        {(binding) => <ReasonField {...binding} kind={kind} />}
-      </FormField>
+      <ReasonField form={form} name="reason" kind={kind} />
       <TotalPreview adjustedTab={{ ...tab, subtotal: tab.subtotal - getBilledAmount({ ...line, qty }) }} />
     </FormSheet>
   );

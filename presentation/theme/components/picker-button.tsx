@@ -26,7 +26,11 @@ export function PickerButton({
         aria-label={`${field.label}: ${valueLabel}`}
         disabled={disabled}
         onPress={onPress}
-        style={[FIELD_BOX_STYLE, tw`flex-row items-center gap-2`]}
+        style={[
+          FIELD_BOX_STYLE,
+          tw`flex-row items-center gap-2`,
+          field.error !== undefined && tw`border-danger`,
+        ]}
       >
         <AppText style={tw`flex-1`}>{valueLabel}</AppText>
         <Icon name={icon} color="muted" />
