@@ -13,10 +13,12 @@ import {
   getButton,
   getSheet,
   getText,
+  openFromHub,
   openNavigationTab,
 } from "./screens/common";
 import { getTable } from "./screens/floor";
 import { fillSheet, submitSheet } from "./screens/forms";
+import { waitForSavedQueries } from "./screens/network";
 import { getReservationCard, getTableChoices, selectReservationAction } from "./screens/reservations";
 
 test.beforeEach(async ({ restaurant }) => {
@@ -136,4 +138,28 @@ test("a booking seated offline opens its tab after reconnecting", async ({ resta
   await expect
     .poll(() => restaurant.listDocuments(tabCollection))
     .toMatchObject([{ tableId: "table-5", covers: 4 }]);
+});
+
+test("a manager who has opened only Home has today's bookings and phone numbers offline", async ({
+  restaurant,
+  openDevice,
+}) => {
+  const page = await openDevice(restaurant.getEmail("manager"));
+  await waitForSavedQueries(page, ["reservations", "reservationContacts"]);
+  await page.context().setOffline(true);
+
+  await openFromHub(page, "Reservations");
+
+  await expect(getButton(page, "Call Mehta")).toBeVisible();
+});
+
+test("an invalid phone number shows the expected format", async ({ restaurant, openDevice }) => {
+  const page = await openDevice(restaurant.getEmail("captain"));
+  await openNavigationTab(page, "Reservations");
+  await getButton(page, "Add booking").click();
+  await fillSheet(page, { "Guest name": "Rao", "Phone (optional)": "982" });
+
+  await getButton(page, "Save").click();
+
+  await expect(getText(page, "Enter a number like 98200 12345.")).toBeVisible();
 });

@@ -18,5 +18,6 @@ export function getValidationMessage(issue: z.core.$ZodRawIssue): string {
     });
   }
   if (issue.code === "invalid_format" && issue.format === "email") return i18n.t("validation.email");
+  if (issue.code === "invalid_format" && issue.path?.at(-1) === "phone") return i18n.t("validation.phone");
   return i18n.t("validation.invalid");
 }

@@ -4,6 +4,8 @@ import { getRestaurantQuery } from "@/core/restaurant/queries/restaurant.queries
 import type { RestaurantClient } from "@/core/sync/restaurant-client";
 import { PushAlerts } from "@/presentation/alerts/components/push-alerts";
 import { LoadingScreen } from "@/presentation/auth/screens/loading.screen";
+import { TodayReservationsListener } from "@/presentation/reservations/components/today-reservations-listener";
+import { usePermission } from "@/presentation/shared/hooks/use-restaurant";
 import {
   RestaurantClientContext,
   RestaurantContext,
@@ -12,12 +14,14 @@ import {
 import { useSession } from "@/presentation/sync/context/session-context";
 import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { useStore } from "zustand";
+import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { PortalHost } from "@/presentation/theme/components/portal";
 import { STACK_OPTIONS } from "../lib/stack-options";
 import { SessionLayout } from "./session.layout";
 
 function RestaurantStack(): ReactElement {
   const { documents, status } = useLiveQuery(getRestaurantQuery(useRestaurantClient().restaurantId));
+  const canManageReservations = usePermission("reservations.manage");
   const [restaurant] = documents;
   if (!restaurant) return <LoadingScreen status={status} />;
   return (
@@ -25,6 +29,11 @@ function RestaurantStack(): ReactElement {
       <PortalHost>
         <Stack screenOptions={STACK_OPTIONS} />
         <PushAlerts />
+        {canManageReservations && (
+          <DeferredMount>
+            <TodayReservationsListener />
+          </DeferredMount>
+        )}
       </PortalHost>
     </RestaurantContext>
   );
