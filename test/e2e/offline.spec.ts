@@ -104,6 +104,22 @@ test("a refused send rolls back, shows its reason and can be edited", async ({ r
   await expect(getDraftTotal(waiter)).toContainText("1 item");
 });
 
+test("a refused order is dismissed only after a confirmation", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await waitForSavedQueries(waiter);
+  await waiter.context().setOffline(true);
+  await orderForTable(waiter, "1", ["Paneer Tikka"]);
+  await restaurant.runCommand("manager", setAvailabilityCommand, { itemId: "tikka", available: false });
+  await waiter.context().setOffline(false);
+  await getButton(waiter, "1 change was refused").click();
+
+  await getButton(waiter, "Dismiss").click();
+  await expect(getSheet(waiter)).toContainText("Dismiss this order?");
+  await getButton(getSheet(waiter), "Dismiss").click();
+
+  await expect(getText(waiter, "Nothing is waiting")).toBeVisible();
+});
+
 test("a send that the device cannot save says so and keeps the draft", async ({ restaurant, openDevice }) => {
   const waiter = await openDevice(restaurant.getEmail("waiter"));
   await seatTable(waiter, "1");

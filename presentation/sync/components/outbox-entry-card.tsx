@@ -43,8 +43,8 @@ function DismissButton({ entry }: { entry: OutboxEntry }): ReactElement | null {
       {isConfirming && (
         <ConfirmSheet
           isDestructive
-          title={t("queue.dismissCashTitle")}
-          message={t("queue.dismissCashMessage")}
+          title={t(`queue.${mode}.title`)}
+          message={t(`queue.${mode}.message`)}
           confirmLabel={label}
           onConfirm={dismissEntry}
           onClose={() => setIsConfirming(false)}
