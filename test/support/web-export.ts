@@ -18,11 +18,18 @@ export async function runExpoExport(exportArguments: string[]) {
   });
 }
 
-/** Builds the minified web export of the Expo project in `projectDirectory`, and returns its directory. */
-export async function buildWebExport(projectDirectory = "dev") {
+/** Builds the web export of the Expo project in `projectDirectory`, and returns its directory. */
+export async function buildWebExport(projectDirectory: string, exportArguments: string[] = []) {
   const outputDirectory = path.join(ROOT_DIRECTORY, projectDirectory, "dist");
   if (process.env.PAROSA_REUSE_EXPORT) return outputDirectory;
-  await runExpoExport(["--platform", "web", "--output-dir", outputDirectory, projectDirectory]);
+  await runExpoExport([
+    ...exportArguments,
+    "--platform",
+    "web",
+    "--output-dir",
+    outputDirectory,
+    projectDirectory,
+  ]);
   return outputDirectory;
 }
 
