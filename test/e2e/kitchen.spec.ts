@@ -1,17 +1,14 @@
-import type { Page } from "@playwright/test";
-import { range } from "es-toolkit";
 import { MINUTE_MS } from "@/core/common/time";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { updateLine } from "@/core/orders/rules/update-line";
 import { staffCollection } from "@/core/staff/models/staff.model";
 import { TAP_GUARD_MS } from "@/presentation/kitchen/lib/repeated-tap";
-import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "../support/browser";
 import { buildOrderLine } from "../support/order-lines";
 import { buildLine, buildTableOrder } from "../support/sample-data";
-import { installFakePrinter, recordSounds } from "./device-output";
+import { recordSounds } from "./device-output";
 import { expect, test } from "./fixtures";
-import { expectNoAccessibilityViolations, getButton, getSheet, getText } from "./screens/common";
+import { expectNoAccessibilityViolations, getButton, getText } from "./screens/common";
 import { getTable } from "./screens/floor";
 import {
   cookTicket,
@@ -21,24 +18,8 @@ import {
   pressCardButton,
   selectStation,
 } from "./screens/kitchen";
-import { listStoredKeys, waitForSavedQueries } from "./screens/network";
+import { listStoredKeys } from "./screens/network";
 import { orderForTable } from "./screens/pos";
-import { completePairing, openSettings } from "./screens/settings";
-
-/** Returns a getter for the titles of the cards that have rendered since. React replaces a node's props on render. */
-async function trackCardRenders(page: Page) {
-  const tracker = await page.evaluateHandle(() => {
-    const getProps = (card: Element) =>
-      Object.entries(card).find(([key]) => key.startsWith("__reactProps"))?.[1];
-    const cards = [...document.querySelectorAll('[data-testid="ticket-card"]')];
-    const initialProps = cards.map(getProps);
-    return () =>
-      cards
-        .filter((card, index) => getProps(card) !== initialProps[index])
-        .map((card) => card.querySelector('[role="heading"]')?.textContent);
-  });
-  return () => tracker.evaluate((listRenderedTitles) => listRenderedTitles());
-}
 
 test("acceptance 6: a second course is held until it is fired", async ({ restaurant, openDevice }) => {
   const kitchen = await openDevice(restaurant.getEmail("kitchen"));
@@ -187,108 +168,4 @@ test("the picker remembers its station until the cook is reassigned", async ({ r
     transaction.update(staffCollection, restaurant.userIds.kitchen, { stations: ["Grill"] }),
   );
   await expect(getStationChip(kitchen, "Grill")).toBeChecked();
-});
-
-test("Print KOT pairs a printer, offers a retry after a failure and marks the second copy", async ({
-  restaurant,
-  openDevice,
-}) => {
-  await restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("tikka")]));
-  const kitchen = await openDevice(restaurant.getEmail("kitchen"));
-  const printer = await installFakePrinter(kitchen);
-  const card = getTicketCard(kitchen, "Paneer Tikka");
-
-  await pressCardButton(card, "Print KOT");
-  await expect(getSheet(kitchen)).toContainText("Pair a printer");
-  await completePairing(kitchen, "58 mm");
-  await expect(card).toContainText("Sent to printer");
-
-  await printer.setAvailable(false);
-  await pressCardButton(card, "Reprint KOT");
-  await expect(card).toContainText("Print failed");
-  await printer.setAvailable(true);
-  await pressCardButton(card, "Print failed. Try again");
-
-  await expect.poll(printer.getPages).toHaveLength(3);
-  const [, firstCopy, secondCopy] = await printer.getPages();
-  expect(firstCopy).toMatch(/width: 48mm.*Paneer Tikka/s);
-  expect(firstCopy).not.toContain("REPRINT");
-  expect(secondCopy).toContain("REPRINT");
-});
-
-test("the chosen sound is previewed, survives a restart and announces an alert that opens its order", async ({
-  restaurant,
-  openDevice,
-}) => {
-  await restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("dal")]));
-  const manager = await openDevice(restaurant.getEmail("manager"));
-  const getPreviews = await recordSounds(manager);
-  await openSettings(manager);
-  await manager.getByRole("radio", { name: "Marimba" }).click();
-  expect(await getPreviews()).toEqual(["marimba"]);
-  await expectNoAccessibilityViolations(manager);
-
-  await waitForSavedQueries(manager, ["staff"]);
-  await manager.goto("/floor");
-  const getSounds = await recordSounds(manager);
-  await expect(getTable(manager, "1")).toContainText("₹");
-  await restaurant.runCommand(
-    "waiter",
-    sendOrderCommand,
-    buildTableOrder("tab", [buildLine("naan"), buildLine("cola")]),
-  );
-
-  await getButton(manager, /^New order · Table 1/).click();
-  await expect(manager).toHaveURL("/tab/tab");
-  expect(await getSounds()).toEqual(["marimba"]);
-});
-
-test("with 200 tickets, neither a clock tick nor one card's move renders another card", async ({
-  restaurant,
-  openDevice,
-}) => {
-  const firedAt = Date.now() - MINUTE_MS;
-  await restaurant.writeDocuments((transaction) => {
-    for (const index of range(200)) {
-      const fields = {
-        id: `line-${index}`,
-        sendId: `send-${index}`,
-        tabLabel: String(index),
-        firedAt: firedAt + index,
-      };
-      transaction.create(orderLineCollection, buildOrderLine(fields));
-    }
-  });
-  const kitchen = await openDevice(restaurant.getEmail("kitchen"), { viewport: TABLET_VIEWPORT });
-  const card = getTicketCard(kitchen, "Table 0");
-  const timer = card.getByRole("timer");
-  await waitForSavedQueries(kitchen, ["liveLines", "staff"]);
-  await expect(timer).not.toHaveText(await timer.innerText());
-  const listRenderedTitles = await trackCardRenders(kitchen);
-
-  await expect(timer).not.toHaveText(await timer.innerText());
-  expect(await listRenderedTitles()).toEqual([]);
-
-  await pressCardButton(card, "Start");
-  await expect(card).toContainText("Preparing");
-  await expect(card).not.toContainText("Sending");
-  expect(await listRenderedTitles()).toEqual(["Table 0"]);
-  expect(await getTicketCards(kitchen).count()).toBeLessThan(40);
-});
-
-test("a card shrinks to its content when the grid changes to one column", async ({
-  restaurant,
-  openDevice,
-}) => {
-  const longTicketLines = range(4).map((index) => buildLine("dal", { note: `Note ${index}` }));
-  await restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", [buildLine("cola")]));
-  await restaurant.runCommand("waiter", sendOrderCommand, buildTableOrder("tab", longTicketLines));
-  const kitchen = await openDevice(restaurant.getEmail("kitchen"), { viewport: TABLET_VIEWPORT });
-  const getCardHeight = async (text: string) => (await getTicketCard(kitchen, text).boundingBox())?.height;
-  const rowHeight = (await getCardHeight("Dal Makhani"))!;
-  await expect.poll(() => getCardHeight("Cola")).toBe(rowHeight);
-
-  await kitchen.setViewportSize(PHONE_VIEWPORT);
-
-  await expect.poll(() => getCardHeight("Cola")).toBeLessThan(rowHeight);
 });

@@ -1,7 +1,9 @@
+import type { Page } from "@playwright/test";
 import { deviceCollection } from "@/core/kitchen/models/device.model";
 import { setAvailabilityCommand } from "@/core/menu/commands/set-availability.command";
 import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { paymentCollection } from "@/core/payments/models/payment.model";
+import type { EmulatorRestaurant } from "../support/emulator-restaurant";
 import { expect, test } from "./fixtures";
 import {
   expectNoAccessibilityViolations,
@@ -84,14 +86,18 @@ test("two browser tabs replay one queue once", async ({ restaurant, openDevice }
   expect(await restaurant.listDocuments(orderLineCollection)).toHaveLength(2);
 });
 
-test("a refused send rolls back, shows its reason and can be edited", async ({ restaurant, openDevice }) => {
-  const waiter = await openDevice(restaurant.getEmail("waiter"));
+/** Queues a dish for table 1, sells it out on the server, and reconnects. */
+async function sendRejectedOrder(waiter: Page, restaurant: EmulatorRestaurant) {
   await waitForSavedQueries(waiter);
   await waiter.context().setOffline(true);
   await orderForTable(waiter, "1", ["Paneer Tikka"]);
   await restaurant.runCommand("manager", setAvailabilityCommand, { itemId: "tikka", available: false });
-
   await waiter.context().setOffline(false);
+}
+
+test("a refused send rolls back, shows its reason and can be edited", async ({ restaurant, openDevice }) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await sendRejectedOrder(waiter, restaurant);
   await expect(getTable(waiter, "1")).toContainText("₹0.00");
   await getButton(waiter, "1 change was refused").click();
   await expect(getText(waiter, /Paneer Tikka is sold out/)).toBeVisible();
@@ -106,11 +112,7 @@ test("a refused send rolls back, shows its reason and can be edited", async ({ r
 
 test("a refused order is dismissed only after a confirmation", async ({ restaurant, openDevice }) => {
   const waiter = await openDevice(restaurant.getEmail("waiter"));
-  await waitForSavedQueries(waiter);
-  await waiter.context().setOffline(true);
-  await orderForTable(waiter, "1", ["Paneer Tikka"]);
-  await restaurant.runCommand("manager", setAvailabilityCommand, { itemId: "tikka", available: false });
-  await waiter.context().setOffline(false);
+  await sendRejectedOrder(waiter, restaurant);
   await getButton(waiter, "1 change was refused").click();
 
   await getButton(waiter, "Dismiss").click();
