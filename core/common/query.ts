@@ -62,25 +62,29 @@ function compareValues(left: unknown, right: unknown): number {
   return left < right ? -1 : 1;
 }
 
-function matchesFilter(document: Entity, [field, operator, operand]: Filter): boolean {
-  const value = getField(document, field);
-  if (operator === "==") return value === operand;
-  if (operator === "in") return operand.some((candidate) => candidate === value);
-  if (operator === "array-contains") return Array.isArray(value) && value.includes(operand);
-  if (typeof value !== typeof operand) return false;
-  const order = compareValues(value, operand);
-  return { "<": order < 0, "<=": order <= 0, ">": order > 0, ">=": order >= 0 }[operator];
+function createPredicate([field, operator, operand]: Filter): (document: Entity) => boolean {
+  return (document) => {
+    const value = getField(document, field);
+    if (operator === "==") return value === operand;
+    if (operator === "in") return operand.includes(value as Scalar);
+    if (operator === "array-contains") return Array.isArray(value) && value.includes(operand);
+    if (typeof value !== typeof operand) return false;
+    const order = compareValues(value, operand);
+    return { "<": order < 0, "<=": order <= 0, ">": order > 0, ">=": order >= 0 }[operator];
+  };
 }
 
 /** Applies the filters, order and limit of `query` to `documents` in memory. */
 export function evaluateQuery<T extends Entity>(query: Query<T>, documents: Iterable<T>): T[] {
-  const { documentId, where = [], orderBy: [field, direction] = ["id", "asc"] } = query;
-  const sign = direction === "asc" ? 1 : -1;
-  return [...documents]
-    .filter((document) => documentId === undefined || document.id === documentId)
-    .filter((document) => where.every((filter) => matchesFilter(document, filter)))
-    .sort(
-      (a, b) => sign * (compareValues(getField(a, field), getField(b, field)) || compareValues(a.id, b.id)),
-    )
-    .slice(0, query.limit);
+  const { documentId, where = [], orderBy } = query;
+  let matches = [...documents];
+  if (documentId !== undefined) matches = matches.filter(({ id }) => id === documentId);
+  for (const filter of where) matches = matches.filter(createPredicate(filter));
+  matches.sort((left, right) => (left.id < right.id ? -1 : 1));
+  if (orderBy) {
+    const [field, direction] = orderBy;
+    matches.sort((left, right) => compareValues(getField(left, field), getField(right, field)));
+    if (direction === "desc") matches.reverse();
+  }
+  return matches.slice(0, query.limit);
 }

@@ -8,7 +8,7 @@ import { categoriesQuery, menuItemsQuery } from "@/core/menu/queries/menu.querie
 import { stockItemsQuery } from "@/core/menu/queries/stock.queries";
 import { hoursQuery, priceRulesQuery } from "@/core/offers/queries/offer.queries";
 import {
-  liveLinesQuery,
+  getSessionLinesQuery,
   openTabsQuery,
   recentlyEndedTabsQuery,
   returnedLinesQuery,
@@ -24,7 +24,10 @@ function filterReadable(queries: Query[], role: Role): Query[] {
 
 /** The session queries that the first screen waits for. */
 export function getStartupQueries(restaurantId: string, role: Role): Query[] {
-  return filterReadable([getRestaurantQuery(restaurantId), tablesQuery, openTabsQuery, liveLinesQuery], role);
+  return filterReadable(
+    [getRestaurantQuery(restaurantId), tablesQuery, openTabsQuery, getSessionLinesQuery(role)],
+    role,
+  );
 }
 
 /** The queries that a device keeps open and saved for the whole session. */

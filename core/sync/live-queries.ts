@@ -9,6 +9,7 @@ import {
 import { throttle } from "es-toolkit";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Entity } from "@/core/common/collection";
+import { hasSameItems } from "@/core/common/has-same-items";
 import { createDocumentQuery, getQueryKey, type Query } from "@/core/common/query";
 import { senderCursorCollection, type SenderCursor } from "@/core/common/sender";
 import type { DocumentSource } from "@/core/common/transaction";
@@ -218,7 +219,7 @@ export class LiveQueries implements DocumentSource {
       const merged: LiveResult = {
         status: next.status,
         isStale: next.isStale,
-        documents: shallow(previous.documents, next.documents) ? previous.documents : next.documents,
+        documents: hasSameItems(previous.documents, next.documents) ? previous.documents : next.documents,
         pendingIds: shallow(previous.pendingIds, next.pendingIds) ? previous.pendingIds : next.pendingIds,
       };
       return shallow(previous, merged) ? undefined : merged;

@@ -13,6 +13,12 @@ function getKeyPrefix(userId: string, restaurantId?: string): string {
   return restaurantId ? `${userId}/${restaurantId}/` : `${userId}/`;
 }
 
+/** A result saved for `query` without its last filter includes every document that `query` matches. */
+function includesResultOf({ queryKey }: SavedResult, query: Query): boolean {
+  if (queryKey === getQueryKey(query)) return true;
+  return !query.limit && queryKey === getQueryKey({ ...query, where: query.where?.slice(0, -1) });
+}
+
 /** Without `restaurantId`, it deletes the user's results for every restaurant. */
 export function deleteSavedQueries(
   storage: DeviceStorage,
@@ -46,7 +52,7 @@ export class SavedQueries {
     const serialized = query.storageKey && this.serializedResults.get(this.keyPrefix + query.storageKey);
     if (!serialized) return null;
     const result = parseStoredValue<SavedResult>(serialized);
-    if (result.queryKey !== getQueryKey(query)) return null;
+    if (!includesResultOf(result, query)) return null;
     const { schema } = query.collection;
     return {
       ...result,

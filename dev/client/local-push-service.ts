@@ -4,6 +4,7 @@ import type { PushService } from "@/core/kitchen/models/push-service";
 import { getKitchenEventId, getSendEventId, type LineChange } from "@/core/kitchen/rules/line-events";
 import { buildOrderAlert } from "@/core/kitchen/rules/order-alert";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
+import { getSessionLinesQuery } from "@/core/orders/queries/order.queries";
 import { staffQuery } from "@/core/staff/queries/staff.queries";
 import type { Outbox } from "@/core/sync/outbox";
 import type { SyncClient } from "@/core/sync/sync-client";
@@ -30,10 +31,11 @@ export function createLocalPushService({ deviceId, clock, store }: SyncClient): 
     },
     onAlert: (handleAlert) => {
       const { session } = store.getState();
-      const liveQueries = session?.store.getState().restaurantClient?.liveQueries;
-      if (!session || !liveQueries) return () => undefined;
+      const client = session?.store.getState().restaurantClient;
+      if (!session || !client) return () => undefined;
+      const { actor, liveQueries } = client;
 
-      return observeLineChanges(liveQueries, clock, (changes) => {
+      return observeLineChanges(liveQueries, getSessionLinesQuery(actor.role), clock, (changes) => {
         for (const lines of listIncomingSends(changes, session.outbox)) {
           const staff = liveQueries
             .computeResult(staffQuery)

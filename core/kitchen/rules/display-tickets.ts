@@ -1,4 +1,4 @@
-import { orderBy, sortBy } from "es-toolkit";
+import { groupBy, orderBy } from "es-toolkit";
 import { MINUTE_MS } from "@/core/common/time";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
 import { isLineInKitchen } from "@/core/orders/rules/line-progress";
@@ -7,6 +7,7 @@ import { groupTickets } from "./group-tickets";
 
 const SLOW_AGE_MS = 10 * MINUTE_MS;
 const LATE_AGE_MS = 20 * MINUTE_MS;
+const DISPLAY_RANKS = ["voided", "unfinished", "ready"] as const;
 
 export type TicketUrgency = "onTime" | "slow" | "late";
 
@@ -15,14 +16,15 @@ export interface DishTotal {
   qty: number;
 }
 
-function getDisplayRank({ lines, status }: Ticket): number {
-  if (lines.some(({ voided }) => voided)) return 0;
-  return status === "ready" ? 2 : 1;
+function getDisplayRank({ lines, status }: Ticket): (typeof DISPLAY_RANKS)[number] {
+  if (lines.some(({ voided }) => voided)) return "voided";
+  return status === "ready" ? "ready" : "unfinished";
 }
 
 /** Tickets with an unacknowledged void, then fired tickets by fire time, then held ones, then ready ones. */
 export function listDisplayTickets(lines: readonly OrderLine[]): Ticket[] {
-  return sortBy(groupTickets(lines.filter(isLineInKitchen)), [getDisplayRank]);
+  const ticketsByRank = groupBy(groupTickets(lines.filter(isLineInKitchen)), getDisplayRank);
+  return DISPLAY_RANKS.flatMap((rank) => ticketsByRank[rank] ?? []);
 }
 
 export function isTicketCooking({ status }: Ticket): boolean {

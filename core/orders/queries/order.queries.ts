@@ -1,6 +1,8 @@
+import { canReadCollection } from "@/core/common/collection";
 import { HISTORY_PAGE_SIZE, type HistoryQuery } from "@/core/common/paging";
+import type { Role } from "@/core/common/permissions";
 import { createQuery, type Query } from "@/core/common/query";
-import { orderLineCollection, type OrderLine } from "../models/order-line.model";
+import { LINE_STATUSES, orderLineCollection, type OrderLine } from "../models/order-line.model";
 import { returnedLineCollection } from "../models/returned-line.model";
 import { tabCollection, type Tab } from "../models/tab.model";
 
@@ -13,6 +15,19 @@ export const liveLinesQuery = createQuery(orderLineCollection, {
   where: [["isLive", "==", true]],
   storageKey: "liveLines",
 });
+
+const unservedLinesQuery: Query<OrderLine> = {
+  ...liveLinesQuery,
+  where: [
+    ["isLive", "==", true],
+    ["status", "in", LINE_STATUSES.filter((status) => status !== "served")],
+  ],
+};
+
+/** The live lines that a device listens to. A role that sees no bills has no use for served lines. */
+export function getSessionLinesQuery(role: Role): Query<OrderLine> {
+  return canReadCollection(role, tabCollection) ? liveLinesQuery : unservedLinesQuery;
+}
 
 export const returnedLinesQuery = createQuery(returnedLineCollection, { storageKey: "returnedLines" });
 

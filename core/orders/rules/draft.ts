@@ -69,11 +69,11 @@ export function addDraftLine(
   line: LineRequest,
   pricing: DraftPricing,
 ): LineRequest[] {
-  const getIdentity = (candidate: LineRequest): object =>
-    pick(candidate, ["itemId", "course", "selections", "note"]);
+  const getOptions = (candidate: LineRequest): object => pick(candidate, ["course", "selections", "note"]);
   const match = lines.find(
     (candidate) =>
-      isEqual(getIdentity(candidate), getIdentity(line)) &&
+      candidate.itemId === line.itemId &&
+      isEqual(getOptions(candidate), getOptions(line)) &&
       candidate.qty + line.qty <= LIMITS.lineQuantity &&
       getDraftUnitPrice(refreshDraftLine(candidate, line.addedAt), pricing) ===
         getDraftUnitPrice(line, pricing),

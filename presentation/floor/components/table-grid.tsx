@@ -75,7 +75,7 @@ export const TableGrid = memo(function TableGrid({ tables, area, onPress }: Tabl
       numColumns={columnCount}
       ListHeaderComponent={FloorNotices}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={tw`px-2.5 pb-3`}
+      contentContainerStyle={tw`bg-canvas px-2.5 pb-3`}
     />
   );
 });

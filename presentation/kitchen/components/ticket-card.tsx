@@ -60,7 +60,7 @@ export const TicketCard = memo(function TicketCard({ ticket, actions }: TicketCa
     <View
       testID="ticket-card"
       style={[
-        tw`m-1.5 grow overflow-hidden rounded-3xl border`,
+        tw`m-1.5 grow rounded-3xl border`,
         cardState === "voided" ? tw`border-danger` : tw`border-outline`,
         ticket.status === "held" ? tw`bg-surface` : tw`bg-canvas`,
       ]}

@@ -56,7 +56,7 @@ export function TicketGrid({ stations, emptyState }: TicketGridProps): ReactElem
         numColumns={columnCount}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={tw`grow px-2.5 pb-22`}
+        contentContainerStyle={tw`grow bg-canvas px-2.5 pb-22`}
       />
       {completion && <RecallBar completion={completion} onClose={clearCompletion} />}
       {pairingSheet}

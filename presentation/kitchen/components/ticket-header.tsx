@@ -1,35 +1,71 @@
-import { compact } from "es-toolkit";
-import type { ReactElement } from "react";
+import { compact, isEqual } from "es-toolkit";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
 import { isTicketCooking, isTicketPrinted } from "@/core/kitchen/rules/display-tickets";
-import { liveLinesQuery } from "@/core/orders/queries/order.queries";
+import { useSessionLinesQuery } from "@/presentation/orders/hooks/use-session-lines-query";
 import { STATUS_APPEARANCE } from "@/presentation/shared/components/status-badge";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
 import { PendingBadge } from "@/presentation/sync/components/pending-badge";
+import { DefersLiveUpdatesContext } from "@/presentation/sync/context/defers-live-updates-context";
 import { useLiveValue } from "@/presentation/sync/hooks/use-live-query";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Icon } from "@/presentation/theme/components/icon";
-import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
 import { tw } from "@/presentation/theme/lib/tw";
 import { TicketTimer } from "./ticket-timer";
 
 /** A longer title is set smaller, so that it fits beside the timer. */
 const MAX_LARGE_TITLE_LENGTH = 16;
 
-function TicketSyncBadge({ ticket }: { ticket: Ticket }): ReactElement | null {
-  const isPending = useLiveValue(liveLinesQuery, ({ pendingIds }) =>
-    ticket.lines.some(({ id }) => pendingIds.has(id)),
+function TicketSyncBadge({ lineIds }: { lineIds: string[] }): ReactElement | null {
+  const isPending = useLiveValue(useSessionLinesQuery(), ({ pendingIds }) =>
+    lineIds.some((id) => pendingIds.has(id)),
   );
-  return useValueAfterFrame(isPending) ? <PendingBadge /> : null;
+  return isPending ? <PendingBadge /> : null;
 }
+
+const TicketTitle = memo(function TicketTitle({
+  tabType,
+  tabLabel,
+}: Pick<Ticket, "tabType" | "tabLabel">): ReactElement {
+  // The title is translated, so it must render again when the language changes.
+  useTranslation();
+  const title = formatTabTitle(tabType, tabLabel);
+  return (
+    <AppText
+      variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+      weight="bold"
+      role="heading"
+      numberOfLines={3}
+    >
+      {title}
+    </AppText>
+  );
+});
+
+const TicketDetails = memo(function TicketDetails({
+  text,
+  lineIds,
+}: {
+  text: string;
+  lineIds: string[];
+}): ReactElement {
+  return (
+    <View style={tw`min-h-7 flex-row items-center gap-2`}>
+      <AppText variant="secondary" weight="medium" color="muted" style={tw`flex-1`}>
+        {text}
+      </AppText>
+      <DefersLiveUpdatesContext value>
+        <TicketSyncBadge lineIds={lineIds} />
+      </DefersLiveUpdatesContext>
+    </View>
+  );
+}, isEqual);
 
 export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useTranslation(["kitchen", "common"]);
   const { icon, tone } = STATUS_APPEARANCE[ticket.status];
-  const title = formatTabTitle(ticket.tabType, ticket.tabLabel);
-  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title";
   // A delivery ticket's title already has the platform and its order number.
   const isDelivery = ticket.tabType === "delivery";
   const details = compact([
@@ -40,29 +76,19 @@ export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
     isTicketPrinted(ticket) && t("print.sent"),
   ]);
   return (
-    <View style={tw`bg-${tone}-fill pb-2 pl-4 pr-3 pt-3`}>
+    <View style={tw`rounded-t-[23px] bg-${tone}-fill pb-2 pl-4 pr-3 pt-3`}>
       <View style={tw`flex-row items-start gap-2`}>
         <View style={tw`flex-1`}>
-          <AppText variant={titleVariant} weight="bold" role="heading" numberOfLines={3}>
-            {title}
+          <TicketTitle tabType={ticket.tabType} tabLabel={ticket.tabLabel} />
+          <AppText weight="bold" color={tone} style={tw`py-[3px]`}>
+            <Icon name={icon} size={16} color={tone} /> {t(`common:status.${ticket.status}`)}
           </AppText>
-          <View style={tw`min-h-7 flex-row flex-wrap items-center gap-x-1`}>
-            <Icon name={icon} size={16} color={tone} />
-            <AppText weight="bold" color={tone}>
-              {t(`common:status.${ticket.status}`)}
-            </AppText>
-          </View>
         </View>
         {ticket.firedAt !== null && (
           <TicketTimer firedAt={ticket.firedAt} isCooking={isTicketCooking(ticket)} />
         )}
       </View>
-      <View style={tw`min-h-7 flex-row items-center gap-2`}>
-        <AppText variant="secondary" weight="medium" color="muted" style={tw`flex-1`}>
-          {details.join(" · ")}
-        </AppText>
-        <TicketSyncBadge ticket={ticket} />
-      </View>
+      <TicketDetails text={details.join(" · ")} lineIds={ticket.lines.map(({ id }) => id)} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { liveLinesQuery } from "@/core/orders/queries/order.queries";
+import { useSessionLinesQuery } from "@/presentation/orders/hooks/use-session-lines-query";
 import { useSyncClient } from "@/presentation/sync/context/app-context";
 import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
 import { useLiveValue } from "@/presentation/sync/hooks/use-live-query";
@@ -11,7 +11,7 @@ const STALE_GRACE_PERIOD_MS = 8000;
 export function useDisconnectedSince(): number | null {
   const { clock } = useSyncClient();
   const isOnline = useIsOnline();
-  const isStale = useLiveValue(liveLinesQuery, (result) => result.isStale);
+  const isStale = useLiveValue(useSessionLinesQuery(), (result) => result.isStale);
   const isConnected = isOnline && !isStale;
   const [disconnectedSince, setDisconnectedSince] = useState<number | null>(null);
   if (isConnected && disconnectedSince !== null) setDisconnectedSince(null);

@@ -1,7 +1,7 @@
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
 import { listDisplayTickets } from "@/core/kitchen/rules/display-tickets";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
-import { liveLinesQuery } from "@/core/orders/queries/order.queries";
+import { useSessionLinesQuery } from "@/presentation/orders/hooks/use-session-lines-query";
 import { useLiveValue } from "@/presentation/sync/hooks/use-live-query";
 
 /** Every card selects from the same tickets, so they are grouped once per result. */
@@ -15,5 +15,5 @@ function getTickets(lines: OrderLine[]): Ticket[] {
 
 /** Selects from the tickets of every station, in display order. */
 export function useTickets<Value>(selectValue: (tickets: Ticket[]) => Value): Value {
-  return useLiveValue(liveLinesQuery, ({ documents }) => selectValue(getTickets(documents)));
+  return useLiveValue(useSessionLinesQuery(), ({ documents }) => selectValue(getTickets(documents)));
 }

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { Ticket } from "@/core/kitchen/models/ticket.model";
 import { isTicketCooking, sumWaitingDishes } from "@/core/kitchen/rules/display-tickets";
 import { includesStation } from "@/core/kitchen/rules/stations";
-import { liveLinesQuery } from "@/core/orders/queries/order.queries";
 import { BlockedSoundNotice } from "@/presentation/alerts/components/blocked-sound-notice";
+import { useSessionLinesQuery } from "@/presentation/orders/hooks/use-session-lines-query";
 import { useDeviceSettings } from "@/presentation/settings/store/device-settings.store";
 import { QueryFallback } from "@/presentation/shared/components/query-fallback";
 import { Screen } from "@/presentation/shared/components/screen";
@@ -25,7 +25,7 @@ import { useWakeLock } from "../hooks/use-wake-lock";
 /** It says that there are no tickets only when the server has confirmed that. */
 function EmptyKitchen({ isDisconnected }: { isDisconnected: boolean }): ReactElement {
   const { t } = useTranslation("kitchen");
-  const { status, isStale } = useLiveQuery(liveLinesQuery);
+  const { status, isStale } = useLiveQuery(useSessionLinesQuery());
   if (isDisconnected) {
     return (
       <EmptyState icon="help-circle-outline" title={t("unknown.title")} message={t("unknown.message")} />

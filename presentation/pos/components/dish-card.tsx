@@ -11,13 +11,16 @@ import { tw } from "@/presentation/theme/lib/tw";
 import { sumBy } from "es-toolkit";
 import { selectDraft, usePosState } from "../store/pos.store";
 
-interface DishCardProps {
+export interface DishCardActions {
+  onOpen: (item: MenuItem) => void;
+  onAdd: (item: MenuItem) => void;
+}
+
+interface DishCardProps extends DishCardActions {
   item: MenuItem;
   price: number;
   /** `null` unless the dish's stock is low. */
   remainingCount: number | null;
-  onOpen: (item: MenuItem) => void;
-  onAdd: (item: MenuItem) => void;
 }
 
 /** Subscribes to one dish's quantity, so that adding a dish renders this overlay and no card. */
@@ -52,15 +55,15 @@ export const DishCard = memo(function DishCard({
   const lowStockLabel = remainingCount === null ? null : t("dish.remaining", { count: remainingCount });
   const stockLabel = item.available ? lowStockLabel : t("dish.soldOut");
   return (
-    <View testID="dish-card" style={tw`flex-1 p-1.5`}>
+    <>
       <Touchable
         onPress={() => onOpen(item)}
         style={[
-          tw`min-h-30 flex-1 rounded-3xl border border-outline p-3.5`,
+          tw`m-1.5 min-h-30 grow rounded-3xl border border-outline p-3.5`,
           !item.available && tw`bg-surface`,
         ]}
       >
-        <AppText weight="medium" color={color} numberOfLines={3} style={tw`mb-auto pr-5`}>
+        <AppText weight="medium" color={color} style={tw`mb-auto pr-5`}>
           {item.name}
         </AppText>
         {stockLabel !== null && (
@@ -92,6 +95,6 @@ export const DishCard = memo(function DishCard({
           style={tw`absolute bottom-3 right-3 h-12 w-12`}
         />
       )}
-    </View>
+    </>
   );
 });

@@ -2,6 +2,7 @@ import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
 import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import { categoriesQuery, menuItemsQuery } from "@/core/menu/queries/menu.queries";
 import { stockItemsQuery } from "@/core/menu/queries/stock.queries";
 import { priceRulesQuery } from "@/core/offers/queries/offer.queries";
@@ -34,13 +35,6 @@ function EmptyMenu(): ReactElement {
   );
 }
 
-function NoMatches(): ReactElement {
-  const { t } = useTranslation("pos");
-  return (
-    <EmptyState icon="search-outline" title={t("menu.noMatchTitle")} message={t("menu.noMatchMessage")} />
-  );
-}
-
 /** True while a query that orders or prices the cards is on its way. A card must not move under a finger. */
 function useIsMenuDetailLoading(): boolean {
   const isLoading = ({ status }: LiveResult): boolean => status === "loading";
@@ -52,15 +46,14 @@ function useIsMenuDetailLoading(): boolean {
   return useIsOnline() && loadingStates.includes(true);
 }
 
-/** Search, category tabs and the dish grid. A search covers every category. */
-export const MenuBrowser = memo(function MenuBrowser({
+/** `sortedItems` is the whole menu. A search covers every category. */
+function FilteredMenu({
+  sortedItems,
   reservedWidth,
 }: {
+  sortedItems: MenuItem[];
   reservedWidth: number;
 }): ReactElement {
-  const { documents: items, status } = useLiveQuery(menuItemsQuery);
-  const categories = useDocuments(categoriesQuery);
-  const isDetailLoading = useIsMenuDetailLoading();
   const [filter, setFilter] = useState(NO_FILTER);
   const selectCategory = useCallback(
     (categoryId: string | null) => setFilter({ searchText: "", categoryId }),
@@ -76,12 +69,8 @@ export const MenuBrowser = memo(function MenuBrowser({
     [store],
   );
 
-  const sortedItems = useMemo(() => {
-    const sortIndexes = new Map(categories.map(({ id, sortIndex }) => [id, sortIndex]));
-    return sortBy(items, [({ categoryId }) => sortIndexes.get(categoryId) ?? Infinity]);
-  }, [categories, items]);
   const searchDishes = useMemo(() => createDishSearch(sortedItems), [sortedItems]);
-  const visibleItems = useMemo(
+  const matchingItems = useMemo(
     () =>
       filter.categoryId
         ? sortedItems.filter(({ categoryId }) => categoryId === filter.categoryId)
@@ -89,9 +78,6 @@ export const MenuBrowser = memo(function MenuBrowser({
     [filter, searchDishes, sortedItems],
   );
 
-  if (status !== "ready" || isDetailLoading)
-    return <QueryFallback status={status} columnCount={2} itemHeight={120} />;
-  if (items.length === 0) return <EmptyMenu />;
   return (
     <>
       <MenuSearchBar
@@ -100,11 +86,30 @@ export const MenuBrowser = memo(function MenuBrowser({
       />
       <CategoryBar categoryId={filter.categoryId} onChange={selectCategory} />
       <DishGrid
-        items={visibleItems}
+        items={matchingItems}
         filterKey={filter.categoryId ?? filter.searchText}
         reservedWidth={reservedWidth}
-        emptyState={<NoMatches />}
       />
     </>
   );
+}
+
+/** Search, category tabs and the dish grid. */
+export const MenuBrowser = memo(function MenuBrowser({
+  reservedWidth,
+}: {
+  reservedWidth: number;
+}): ReactElement {
+  const { documents: items, status } = useLiveQuery(menuItemsQuery);
+  const categories = useDocuments(categoriesQuery);
+  const isDetailLoading = useIsMenuDetailLoading();
+  const sortedItems = useMemo(() => {
+    const sortIndexes = new Map(categories.map(({ id, sortIndex }) => [id, sortIndex]));
+    return sortBy(items, [({ categoryId }) => sortIndexes.get(categoryId) ?? Infinity]);
+  }, [categories, items]);
+
+  if (status !== "ready" || isDetailLoading)
+    return <QueryFallback status={status} columnCount={2} itemHeight={120} />;
+  if (items.length === 0) return <EmptyMenu />;
+  return <FilteredMenu sortedItems={sortedItems} reservedWidth={reservedWidth} />;
 });

@@ -37,15 +37,13 @@ export function MenuSearchBar({
     markDenied();
   };
   return (
-    <View style={tw`gap-2 px-4`}>
-      <View style={tw`flex-row items-center gap-2`}>
-        <View style={tw`flex-1`}>
-          <SearchField label={t("menu.search")} value={value} onChange={onChange} />
-        </View>
+    <>
+      <View style={tw`flex-row items-center gap-2 px-4`}>
+        <SearchField label={t("menu.search")} value={value} onChange={onChange} style={tw`flex-1`} />
         {access === "available" && <VoiceButton onPress={openVoice} />}
       </View>
       {access === "denied" && <MicrophonePrompt />}
       {isVoiceOpen && <VoiceSheet onDenied={handleDenied} onClose={() => setIsVoiceOpen(false)} />}
-    </View>
+    </>
   );
 }

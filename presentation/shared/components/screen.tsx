@@ -35,7 +35,7 @@ export function Screen({
     paddingBottom: isTab && !isTablet ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-canvas`}>
+    <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
       <View style={[tw`flex-1`, safeAreaStyle]}>
         <ScreenHeader title={title} subtitle={subtitle} isTab={isTab} headerActions={headerActions} />
         <SyncBanner />

@@ -1,3 +1,4 @@
+import { delay } from "es-toolkit";
 import { createJSONStorage, type PersistOptions } from "zustand/middleware";
 import { FORMAT_VERSION } from "@/core/common/collection";
 import type { DeviceStorage } from "@/core/sync/device-storage";
@@ -10,7 +11,11 @@ export function createPersistOptions<State>(storage: DeviceStorage, key: string)
     version: FORMAT_VERSION,
     storage: createJSONStorage(() => ({
       getItem: (name) => storage.getItem("AppState", name),
-      setItem: (name, value) => storage.setItem("AppState", name, value).catch(logBackgroundError),
+      setItem: async (name, value) => {
+        // The change renders first.
+        await delay(0);
+        await storage.setItem("AppState", name, value).catch(logBackgroundError);
+      },
       removeItem: (name) => storage.deleteItems("AppState", name),
     })),
   };

@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { LIMITS } from "@/core/common/limits";
 import { tw } from "../lib/tw";
 import { IconButton } from "./button";
@@ -13,7 +13,16 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  style?: ViewStyle;
 }
+
+const SearchIcon = memo(function SearchIcon(): ReactElement {
+  return (
+    <View pointerEvents="none" style={tw`absolute left-4`}>
+      <Icon name="search-outline" color="muted" />
+    </View>
+  );
+});
 
 function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -28,9 +37,9 @@ function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange, style }: SearchFieldProps): ReactElement {
   return (
-    <View style={tw`justify-center`}>
+    <View style={[tw`justify-center`, style]}>
       <BaseInput
         aria-label={label}
         placeholder={label}
@@ -42,9 +51,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         enterKeyHint="search"
         style={tw`px-11`}
       />
-      <View pointerEvents="none" style={tw`absolute left-4`}>
-        <Icon name="search-outline" color="muted" />
-      </View>
+      <SearchIcon />
       {value !== "" && (
         <DeferredMount>
           <ClearButton onPress={() => onChange("")} />

@@ -11,7 +11,7 @@ export function MicrophonePrompt(): ReactElement | null {
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) return null;
   return (
-    <View style={tw`flex-row items-start gap-1`}>
+    <View style={tw`flex-row items-start gap-1 px-4 pt-2`}>
       <View style={tw`flex-1`}>
         <PermissionPrompt message={t("failures.denied")} />
       </View>

@@ -4,6 +4,7 @@ import { systemClock } from "@/core/common/time";
 import { diffLines, getKitchenEventId, hasBecomeReady } from "@/core/kitchen/rules/line-events";
 import { buildOrderAlert } from "@/core/kitchen/rules/order-alert";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
+import { liveLinesQuery } from "@/core/orders/queries/order.queries";
 import { staffCollection, type Staff } from "@/core/staff/models/staff.model";
 import { playSound } from "@/helpers/adapters/sound/play-sound";
 import { observeLineChanges } from "@/presentation/alerts/lib/observe-line-changes";
@@ -83,7 +84,7 @@ describe("observing lines from start-up", () => {
       computeResult: vi.fn().mockReturnValue({ documents: [], isStale: true }),
       observeQuery: vi.fn(),
     };
-    observeLineChanges(liveQueries, systemClock, (changes) =>
+    observeLineChanges(liveQueries, liveLinesQuery, systemClock, (changes) =>
       reportedIds.push(...changes.map(({ after }) => after.id)),
     );
     const publishResult = liveQueries.observeQuery.mock.lastCall?.[1];
