@@ -2,14 +2,14 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
-import { DietMark } from "@/presentation/shared/components/diet-mark";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
+import { useStableCallback } from "@/presentation/shared/hooks/use-stable-callback";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { IconButton } from "@/presentation/theme/components/button";
-import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
 import { sumBy } from "es-toolkit";
 import { selectDraft, usePosState } from "../store/pos.store";
+import { DishCardBody, DishContext } from "./dish-card-body";
 
 export interface DishCardActions {
   onOpen: (item: MenuItem) => void;
@@ -51,41 +51,17 @@ export const DishCard = memo(function DishCard({
 }: DishCardProps): ReactElement {
   const { t } = useTranslation("pos");
   const formatMoney = useFormatMoney();
-  const color = item.available ? "default" : "muted";
-  const lowStockLabel = remainingCount === null ? null : t("dish.remaining", { count: remainingCount });
-  const stockLabel = item.available ? lowStockLabel : t("dish.soldOut");
+  const openDish = useStableCallback(() => onOpen(item));
   return (
     <>
-      <Touchable
-        onPress={() => onOpen(item)}
-        style={[
-          tw`m-1.5 min-h-30 grow rounded-3xl border border-outline p-3.5`,
-          !item.available && tw`bg-surface`,
-        ]}
-      >
-        <AppText weight="medium" color={color} style={tw`mb-auto pr-5`}>
-          {item.name}
-        </AppText>
-        {stockLabel !== null && (
-          <AppText variant="small" weight="bold" color={item.available ? "warning" : "danger"}>
-            {stockLabel}
-          </AppText>
-        )}
-        {price < item.basePrice && (
-          <AppText
-            variant="small"
-            color="muted"
-            aria-label={t("dish.wasPrice", { amount: formatMoney(item.basePrice) })}
-            style={tw`line-through`}
-          >
-            {formatMoney(item.basePrice)}
-          </AppText>
-        )}
-        <AppText weight="bold" color={color} style={tw`pb-1 pr-10`}>
-          {formatMoney(price)}
-        </AppText>
-        {item.diet && <DietMark diet={item.diet} style={tw`absolute right-3.5 top-4`} />}
-      </Touchable>
+      <DishContext value={{ name: item.name, priceLabel: formatMoney(price), diet: item.diet }}>
+        <DishCardBody
+          isAvailable={item.available}
+          remainingCount={remainingCount}
+          previousPrice={price < item.basePrice ? item.basePrice : null}
+          onPress={openDish}
+        />
+      </DishContext>
       <DraftCountOverlay itemId={item.id} />
       {item.available && (
         <IconButton

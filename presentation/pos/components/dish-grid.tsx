@@ -28,7 +28,10 @@ export function DishGrid({ items, filterKey, reservedWidth }: DishGridProps): Re
   // Only the list can add or remove a visible cell.
   const isViewportFull = Math.min(items.length, deferredItems.length) >= visibleCardCount;
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
 
   return (
     <View
