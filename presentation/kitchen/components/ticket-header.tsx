@@ -80,9 +80,12 @@ export function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
       <View style={tw`flex-row items-start gap-2`}>
         <View style={tw`flex-1`}>
           <TicketTitle tabType={ticket.tabType} tabLabel={ticket.tabLabel} />
-          <AppText weight="bold" color={tone} style={tw`py-[3px]`}>
-            <Icon name={icon} size={16} color={tone} /> {t(`common:status.${ticket.status}`)}
-          </AppText>
+          <View style={tw`min-h-7 flex-row flex-wrap items-center gap-x-1`}>
+            <Icon name={icon} size={16} color={tone} />
+            <AppText weight="bold" color={tone}>
+              {t(`common:status.${ticket.status}`)}
+            </AppText>
+          </View>
         </View>
         {ticket.firedAt !== null && (
           <TicketTimer firedAt={ticket.firedAt} isCooking={isTicketCooking(ticket)} />

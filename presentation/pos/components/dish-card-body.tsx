@@ -55,7 +55,7 @@ export const DishCardBody = memo(function DishCardBody({
         !isAvailable && tw`bg-surface`,
       ]}
     >
-      <AppText weight="medium" color={color} style={tw`mb-auto pr-5`}>
+      <AppText weight="medium" color={color} style={tw`mb-auto pb-3 pr-5`}>
         <DishName />
       </AppText>
       {stockLabel !== null && (
