@@ -5,7 +5,7 @@ import { expect, test } from "./fixtures";
 import { seatTable } from "./screens/floor";
 import { addDish, getDishCard, getDraftTotal } from "./screens/pos";
 
-const LONG_NAME = "Uttapam with onion, tomato, green chilli, coriander and three chutneys";
+const LONG_NAME = "Uttapam 10 with onion, tomato, green chilli, coriander and three chutneys";
 
 let waiter: Page;
 

@@ -66,12 +66,14 @@ interface DishCardListProps {
   ref: Ref<FlashListRef<MenuItem>>;
   items: readonly MenuItem[];
   columnCount: number;
+  onHeightChange: (height: number) => void;
 }
 
 export const DishCardList = memo(function DishCardList({
   ref,
   items,
   columnCount,
+  onHeightChange,
 }: DishCardListProps): ReactElement {
   const activeRules = useActiveRules();
   const stockItems = useDocuments(stockItemsQuery);
@@ -104,7 +106,7 @@ export const DishCardList = memo(function DishCardList({
   );
 
   return (
-    <>
+    <View style={tw`flex-1`} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
       <FlashList
         ref={ref}
         data={items}
@@ -125,6 +127,6 @@ export const DishCardList = memo(function DishCardList({
           onClose={() => setOpenItem(null)}
         />
       )}
-    </>
+    </View>
   );
 });

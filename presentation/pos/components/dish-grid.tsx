@@ -1,10 +1,8 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import { useColumnCount } from "@/presentation/theme/hooks/use-column-count";
 import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
-import { tw } from "@/presentation/theme/lib/tw";
 import { DishCardList, LeadingItemsContext } from "./dish-card-list";
 
 const MIN_CARD_WIDTH = 164;
@@ -21,32 +19,23 @@ interface DishGridProps {
 export function DishGrid({ items, filterKey, reservedWidth }: DishGridProps): ReactElement {
   const listRef = useRef<FlashListRef<MenuItem>>(null);
   const columnCount = useColumnCount(MIN_CARD_WIDTH, reservedWidth);
-  const [visibleRowCount, setVisibleRowCount] = useState(Infinity);
-  const visibleCardCount = visibleRowCount * columnCount;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const visibleCardCount = Math.ceil(viewportHeight / MIN_ROW_HEIGHT) * columnCount;
   const leadingItems = useMemo(() => items.slice(0, visibleCardCount), [items, visibleCardCount]);
   const deferredItems = useValueAfterFrame(items);
   // Only the list can add or remove a visible cell.
   const isViewportFull = Math.min(items.length, deferredItems.length) >= visibleCardCount;
 
-  useEffect(() => {
-    const list = listRef.current;
-    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
   return (
-    <View
-      style={tw`flex-1`}
-      onLayout={({ nativeEvent }) =>
-        setVisibleRowCount(Math.ceil(nativeEvent.layout.height / MIN_ROW_HEIGHT))
-      }
-    >
-      <LeadingItemsContext value={leadingItems}>
-        <DishCardList
-          ref={listRef}
-          items={isViewportFull ? deferredItems : items}
-          columnCount={columnCount}
-        />
-      </LeadingItemsContext>
-    </View>
+    <LeadingItemsContext value={leadingItems}>
+      <DishCardList
+        ref={listRef}
+        items={isViewportFull ? deferredItems : items}
+        columnCount={columnCount}
+        onHeightChange={setViewportHeight}
+      />
+    </LeadingItemsContext>
   );
 }
