@@ -100,8 +100,12 @@ export function createDishSearch<Dish extends { name: string }>(
     if (text.trim() === "") return dishes;
     const terms = splitWords(text);
     if (terms.length === 0) return dishes.filter(({ name }) => name.includes(text.trim()));
-    return [...rankDishes(getIndex(), terms)]
-      .sort((first, second) => first[1] - second[1] || first[0] - second[0])
-      .flatMap(([dishIndex]) => dishes[dishIndex] ?? []);
+    const ranks = rankDishes(getIndex(), terms);
+    const dishesByRank: Dish[][] = [];
+    dishes.forEach((dish, dishIndex) => {
+      const rank = ranks.get(dishIndex);
+      if (rank !== undefined) (dishesByRank[rank] ??= []).push(dish);
+    });
+    return dishesByRank.flat();
   };
 }

@@ -27,20 +27,23 @@ import { TabTotals } from "./tab-totals";
 
 type OpenSheet = { kind: "bill" | "split" } | { kind: "payment"; splitIndex: number | null };
 
-function useTabSubtitle(tab: Tab): string {
+function useTabSubtitle({ id, covers, waiterName, openedAt }: Tab): string {
   const { t } = useTranslation("floor");
   const restaurant = useRestaurant();
-  const isFromToday = useBusinessDate() === getBusinessDate(tab.openedAt, restaurant);
-  const formatOpenedAt = isFromToday ? formatClockTime : formatDateTime;
-  const { document: contact } = useLiveDocument(tabContactCollection, tab.id);
-  return [
-    tab.covers > 0 && t("covers.count", { count: tab.covers }),
-    contact?.phone,
-    tab.waiterName,
-    formatOpenedAt(tab.openedAt, restaurant.timezone),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  const businessDate = useBusinessDate();
+  const phone = useLiveDocument(tabContactCollection, id).document?.phone;
+  return useMemo(() => {
+    const isFromToday = businessDate === getBusinessDate(openedAt, restaurant);
+    const formatOpenedAt = isFromToday ? formatClockTime : formatDateTime;
+    return [
+      covers > 0 && t("covers.count", { count: covers }),
+      phone,
+      waiterName,
+      formatOpenedAt(openedAt, restaurant.timezone),
+    ]
+      .filter(Boolean)
+      .join(" · ");
+  }, [businessDate, covers, openedAt, phone, restaurant, t, waiterName]);
 }
 
 const TabAccount = memo(function TabAccount({ tab }: { tab: Tab }): ReactElement {

@@ -14,7 +14,12 @@ interface TabLayoutProps {
 
 function Column({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }): ReactElement {
   return (
-    <ScrollView ref={ref} tabIndex={0} style={tw`flex-1`} contentContainerStyle={tw`gap-4 px-4 pb-6 pt-2`}>
+    <ScrollView
+      ref={ref}
+      tabIndex={0}
+      style={tw`flex-1`}
+      contentContainerStyle={tw`gap-4 bg-canvas px-4 pb-6 pt-2`}
+    >
       {children}
     </ScrollView>
   );
