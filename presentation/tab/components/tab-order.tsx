@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Tab } from "@/core/orders/models/tab.model";
 import { TabLines } from "@/presentation/orders/components/tab-lines";
@@ -10,8 +10,7 @@ import { Chip } from "@/presentation/theme/components/chip";
 import { Section } from "@/presentation/theme/components/section";
 import { useCanEditTab } from "../hooks/use-can-edit-tab";
 
-/** Memoized so that opening a sheet does not render every line again. */
-export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElement {
+export function TabOrder({ tab }: { tab: Tab }): ReactElement {
   const { t } = useTranslation("payments");
   const posStore = usePosStore();
   const canEdit = useCanEditTab(tab);
@@ -31,4 +30,4 @@ export const TabOrder = memo(function TabOrder({ tab }: { tab: Tab }): ReactElem
       </DefersLiveUpdatesContext>
     </Section>
   );
-});
+}
