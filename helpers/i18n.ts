@@ -25,7 +25,6 @@ void i18n.use(initReactI18next).init({
   fallbackLng: "en",
   defaultNS: "common",
   initAsync: false,
-  showSupportNotice: false,
   // React escapes text, and HTML templates escape their own values.
   interpolation: { escapeValue: false },
 });

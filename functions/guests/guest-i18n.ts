@@ -13,7 +13,6 @@ void i18n.init({
   resources: { en, hi },
   fallbackLng: "en",
   initAsync: false,
-  showSupportNotice: false,
   // The `html` template tag escapes its values.
   interpolation: { escapeValue: false },
 });
