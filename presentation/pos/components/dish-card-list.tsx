@@ -42,6 +42,7 @@ function DishCell({
   return (
     <DishCard
       item={item}
+      accessibleName={listItem.name}
       price={getEffectivePrice(item, activeRules)}
       remainingCount={lowStock && item.stockMilliPerUnit > 0 ? countRemainingPortions(item, lowStock) : null}
       onOpen={onOpen}

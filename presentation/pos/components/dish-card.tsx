@@ -18,6 +18,8 @@ export interface DishCardActions {
 
 interface DishCardProps extends DishCardActions {
   item: MenuItem;
+  /** The dish name in the add button's accessibility label, which is not drawn and may follow `item` by a frame. */
+  accessibleName: string;
   price: number;
   /** `null` unless the dish's stock is low. */
   remainingCount: number | null;
@@ -42,16 +44,35 @@ function DraftCountOverlay({ itemId }: { itemId: string }): ReactElement | null 
   );
 }
 
+const AddDishButton = memo(function AddDishButton({
+  dishName,
+  onPress,
+}: {
+  dishName: string;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation("pos");
+  return (
+    <IconButton
+      icon="add"
+      label={t("dish.add", { name: dishName })}
+      onPress={onPress}
+      style={tw`absolute bottom-3 right-3 h-12 w-12`}
+    />
+  );
+});
+
 export const DishCard = memo(function DishCard({
   item,
+  accessibleName,
   price,
   remainingCount,
   onOpen,
   onAdd,
 }: DishCardProps): ReactElement {
-  const { t } = useTranslation("pos");
   const formatMoney = useFormatMoney();
   const openDish = useStableCallback(() => onOpen(item));
+  const addDish = useStableCallback(() => onAdd(item));
   return (
     <>
       <DishContext value={{ name: item.name, priceLabel: formatMoney(price), diet: item.diet }}>
@@ -63,14 +84,7 @@ export const DishCard = memo(function DishCard({
         />
       </DishContext>
       <DraftCountOverlay itemId={item.id} />
-      {item.available && (
-        <IconButton
-          icon="add"
-          label={t("dish.add", { name: item.name })}
-          onPress={() => onAdd(item)}
-          style={tw`absolute bottom-3 right-3 h-12 w-12`}
-        />
-      )}
+      {item.available && <AddDishButton dishName={accessibleName} onPress={addDish} />}
     </>
   );
 });
