@@ -1,7 +1,6 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { groupBy, sumBy } from "es-toolkit";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { FlatList, View, type ListRenderItem } from "react-native";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
 import { isLineReady } from "@/core/orders/rules/line-progress";
 import type { Table } from "@/core/tables/models/table.model";
@@ -13,14 +12,14 @@ import { useActor } from "@/presentation/shared/hooks/use-restaurant";
 import { useDocuments, useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { useColumnCount } from "@/presentation/theme/hooks/use-column-count";
-import { useValueAfterFrame } from "@/presentation/theme/hooks/use-value-after-frame";
 import { tw } from "@/presentation/theme/lib/tw";
 import { TableCard } from "./table-card";
 
 const MIN_CARD_WIDTH = 168;
-const DRAW_DISTANCE = 250;
-/** Enough rows to fill a phone, which then takes one layout pass. */
-const FIRST_BATCH = { initialDrawBatchSize: 6 };
+/** Enough rows to fill a phone. The others mount after the first frame. */
+const INITIAL_ROW_COUNT = 6;
+/** The height that stays mounted, in viewports. */
+const WINDOW_SIZE = 5;
 
 function FloorNotices(): ReactElement {
   return (
@@ -41,13 +40,12 @@ interface TableGridProps {
   onPress: (table: Table) => void;
 }
 
+/** This is the first screen of most roles, and a FlatList mounts faster than a FlashList. */
 export const TableGrid = memo(function TableGrid({ tables, area, onPress }: TableGridProps): ReactElement {
   const actor = useActor();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const { documents: tabs, pendingIds } = useLiveQuery(openTabsQuery);
   const lines = useDocuments(liveLinesQuery);
-  // The rows beyond the viewport mount after the first frame.
-  const drawDistance = useValueAfterFrame(DRAW_DISTANCE, 0);
   const tabsById = new Map(tabs.map((tab) => [tab.id, tab]));
   const readyLines = lines.filter(isLineReady);
   const readyLinesByTabId = groupBy(readyLines, ({ tabId }) => tabId);
@@ -55,26 +53,28 @@ export const TableGrid = memo(function TableGrid({ tables, area, onPress }: Tabl
   const renderItem: ListRenderItem<Table> = ({ item: table }) => {
     const tabId = table.currentTabId ?? "";
     return (
-      <TableCard
-        table={table}
-        tab={tabsById.get(tabId)}
-        readyCount={sumBy(readyLinesByTabId[tabId] ?? [], ({ qty }) => qty)}
-        isPending={pendingIds.has(tabId)}
-        canServe={canServeTable(actor, table)}
-        onPress={onPress}
-      />
+      <View style={tw`w-1/${columnCount}`}>
+        <TableCard
+          table={table}
+          tab={tabsById.get(tabId)}
+          readyCount={sumBy(readyLinesByTabId[tabId] ?? [], ({ qty }) => qty)}
+          isPending={pendingIds.has(tabId)}
+          canServe={canServeTable(actor, table)}
+          onPress={onPress}
+        />
+      </View>
     );
   };
   return (
-    <FlashList
+    <FlatList
+      key={columnCount}
       data={area === null ? tables : tables.filter((table) => table.area === area)}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
-      drawDistance={drawDistance}
-      overrideProps={FIRST_BATCH}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
       numColumns={columnCount}
       ListHeaderComponent={FloorNotices}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={tw`bg-canvas px-2.5 pb-3`}
     />
   );
