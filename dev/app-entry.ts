@@ -1,5 +1,6 @@
 import { startApp } from "../start";
 import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
+import { createDeferredBackend } from "@/core/sync/deferred-backend";
 import { createFirebaseBackend } from "@/core/sync/firebase-backend";
 import { createFirebaseClients } from "@/helpers/adapters/firebase";
 import { getAppUrl } from "./client/app-url";
@@ -11,13 +12,15 @@ import { createLocalPushService } from "./client/local-push-service";
 import { stackHost, stackPorts } from "./client/stack-location";
 import { EMULATOR_PROJECT_ID, getFunctionsUrl } from "./stack-address";
 
-const clients = createFirebaseClients({
-  apiKey: "emulator",
-  projectId: EMULATOR_PROJECT_ID,
-  region: DEFAULT_FUNCTIONS_REGION,
+const backend = createDeferredBackend(() => {
+  const clients = createFirebaseClients({
+    apiKey: "emulator",
+    projectId: EMULATOR_PROJECT_ID,
+    region: DEFAULT_FUNCTIONS_REGION,
+  });
+  connectEmulators(clients, stackHost, stackPorts);
+  return createFirebaseBackend(clients);
 });
-connectEmulators(clients, stackHost, stackPorts);
-const backend = createFirebaseBackend(clients);
 
 const loginEmail = getAppUrl().searchParams.get("login");
 if (loginEmail) void signInWithoutCode(backend, loginEmail);

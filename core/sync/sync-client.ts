@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Unsubscribe } from "./backend";
 import { loadDeviceId } from "./device-id";
-import { readStoredValue, writeStoredValue } from "./device-storage";
+import { readStoredValue, writeStoredValue, type DeviceStorage } from "./device-storage";
 import { PushRegistrations } from "./push-registrations";
 import { ServerClock } from "./server-clock";
 import { logBackgroundError, type SyncEnvironment } from "./sync-environment";
@@ -9,6 +9,10 @@ import { TaskQueue } from "./task-queue";
 import { UserSession } from "./user-session";
 
 const USER_ID_KEY = "signedInUserId";
+
+export function readSavedUserId(storage: DeviceStorage): Promise<string | null> {
+  return readStoredValue<string>(storage, "AppState", USER_ID_KEY);
+}
 
 export interface SyncClientState {
   /** `null` when signed out. */
@@ -36,7 +40,7 @@ export class SyncClient {
     const clock = new ServerClock(environment);
     const [deviceId, savedUserId] = await Promise.all([
       loadDeviceId(environment),
-      readStoredValue<string>(storage, "AppState", USER_ID_KEY),
+      readSavedUserId(storage),
       clock.loadOffset(),
     ]);
 

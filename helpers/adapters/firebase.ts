@@ -3,7 +3,7 @@ import { initializeAuth } from "firebase/auth";
 import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import { DEFAULT_FUNCTIONS_REGION } from "@/core/common/deployment";
-import type { Backend } from "@/core/sync/backend";
+import { createDeferredBackend, type DeferredBackend } from "@/core/sync/deferred-backend";
 import { createFirebaseBackend, type FirebaseClients } from "@/core/sync/firebase-backend";
 import { authPersistence } from "./auth-persistence";
 
@@ -37,9 +37,12 @@ export function createFirebaseClients({ apiKey, projectId, region }: FirebaseSet
   };
 }
 
-export function connectFirebase(settings: FirebaseSettings): { backend: Backend; functionsUrl: string } {
+export function createFirebaseServices(settings: FirebaseSettings): {
+  backend: DeferredBackend;
+  functionsUrl: string;
+} {
   return {
-    backend: createFirebaseBackend(createFirebaseClients(settings)),
+    backend: createDeferredBackend(() => createFirebaseBackend(createFirebaseClients(settings))),
     functionsUrl: `https://${settings.region}-${settings.projectId}.cloudfunctions.net`,
   };
 }

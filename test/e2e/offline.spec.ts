@@ -70,6 +70,24 @@ test("a restart with the server out of reach keeps the session, floor, drafts an
     .toMatchObject([{ amount: 52_500, excess: 0 }]);
 });
 
+test("a restart in the background, where no frame is drawn, sends the queued order", async ({
+  restaurant,
+  openDevice,
+}) => {
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await waitForSavedQueries(waiter);
+  await disconnectFromServer(waiter);
+  await orderForTable(waiter, "1", ["Cola"]);
+  await waiter.goto("about:blank");
+  await reconnectToServer(waiter);
+
+  const backgroundTab = await waiter.context().newPage();
+  await backgroundTab.addInitScript("window.requestAnimationFrame = () => 0");
+  await backgroundTab.goto("/floor");
+  await expect.poll(() => restaurant.listDocuments(orderLineCollection)).toHaveLength(1);
+  await backgroundTab.close();
+});
+
 test("two browser tabs replay one queue once", async ({ restaurant, openDevice }) => {
   const firstTab = await openDevice(restaurant.getEmail("waiter"));
   await waitForSavedQueries(firstTab);

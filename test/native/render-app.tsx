@@ -2,6 +2,7 @@ import { router, type Href } from "expo-router";
 import { act, renderRouter } from "expo-router/testing-library";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
+import { createDeferredBackend } from "@/core/sync/deferred-backend";
 import { createSpeechRecognizer } from "@/helpers/adapters/speech/speech-recognizer";
 import { AppRoot, createAppQueryClient } from "@/presentation/shell/components/app-root";
 import { MemoryBackend } from "../support/memory-backend";
@@ -21,7 +22,7 @@ export function createBusyRestaurant() {
 
 export function renderApp(restaurant: MemoryRestaurant, userId: string | null) {
   const services = {
-    backend: new MemoryBackend(restaurant, userId),
+    backend: createDeferredBackend(() => new MemoryBackend(restaurant, userId)),
     functionsUrl: "http://127.0.0.1",
     speechRecognizer: createSpeechRecognizer(),
   };

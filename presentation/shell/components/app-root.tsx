@@ -1,23 +1,12 @@
-import { Sen_400Regular } from "@expo-google-fonts/sen/400Regular";
-import { Sen_500Medium } from "@expo-google-fonts/sen/500Medium";
-import { Sen_700Bold } from "@expo-google-fonts/sen/700Bold";
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { QueryClient, QueryClientProvider, useQuery } from "@tanstack/react-query";
-import { loadAsync } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { systemClock } from "@/core/common/time";
-import { SyncClient } from "@/core/sync/sync-client";
-import { logBackgroundError } from "@/core/sync/sync-environment";
-import { createId } from "@/helpers/adapters/create-id";
-import { getHardwareId } from "@/helpers/adapters/hardware-id";
-import { subscribeToNetwork } from "@/helpers/adapters/network";
-import { openDeviceStorage } from "@/helpers/adapters/storage/open-storage";
 import { i18n } from "@/helpers/i18n";
-import { loadDeviceSettings } from "@/presentation/settings/store/device-settings.store";
 import { AppContext, type AppServices } from "@/presentation/sync/context/app-context";
 import { Button } from "@/presentation/theme/components/button";
 import { EmptyState } from "@/presentation/theme/components/empty-state";
+import { runAfterFrame } from "@/presentation/theme/lib/run-after-frame";
+import { initializeApp } from "../lib/initialize-app";
 
 export interface AppRootProps {
   services: AppServices | { missingSettingNames: string[] };
@@ -28,30 +17,6 @@ export interface AppRootProps {
 /** It must outlive the root component, which Android remounts, because it holds the one running sync client. */
 export function createAppQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: { networkMode: "always", retry: false } } });
-}
-
-async function startSyncClient({ backend }: AppServices): Promise<SyncClient> {
-  const storage = await openDeviceStorage();
-  // The client starts last, so that a failure leaves none running for Retry to duplicate.
-  await loadDeviceSettings(storage);
-  return SyncClient.startClient({
-    backend,
-    storage,
-    deviceClock: systemClock,
-    createId,
-    getHardwareId,
-    subscribeToNetwork,
-  });
-}
-
-async function initializeApp(
-  services: AppServices,
-): Promise<{ services: AppServices; syncClient: SyncClient }> {
-  const [syncClient] = await Promise.all([
-    startSyncClient(services),
-    loadAsync({ Sen_400Regular, Sen_500Medium, Sen_700Bold, ...Ionicons.font }).catch(logBackgroundError),
-  ]);
-  return { services, syncClient };
 }
 
 function AppLoader({
@@ -70,6 +35,7 @@ function AppLoader({
   useEffect(() => {
     if (!isPending) hideSplashScreen();
   }, [isPending]);
+  useEffect(() => data && runAfterFrame(data.services.backend.connect), [data]);
 
   if (isPending) return null;
   if (data) return <AppContext value={data}>{children}</AppContext>;

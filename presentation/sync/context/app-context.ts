@@ -1,14 +1,14 @@
 import { createContext, type ComponentType } from "react";
 import type { PushService } from "@/core/kitchen/models/push-service";
 import type { Billing } from "@/core/restaurant/models/billing";
-import type { Backend } from "@/core/sync/backend";
+import type { DeferredBackend } from "@/core/sync/deferred-backend";
 import type { SyncClient } from "@/core/sync/sync-client";
 import type { SpeechRecognizer } from "@/core/voice/models/speech-recognizer";
 import { useRequiredContext } from "./use-required-context";
 
 /** What an entry point passes to `startApp`. An absent optional service disables its feature. */
 export interface AppServices {
-  backend: Backend;
+  backend: DeferredBackend;
   /** The base URL of the HTTP Functions, with no trailing slash. */
   functionsUrl: string;
   createPushService?: (syncClient: SyncClient) => PushService;
