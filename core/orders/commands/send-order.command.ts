@@ -12,7 +12,7 @@ import { orderLineCollection } from "../models/order-line.model";
 import { tabCollection, tabContactCollection, type Tab } from "../models/tab.model";
 import { isWithinOpeningHours } from "../rules/line-request";
 import { createTab, openLateLinesTab, openTableTab } from "../rules/open-tab";
-import { getPricingQueries, sendLines } from "../rules/send-lines";
+import { getPricingQueries, getStockQueries, listStockItemIds, sendLines } from "../rules/send-lines";
 import { canEditTab } from "../rules/tab-access";
 import { resolveLatestTab, updateTab } from "../rules/update-tab";
 import { coversSchema } from "./open-table.command";
@@ -32,6 +32,8 @@ const sendOrderSchema = z
     ticketNumber: z.string().regex(/^[A-Z0-9-]{1,10}$/),
     lines: z.array(lineRequestSchema).min(1).max(LIMITS.linesPerSend),
     consumedLineIds: z.array(idSchema).max(LIMITS.linesPerSend).default([]),
+    /** Lets the server read the stock in its first round trip. The server's menu decides what is deducted. */
+    prefetchStockItemIds: z.array(idSchema).max(LIMITS.linesPerSend).default([]),
     overridesHours: z.boolean().default(false),
   })
   .refine(
@@ -113,14 +115,16 @@ export const sendOrderCommand = defineCommand({
   permission: "orders.take",
   canQueueOffline: true,
   isUrgent: true,
-  getPrefetchQueries: ({ tabId, destination, lines }) => [
+  getPrefetchQueries: ({ tabId, destination, lines, prefetchStockItemIds }) => [
     createDocumentQuery(tabCollection, tabId),
     ...(destination.type === "dineIn" ? [createDocumentQuery(tableCollection, destination.tableId)] : []),
     ...getPricingQueries(lines),
+    ...getStockQueries(prefetchStockItemIds),
   ],
   preparePayload: (order, view) => ({
     ...order,
     consumedLineIds: order.lines.map(({ id }) => id).filter((id) => isLineConsumed(view, id)),
+    prefetchStockItemIds: listStockItemIds(view, order.lines),
   }),
   execute(transaction, order, context): { tabId: string; returnedLineIds: string[] } {
     const checkResults = [

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import type { CommandContext } from "@/core/common/command";
 import { createDocumentQuery, type Query } from "@/core/common/query";
 import { RejectionError } from "@/core/common/rejection";
@@ -27,17 +28,18 @@ export function getPricingQueries(lines: readonly LineRequest[]): Query[] {
   ];
 }
 
-function getStockQueries(transaction: Transaction, lines: readonly LineRequest[]): Query[] {
-  return lines.flatMap(({ itemId }): Query[] => {
-    const stockItemId = transaction.get(menuItemCollection, itemId)?.stockItemId;
-    return stockItemId ? [createDocumentQuery(stockItemCollection, stockItemId)] : [];
-  });
+export function listStockItemIds(transaction: Transaction, lines: readonly LineRequest[]): string[] {
+  return uniq(lines.flatMap(({ itemId }) => transaction.get(menuItemCollection, itemId)?.stockItemId ?? []));
+}
+
+export function getStockQueries(stockItemIds: readonly string[]): Query[] {
+  return stockItemIds.map((stockItemId) => createDocumentQuery(stockItemCollection, stockItemId));
 }
 
 /** Adds the available lines to the tab and returns the others. Rejects if no line is available. */
 export function sendLines(transaction: Transaction, send: Send, context: CommandContext): ReturnedLine[] {
   transaction.prefetch(getPricingQueries(send.lines));
-  transaction.prefetch(getStockQueries(transaction, send.lines));
+  transaction.prefetch(getStockQueries(listStockItemIds(transaction, send.lines)));
   const tab = transaction.getOrReject(tabCollection, send.tabId);
   const returnedLines: ReturnedLine[] = [];
 

@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { range, sumBy } from "es-toolkit";
 import { beforeEach, describe, expect, test, vi } from "vitest";
 import { voidLineCommand } from "@/core/adjustments/commands/void-line.command";
-import { getQueryKey } from "@/core/common/query";
+import { createDocumentQuery, getQueryKey } from "@/core/common/query";
+import { Transaction } from "@/core/common/transaction";
 import { addDishCommand } from "@/core/menu/commands/add-dish.command";
 import { addStockItemCommand } from "@/core/menu/commands/add-stock-item.command";
 import { adjustStockCommand } from "@/core/menu/commands/adjust-stock.command";
@@ -238,5 +239,33 @@ describe("stock items", () => {
     restaurant.runCommand("manager", voidLineCommand, { lineId: "line", qty: 1, reason: "Mistake" });
 
     expect(restaurant.listDocuments(stockItemCollection)).toEqual([]);
+  });
+});
+
+describe("a send's prefetchStockItemIds", () => {
+  test("lists the stock item of its dishes once", () => {
+    const lines = [buildLine("tikka"), buildLine("dal"), buildLine("naan")];
+    const order = sendOrderCommand.schema.parse(buildTableOrder("tab", lines));
+    expect(sendOrderCommand.preparePayload!(order, new Transaction(restaurant))).toMatchObject({
+      prefetchStockItemIds: ["paneer"],
+    });
+  });
+
+  test("adds the stock item to the server's first read", () => {
+    const order = sendOrderCommand.schema.parse({
+      ...buildTableOrder("tab", [buildLine("tikka")]),
+      prefetchStockItemIds: ["paneer"],
+    });
+    expect(sendOrderCommand.getPrefetchQueries!(order, restaurant.id)).toContainEqual(
+      createDocumentQuery(stockItemCollection, "paneer"),
+    );
+  });
+
+  test("does not decide which stock is deducted", () => {
+    restaurant.runCommand("waiter", sendOrderCommand, {
+      ...buildTableOrder("tab", [buildLine("tikka")]),
+      prefetchStockItemIds: ["deleted-stock"],
+    });
+    expect(getPaneer().qtyMilli).toBe(900);
   });
 });
