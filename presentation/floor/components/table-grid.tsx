@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from "es-toolkit";
 import { memo, type ReactElement } from "react";
-import { FlatList, View, type ListRenderItem } from "react-native";
+import { FlatList, useWindowDimensions, View, type ListRenderItem } from "react-native";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
 import { isLineReady } from "@/core/orders/rules/line-progress";
 import type { Table } from "@/core/tables/models/table.model";
@@ -16,8 +16,9 @@ import { tw } from "@/presentation/theme/lib/tw";
 import { TableCard } from "./table-card";
 
 const MIN_CARD_WIDTH = 168;
-/** Enough rows to fill a phone. The others mount after the first frame. */
-const INITIAL_ROW_COUNT = 6;
+const MIN_ROW_HEIGHT = 132;
+/** The rows beyond the viewport mount after the first frame, in batches short enough not to delay a tap. */
+const ROWS_PER_BATCH = 3;
 /** The height that stays mounted, in viewports. */
 const WINDOW_SIZE = 5;
 
@@ -43,6 +44,7 @@ interface TableGridProps {
 /** This is the first screen of most roles, and a FlatList mounts faster than a FlashList. */
 export const TableGrid = memo(function TableGrid({ tables, area, onPress }: TableGridProps): ReactElement {
   const actor = useActor();
+  const { height } = useWindowDimensions();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const { documents: tabs, pendingIds } = useLiveQuery(openTabsQuery);
   const lines = useDocuments(liveLinesQuery);
@@ -67,11 +69,13 @@ export const TableGrid = memo(function TableGrid({ tables, area, onPress }: Tabl
   };
   return (
     <FlatList
+      // A FlatList cannot change its number of columns.
       key={columnCount}
       data={area === null ? tables : tables.filter((table) => table.area === area)}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={Math.floor(height / MIN_ROW_HEIGHT)}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
       numColumns={columnCount}
       ListHeaderComponent={FloorNotices}
