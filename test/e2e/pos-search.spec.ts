@@ -48,6 +48,17 @@ test("a search shows its first result after the grid was scrolled", async () => 
   await expect(getDishCard(waiter, LONG_NAME)).toBeInViewport();
 });
 
+test("typing keeps the focus after the grid was scrolled", async () => {
+  await getDishCard(waiter, "Idli 10").hover();
+  await waiter.mouse.wheel(0, 5000);
+  await expect(getDishCard(waiter, "Idli 39")).toBeInViewport();
+
+  await waiter.getByLabel("Search dishes").selectText();
+  await waiter.keyboard.type("uttapam", { delay: 50 });
+
+  await expect(waiter.getByLabel("Search dishes")).toHaveValue("uttapam");
+});
+
 test("a row grows for a long name, and shrinks when a search replaces it", async () => {
   const { height: shortHeight } = await getCardBox("Idli 10");
   await searchDishes("uttapam");

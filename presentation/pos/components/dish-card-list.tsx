@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { createContext, memo, use, useCallback, useMemo, useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type ViewProps } from "react-native";
+import { Keyboard, View, type ViewProps } from "react-native";
 import type { MenuItem } from "@/core/menu/models/menu-item.model";
 import type { StockItem } from "@/core/menu/models/stock-item.model";
 import { stockItemsQuery } from "@/core/menu/queries/stock.queries";
@@ -118,7 +118,8 @@ export const DishCardList = memo(function DishCardList({
         ListEmptyComponent={NoMatches}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // In a browser, `keyboardDismissMode` also reacts to the scroll to the top that a search causes.
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={tw`bg-canvas px-2.5 pb-2`}
       />
       {openItem && (
