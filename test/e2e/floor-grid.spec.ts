@@ -3,6 +3,7 @@ import { LIMITS } from "@/core/common/limits";
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "../support/browser";
 import { addTable } from "../support/sample-data";
 import { expect, test } from "./fixtures";
+import { getText } from "./screens/common";
 import { getTable } from "./screens/floor";
 
 for (const viewport of [PHONE_VIEWPORT, TABLET_VIEWPORT]) {
@@ -28,4 +29,18 @@ test("scrolling reaches the last table of the largest floor", async ({ restauran
     await waiter.mouse.wheel(0, 10_000);
     await expect(getTable(waiter, String(LIMITS.tables))).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
+});
+
+test("choosing an area shows its first table", async ({ restaurant, openDevice }) => {
+  await restaurant.writeDocuments((transaction) => {
+    for (const number of range(7, 60)) addTable(transaction, number, { area: "Garden" });
+  });
+  const waiter = await openDevice(restaurant.getEmail("waiter"));
+  await getTable(waiter, "1").hover();
+  await waiter.mouse.wheel(0, 1000);
+  await expect(getTable(waiter, "7")).not.toBeInViewport();
+
+  await getText(waiter, "Garden").click();
+
+  await expect(getTable(waiter, "7")).toBeInViewport();
 });

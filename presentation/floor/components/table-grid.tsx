@@ -1,6 +1,6 @@
-import { groupBy, sumBy } from "es-toolkit";
-import { memo, type ReactElement } from "react";
-import { FlatList, useWindowDimensions, View, type ListRenderItem } from "react-native";
+import { chunk, groupBy, sumBy } from "es-toolkit";
+import { memo, useEffect, useRef, type ReactElement } from "react";
+import { FlatList, useWindowDimensions, View } from "react-native";
 import { liveLinesQuery, openTabsQuery } from "@/core/orders/queries/order.queries";
 import { isLineReady } from "@/core/orders/rules/line-progress";
 import type { Table } from "@/core/tables/models/table.model";
@@ -51,11 +51,15 @@ export const TableGrid = memo(function TableGrid({ tables, area, onPress }: Tabl
   const tabsById = new Map(tabs.map((tab) => [tab.id, tab]));
   const readyLines = lines.filter(isLineReady);
   const readyLinesByTabId = groupBy(readyLines, ({ tabId }) => tabId);
+  const areaTables = area === null ? tables : tables.filter((table) => table.area === area);
+  const listRef = useRef<FlatList<Table[]>>(null);
 
-  const renderItem: ListRenderItem<Table> = ({ item: table }) => {
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [area]);
+
+  const renderTable = (table: Table): ReactElement => {
     const tabId = table.currentTabId ?? "";
     return (
-      <View style={tw`w-1/${columnCount}`}>
+      <View key={table.id} style={tw`w-1/${columnCount}`}>
         <TableCard
           table={table}
           tab={tabsById.get(tabId)}
@@ -69,15 +73,14 @@ export const TableGrid = memo(function TableGrid({ tables, area, onPress }: Tabl
   };
   return (
     <FlatList
-      // A FlatList cannot change its number of columns.
-      key={columnCount}
-      data={area === null ? tables : tables.filter((table) => table.area === area)}
-      renderItem={renderItem}
-      keyExtractor={({ id }) => id}
+      ref={listRef}
+      // A change of `numColumns` would need a remount, which loses the scroll position.
+      data={chunk(areaTables, columnCount)}
+      keyExtractor={(_rowTables, rowIndex) => String(rowIndex)}
+      renderItem={({ item: rowTables }) => <View style={tw`flex-row`}>{rowTables.map(renderTable)}</View>}
       initialNumToRender={Math.floor(height / MIN_ROW_HEIGHT)}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
-      numColumns={columnCount}
       ListHeaderComponent={FloorNotices}
       contentContainerStyle={tw`bg-canvas px-2.5 pb-3`}
     />
