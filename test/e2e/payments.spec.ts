@@ -2,13 +2,19 @@ import type { Page } from "@playwright/test";
 import { openTableCommand } from "@/core/orders/commands/open-table.command";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { tabCollection } from "@/core/orders/models/tab.model";
+import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { paymentCollection } from "@/core/payments/models/payment.model";
 import { restaurantCollection } from "@/core/restaurant/models/restaurant.model";
-import { buildLine, buildTableOrder } from "../support/sample-data";
+import { buildCashPayment, buildLine, buildTableOrder } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import { expectNoAccessibilityViolations, getButton, getSheet, getText } from "./screens/common";
 import { getTable } from "./screens/floor";
-import { disconnectFromServer, reconnectToServer, waitForSavedQueries } from "./screens/network";
+import {
+  disconnectFromServer,
+  getOfflineBanner,
+  reconnectToServer,
+  waitForSavedQueries,
+} from "./screens/network";
 import { addDish, sendDraft } from "./screens/pos";
 import {
   expectTabPaid,
@@ -71,6 +77,30 @@ test("exact cash takes 3 taps from the Floor and frees the table", async () => {
   expect(await getTapCount()).toBe(3);
   await getButton(page, "Done").click();
   await expect(getTable(page, "1")).toContainText("Free");
+});
+
+test("a double tap on the cash button queues one payment", async () => {
+  await waitForSavedQueries(page);
+  await disconnectFromServer(page);
+  await openTableTab(page, "1");
+  await getButton(page, "Pay").click();
+
+  await getButton(getSheet(page), /^Take .+ cash$/).dblclick();
+
+  await expectTabPaid(page);
+  await expect(getOfflineBanner(page, 1)).toBeVisible();
+});
+
+test("offline, a tab lists the amount of the payments that the device has not loaded", async ({
+  restaurant,
+}) => {
+  await restaurant.runCommand("waiter", takePaymentCommand, buildCashPayment("tab", 20_000));
+  await expect(getTable(page, "1")).toContainText("₹800.00");
+  await page.context().setOffline(true);
+
+  await openTableTab(page, "1");
+
+  await expect(getPayments(page)).toContainText([/Paid earlier.*₹200\.00/]);
 });
 
 test("a double tap on the cash button of part 1 pays only that part", async ({ restaurant }) => {

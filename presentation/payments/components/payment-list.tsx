@@ -1,12 +1,14 @@
-import { sortBy } from "es-toolkit";
+import { sortBy, sumBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Tab } from "@/core/orders/models/tab.model";
 import type { Payment } from "@/core/payments/models/payment.model";
 import { getTabPaymentsQuery } from "@/core/payments/queries/payment.queries";
+import { getAppliedAmount } from "@/core/payments/rules/payment-amounts";
 import { StatusBadge } from "@/presentation/shared/components/status-badge";
 import { usePermission, useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { PendingBadge } from "@/presentation/sync/components/pending-badge";
+import { useIsOnline } from "@/presentation/sync/hooks/use-is-online";
 import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { ListGroup } from "@/presentation/theme/components/list-row";
 import { Section } from "@/presentation/theme/components/section";
@@ -30,7 +32,10 @@ export function PaymentList({ tab }: { tab: Tab }): ReactElement | null {
   const canAdjust = usePermission("payments.adjust");
   const { documents, pendingIds } = useLiveQuery(getTabPaymentsQuery(tab.id));
   const payments = sortBy(documents, ["createdAt"]).filter(({ status }) => status !== "failed");
-  if (payments.length === 0) return null;
+  const isOnline = useIsOnline();
+  // Payments are not saved on the device, so offline only the tab's `paid` may account for some of them.
+  const unlistedAmount = isOnline ? 0 : tab.paid - sumBy(payments, getAppliedAmount);
+  if (payments.length === 0 && unlistedAmount <= 0) return null;
 
   const renderPayment = (payment: Payment): ReactElement => (
     <MoneyRow
@@ -52,7 +57,18 @@ export function PaymentList({ tab }: { tab: Tab }): ReactElement | null {
   );
   return (
     <Section title={t("tab.payments")}>
-      <ListGroup>{payments.map(renderPayment)}</ListGroup>
+      <ListGroup>
+        {unlistedAmount > 0 && (
+          <MoneyRow
+            testID="payment"
+            icon="wallet-outline"
+            title={t("tab.earlierPayments")}
+            amount={unlistedAmount}
+            details={t("tab.earlierPaymentsOffline")}
+          />
+        )}
+        {payments.map(renderPayment)}
+      </ListGroup>
     </Section>
   );
 }

@@ -4,17 +4,15 @@ import { useTranslation } from "react-i18next";
 import { formatDecimalAmount } from "@/core/common/money";
 import type { Tab } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
-import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import type { StaffMethod } from "@/core/payments/models/payment.model";
 import { getAmountDue } from "@/core/payments/rules/split-parts";
-import { createId } from "@/helpers/adapters/create-id";
 import { useBillSettings } from "@/presentation/bill/hooks/use-bill-settings";
 import { HeroAmount } from "@/presentation/shared/components/hero-amount";
 import { useZodForm } from "@/presentation/shared/forms/use-zod-form";
 import { useRestaurant } from "@/presentation/shared/hooks/use-restaurant";
 import { formatTabTitle } from "@/presentation/shared/lib/tab-title";
-import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
+import { useTakePayment } from "../hooks/use-take-payment";
 import { createPaymentFormSchema } from "../lib/payment-form";
 import { formatPartName } from "../lib/payment-text";
 import { AmountChangedNotice } from "./amount-changed-notice";
@@ -39,11 +37,12 @@ export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetP
   const { t } = useTranslation("payments");
   const { currency } = useRestaurant();
   const settings = useBillSettings();
-  const takePayment = useEnqueueCommand(takePaymentCommand);
+  const takePayment = useTakePayment(({ amount, tender }) =>
+    onPaid(tender.method === "cash" ? tender.tendered - amount : 0),
+  );
   const currentAmountDue = getAmountDue(tab, useDocuments(getTabLinesQuery(tab.id)), splitIndex);
   // The guest is paying the amount on screen, so a change from another device applies only when accepted.
   const [amountDue, setAmountDue] = useState(currentAmountDue);
-  const [paymentId] = useState(createId);
   const [method, setMethod] = useState<StaffMethod>("cash");
   const [isProviderBypassed, setIsProviderBypassed] = useState(false);
 
@@ -63,10 +62,9 @@ export function PaymentSheet({ tab, splitIndex, onPaid, onClose }: PaymentSheetP
     setAmountDue(currentAmountDue);
     form.setValue("amount", formatDecimalAmount(currentAmountDue, currency));
   };
-  const submitPayment = form.handleSubmit(async ({ amount, tender }) => {
-    const isStored = await takePayment({ paymentId, tabId: tab.id, amount, tender, splitIndex });
-    if (isStored) onPaid(tender.method === "cash" ? tender.tendered - amount : 0);
-  });
+  const submitPayment = form.handleSubmit(({ amount, tender }) =>
+    takePayment({ tabId: tab.id, amount, tender, splitIndex }),
+  );
 
   const usesProvider = method === "upi" && settings.upiMode === "provider" && !isProviderBypassed;
   return (

@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { OrderLine } from "@/core/orders/models/order-line.model";
@@ -7,19 +7,17 @@ import type { SplitPart } from "@/core/orders/models/tab-split.model";
 import type { Tab } from "@/core/orders/models/tab.model";
 import { getTabLinesQuery } from "@/core/orders/queries/order.queries";
 import { isLineBillable } from "@/core/orders/rules/tab-totals";
-import { takePaymentCommand } from "@/core/payments/commands/take-payment.command";
 import { calculateSplitParts } from "@/core/payments/rules/split-parts";
-import { createId } from "@/helpers/adapters/create-id";
 import { formatLineTitle } from "@/presentation/orders/lib/line-text";
 import { StatusBadge } from "@/presentation/shared/components/status-badge";
 import { useFormatMoney } from "@/presentation/shared/hooks/use-restaurant";
-import { useEnqueueCommand } from "@/presentation/sync/hooks/use-enqueue-command";
 import { useDocuments } from "@/presentation/sync/hooks/use-live-query";
 import { AppText } from "@/presentation/theme/components/app-text";
 import { Button } from "@/presentation/theme/components/button";
 import { ListGroup } from "@/presentation/theme/components/list-row";
 import { ValueRow } from "@/presentation/theme/components/value-row";
 import { tw } from "@/presentation/theme/lib/tw";
+import { useTakePayment } from "../hooks/use-take-payment";
 import { formatPartName } from "../lib/payment-text";
 
 interface SplitPartsProps {
@@ -28,7 +26,7 @@ interface SplitPartsProps {
   onOpenPayment: (splitIndex: number) => void;
 }
 
-/** It is mounted until its part is paid, so both taps of a double tap use one `paymentId`. */
+/** It is mounted until its part is paid, so a double tap takes one payment. */
 function PartActions({
   tab,
   part,
@@ -36,14 +34,11 @@ function PartActions({
   onOpenPayment,
 }: SplitPartsProps & { part: SplitPart }): ReactElement {
   const { t } = useTranslation("payments");
-  const takePayment = useEnqueueCommand(takePaymentCommand);
-  const [paymentId] = useState(createId);
+  const takePayment = useTakePayment(() => onPaid());
   const { index: splitIndex, amount } = part;
   const partName = formatPartName(splitIndex);
-  const takeExactCash = async (): Promise<void> => {
-    const tender = { method: "cash", tendered: amount } as const;
-    if (await takePayment({ paymentId, tabId: tab.id, amount, tender, splitIndex })) onPaid();
-  };
+  const takeExactCash = (): Promise<void> =>
+    takePayment({ tabId: tab.id, amount, tender: { method: "cash", tendered: amount }, splitIndex });
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       <Button
