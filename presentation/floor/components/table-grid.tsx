@@ -41,7 +41,7 @@ interface TableGridProps {
   onPress: (table: Table) => void;
 }
 
-/** This is the first screen of most roles, and a FlatList mounts faster than a FlashList. */
+/** This is a waiter's first screen, and a FlatList mounts faster than a FlashList. */
 export const TableGrid = memo(function TableGrid({ tables, area, onPress }: TableGridProps): ReactElement {
   const actor = useActor();
   const { height } = useWindowDimensions();
