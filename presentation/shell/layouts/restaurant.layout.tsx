@@ -1,4 +1,4 @@
-import { Redirect, Stack } from "expo-router";
+import { Redirect } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { getRestaurantQuery } from "@/core/restaurant/queries/restaurant.queries";
 import type { RestaurantClient } from "@/core/sync/restaurant-client";
@@ -16,7 +16,7 @@ import { useLiveQuery } from "@/presentation/sync/hooks/use-live-query";
 import { useStore } from "zustand";
 import { DeferredMount } from "@/presentation/theme/components/deferred-mount";
 import { PortalHost } from "@/presentation/theme/components/portal";
-import { STACK_OPTIONS } from "../lib/stack-options";
+import { ScreenStack } from "../components/screen-stack";
 import { SessionLayout } from "./session.layout";
 
 function RestaurantStack(): ReactElement {
@@ -27,7 +27,7 @@ function RestaurantStack(): ReactElement {
   return (
     <RestaurantContext value={restaurant}>
       <PortalHost>
-        <Stack screenOptions={STACK_OPTIONS} />
+        <ScreenStack />
         <PushAlerts />
         {canManageReservations && (
           <DeferredMount>

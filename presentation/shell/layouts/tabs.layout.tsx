@@ -4,6 +4,7 @@ import { COLORS } from "@/constants/theme";
 import { useActor } from "@/presentation/shared/hooks/use-restaurant";
 import { useIsTablet } from "@/presentation/theme/hooks/use-is-tablet";
 import { FirstTabRedirect } from "../components/first-tab-redirect";
+import { ScreenContainer } from "../components/screen-container";
 import { TabBar } from "../components/tab-bar";
 import { getAllowedTabRoutes } from "../lib/tab-routes";
 
@@ -15,15 +16,12 @@ export function TabsLayout(): ReactElement {
       initialRouteName={allowedRoutes[0]?.name}
       backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ route, children }) =>
-        allowedRoutes.some(({ name }) => name === route.name) ? children : <FirstTabRedirect />
-      }
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        tabBarPosition,
-        // A transparent scene keeps its layout but is not painted.
-        sceneStyle: { backgroundColor: COLORS.canvas, opacity: navigation.isFocused() ? 1 : 0 },
-      })}
+      screenLayout={({ route, children }) => (
+        <ScreenContainer>
+          {allowedRoutes.some(({ name }) => name === route.name) ? children : <FirstTabRedirect />}
+        </ScreenContainer>
+      )}
+      screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: COLORS.canvas } }}
     />
   );
 }
