@@ -17,6 +17,9 @@ import { StatusPill } from "@/presentation/theme/components/status-pill";
 import { Touchable } from "@/presentation/theme/components/touchable";
 import { tw } from "@/presentation/theme/lib/tw";
 
+/** A longer label uses a smaller font, so that its words fit the card's width. */
+const MAX_LARGE_LABEL_LENGTH = 8;
+
 interface TableCardProps {
   table: Table;
   tab: Tab | undefined;
@@ -66,7 +69,11 @@ export const TableCard = memo(function TableCard({
       style={[tw`m-1.5 min-h-30 flex-1 justify-between gap-2 rounded-3xl border p-3.5`, stateStyle]}
     >
       <View style={tw`flex-row flex-wrap items-center gap-x-1`}>
-        <AppText variant="title" weight="bold" numberOfLines={2} style={tw`shrink grow`}>
+        <AppText
+          variant={table.label.length > MAX_LARGE_LABEL_LENGTH ? "heading" : "title"}
+          weight="bold"
+          style={tw`shrink grow`}
+        >
           {table.label}
         </AppText>
         <AppText variant="small" weight="medium" color={tone}>

@@ -37,8 +37,9 @@ function useTabSubtitle(tab: Tab): string {
   return [
     tab.covers > 0 && t("covers.count", { count: tab.covers }),
     contact?.phone,
-    tab.waiterName,
     formatOpenedAt(tab.openedAt, restaurant.timezone),
+    // Last, because the header truncates the end of a long subtitle.
+    tab.waiterName,
   ]
     .filter(Boolean)
     .join(" · ");
