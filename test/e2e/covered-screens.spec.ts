@@ -7,7 +7,7 @@ import { buildOrderLine } from "../support/order-lines";
 import { addTable, buildLine, buildTableOrder } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import { getButton, getText, openFromHub, openNavigationTab } from "./screens/common";
-import { getTable } from "./screens/floor";
+import { getTable, scrollToLastTable } from "./screens/floor";
 import { getTicketCard } from "./screens/kitchen";
 
 /** Presses Tab `pressCount` times. Returns the text of each focused element that belongs to an unfocused screen. */
@@ -55,11 +55,7 @@ test("the Floor keeps its rows when a tab opens during a scroll", async ({ resta
   const order = buildTableOrder("tab", [buildLine("dal")], "table-60");
   await restaurant.runCommand("waiter", sendOrderCommand, order);
   const page = await openDevice(restaurant.getEmail("waiter"));
-  await getTable(page, "1").hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 10_000);
-    await expect(getTable(page, "60")).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollToLastTable(page, "60");
 
   // Both happen in the page, so that the press precedes the scroll's end event.
   await getTable(page, "60").evaluate(async (table: HTMLElement) => {

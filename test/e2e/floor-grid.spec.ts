@@ -4,7 +4,7 @@ import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "../support/browser";
 import { addTable } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import { getText } from "./screens/common";
-import { getTable } from "./screens/floor";
+import { getTable, scrollToLastTable } from "./screens/floor";
 
 for (const viewport of [PHONE_VIEWPORT, TABLET_VIEWPORT]) {
   test(`at width ${viewport.width}, a table in an incomplete row is as wide as the first`, async ({
@@ -24,11 +24,10 @@ test("scrolling reaches the last table of the largest floor", async ({ restauran
     for (const number of range(7, LIMITS.tables + 1)) addTable(transaction, number);
   });
   const waiter = await openDevice(restaurant.getEmail("waiter"));
-  await getTable(waiter, "1").hover();
-  await expect(async () => {
-    await waiter.mouse.wheel(0, 10_000);
-    await expect(getTable(waiter, String(LIMITS.tables))).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+
+  await scrollToLastTable(waiter, String(LIMITS.tables));
+
+  await expect(getTable(waiter, String(LIMITS.tables))).toContainText("Free");
 });
 
 test("choosing an area shows its first table", async ({ restaurant, openDevice }) => {
@@ -36,8 +35,7 @@ test("choosing an area shows its first table", async ({ restaurant, openDevice }
     for (const number of range(7, 60)) addTable(transaction, number, { area: "Garden" });
   });
   const waiter = await openDevice(restaurant.getEmail("waiter"));
-  await getTable(waiter, "1").hover();
-  await waiter.mouse.wheel(0, 1000);
+  await scrollToLastTable(waiter, "59");
   await expect(getTable(waiter, "7")).not.toBeInViewport();
 
   await getText(waiter, "Garden").click();

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIDE_RAIL_WIDTH } from "@/constants/theme";
 import { useActor } from "@/presentation/shared/hooks/use-restaurant";
 import { AppText } from "@/presentation/theme/components/app-text";
@@ -11,10 +12,13 @@ import { useIsTablet } from "@/presentation/theme/hooks/use-is-tablet";
 import { tw } from "@/presentation/theme/lib/tw";
 import { getVisibleTabRoutes } from "../lib/tab-routes";
 
+type TabBarProps = Pick<BottomTabBarProps, "state" | "navigation">;
+
 /** A bottom bar on phones and a side rail on tablets. A role with one screen gets the whole display. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export function TabBar({ state, navigation }: TabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
+  const insets = useSafeAreaInsets();
   const routes = getVisibleTabRoutes(useActor().role, isTablet);
   if (routes.length < 2) return null;
 

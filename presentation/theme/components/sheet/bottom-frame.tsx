@@ -59,6 +59,7 @@ export function BottomFrame({ header, footer, children, onSwipeClose }: SheetFra
             accessibilityRole={null}
             accessibilityLabel={null}
             topInset={insets.top + 16}
+            style={{ marginLeft: insets.left, marginRight: insets.right }}
             animationConfigs={ANIMATION_CONFIG}
             enablePanDownToClose={onSwipeClose !== null}
             onClose={onSwipeClose ?? undefined}

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
 import { useDismissKey } from "../../hooks/use-dismiss-key";
@@ -32,7 +32,9 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const Frame = useIsTablet() ? PanelFrame : BottomFrame;
+  // A change of frame on rotation would remount `children` and reset their state.
+  const [isPanel] = useState(useIsTablet());
+  const Frame = isPanel ? PanelFrame : BottomFrame;
   useDismissKey(onClose);
   // A keyboard that an input behind the sheet opened would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
