@@ -4,9 +4,9 @@ import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
 import { PHONE_VIEWPORT } from "../support/browser";
 import { addMenuItem, buildLine, buildTableOrder } from "../support/sample-data";
 import { expect, test } from "./fixtures";
-import { getButton, getSheet } from "./screens/common";
+import { getButton, getSheet, getText } from "./screens/common";
 import { seatTable } from "./screens/floor";
-import { getDishCard } from "./screens/pos";
+import { addDish, getDishCard, getDraftTotal } from "./screens/pos";
 import { getSheetOption, openTableTab } from "./screens/tab";
 
 /** It is wide enough for the tablet layout. */
@@ -48,6 +48,31 @@ test("a field in a sheet keeps the focus", async ({ restaurant, openDevice }) =>
   await rotateAndReturn(page);
 
   await expect(page.getByLabel("Cash tendered")).toBeFocused();
+});
+
+test("a half-typed kitchen note survives a rotation", async ({ restaurant, openDevice }) => {
+  const page = await openDevice(restaurant.getEmail("waiter"));
+  await seatTable(page, "2");
+  await addDish(page, "Cola");
+  await getDraftTotal(page).click();
+  await getSheet(page).getByText("Cola", { exact: true }).click();
+  await page.getByLabel("Kitchen note").fill("No ice");
+
+  await rotateAndReturn(page);
+
+  await expect(page.getByLabel("Kitchen note")).toHaveValue("No ice");
+});
+
+test("the layout follows a rotation once the sheet has closed", async ({ restaurant, openDevice }) => {
+  const page = await openDevice(restaurant.getEmail("waiter"));
+  await seatTable(page, "2");
+  await getDraftTotal(page).click();
+  await page.setViewportSize(LANDSCAPE_VIEWPORT);
+
+  await getButton(getSheet(page), "Close").click();
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(getText(page, "Order to send")).toBeVisible();
 });
 
 test("the Pay sheet shows the payment methods on a phone in landscape", async ({

@@ -8,6 +8,8 @@ import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 
 /** Centres content at a readable width on tablets. */
 const CONTENT_WIDTH_STYLE = tw`w-full max-w-200 self-center`;
+/** An open sheet keeps the tablet layout on a rotated phone. That layout is then clipped, so that it does not overlap. */
+const MIN_TABLET_WIDTH_STYLE = { minWidth: 600 };
 
 interface ScreenProps extends ScreenHeaderProps {
   /** `scroll` pads and scrolls the children. `list` centres a virtualized list. `fill` leaves layout to them. */
@@ -35,7 +37,7 @@ export function Screen({
     paddingBottom: isTab && !isTablet ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
+    <KeyboardAvoidingView behavior="padding" style={[tw`flex-1`, isTablet && MIN_TABLET_WIDTH_STYLE]}>
       <View style={[tw`flex-1`, safeAreaStyle]}>
         <ScreenHeader title={title} subtitle={subtitle} isTab={isTab} headerActions={headerActions} />
         <SyncBanner />

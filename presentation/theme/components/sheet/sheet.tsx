@@ -1,8 +1,8 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
 import { useDismissKey } from "../../hooks/use-dismiss-key";
-import { useIsTablet } from "../../hooks/use-is-tablet";
+import { useLockedIsTablet } from "../../hooks/use-is-tablet";
 import { tw } from "../../lib/tw";
 import { AppText } from "../app-text";
 import { IconButton } from "../button";
@@ -32,9 +32,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  // A change of frame on rotation would remount `children` and reset their state.
-  const [isPanel] = useState(useIsTablet());
-  const Frame = isPanel ? PanelFrame : BottomFrame;
+  // A change of layout on rotation would remount `children` or the sheet's owner, and lose typed text.
+  const Frame = useLockedIsTablet() ? PanelFrame : BottomFrame;
   useDismissKey(onClose);
   // A keyboard that an input behind the sheet opened would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
