@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 import { range } from "es-toolkit";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
-import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { TABLET_VIEWPORT } from "../support/browser";
-import { buildOrderLine } from "../support/order-lines";
+import { addTickets } from "../support/order-lines";
 import { addTable, buildLine, buildTableOrder } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import { getButton, getText, openFromHub, openNavigationTab } from "./screens/common";
@@ -24,17 +23,7 @@ test("a covered Kitchen Display mounts only the cards near its viewport", async 
   restaurant,
   openDevice,
 }) => {
-  await restaurant.writeDocuments((transaction) => {
-    for (const index of range(100)) {
-      const fields = {
-        id: `line-${index}`,
-        sendId: `send-${index}`,
-        tabLabel: String(index),
-        firedAt: index,
-      };
-      transaction.create(orderLineCollection, buildOrderLine(fields));
-    }
-  });
+  await restaurant.writeDocuments((transaction) => addTickets(transaction, 100));
   const page = await openDevice(restaurant.getEmail("owner"));
   await openFromHub(page, "Kitchen Display");
   await expect(getTicketCard(page, "Table 0")).toBeVisible();

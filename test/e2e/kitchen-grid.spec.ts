@@ -1,10 +1,8 @@
 import type { Page } from "@playwright/test";
 import { range } from "es-toolkit";
-import { MINUTE_MS } from "@/core/common/time";
 import { sendOrderCommand } from "@/core/orders/commands/send-order.command";
-import { orderLineCollection } from "@/core/orders/models/order-line.model";
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "../support/browser";
-import { buildOrderLine } from "../support/order-lines";
+import { addTickets } from "../support/order-lines";
 import { buildLine, buildTableOrder } from "../support/sample-data";
 import { expect, test } from "./fixtures";
 import { getTicketCard, getTicketCards, pressCardButton } from "./screens/kitchen";
@@ -29,18 +27,7 @@ test("with 200 tickets, neither a clock tick nor one card's move renders another
   restaurant,
   openDevice,
 }) => {
-  const firedAt = Date.now() - MINUTE_MS;
-  await restaurant.writeDocuments((transaction) => {
-    for (const index of range(200)) {
-      const fields = {
-        id: `line-${index}`,
-        sendId: `send-${index}`,
-        tabLabel: String(index),
-        firedAt: firedAt + index,
-      };
-      transaction.create(orderLineCollection, buildOrderLine(fields));
-    }
-  });
+  await restaurant.writeDocuments((transaction) => addTickets(transaction, 200));
   const kitchen = await openDevice(restaurant.getEmail("kitchen"), { viewport: TABLET_VIEWPORT });
   const card = getTicketCard(kitchen, "Table 0");
   const timer = card.getByRole("timer");

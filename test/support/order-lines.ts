@@ -1,3 +1,6 @@
+import { range } from "es-toolkit";
+import { MINUTE_MS } from "@/core/common/time";
+import type { Transaction } from "@/core/common/transaction";
 import { orderLineCollection, type OrderLine } from "@/core/orders/models/order-line.model";
 import { createTestId } from "./sample-data";
 
@@ -28,4 +31,13 @@ export function buildOrderLine(fields: Partial<OrderLine> = {}): OrderLine {
     isTabOpen: true,
     ...fields,
   });
+}
+
+/** Adds one pending ticket for each of the tables 0 to `ticketCount - 1`, fired in that order. */
+export function addTickets(transaction: Transaction, ticketCount: number) {
+  const firedAt = Date.now() - MINUTE_MS;
+  for (const index of range(ticketCount)) {
+    const fields = { sendId: `send-${index}`, tabLabel: String(index), firedAt: firedAt + index };
+    transaction.create(orderLineCollection, buildOrderLine(fields));
+  }
 }
